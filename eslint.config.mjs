@@ -1,0 +1,119 @@
+import { existsSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import javascript from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import importPlugin from 'eslint-plugin-import';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const rootDirectory = import.meta.dirname;
+
+function listChildPaths(directory) {
+  const absoluteDirectory = path.resolve(rootDirectory, directory);
+  return existsSync(absoluteDirectory)
+    ? readdirSync(absoluteDirectory).map((name) => path.join(absoluteDirectory, name))
+    : [];
+}
+
+/** Returns zones that expose each child of `sourceDirectory/groupName` only through its index.ts. */
+function createIndexOnlyZones(sourceDirectory, groupName) {
+  const memberPaths = listChildPaths(path.join(sourceDirectory, groupName));
+  const outerPaths = listChildPaths(sourceDirectory).filter(
+    (childPath) => path.basename(childPath) !== groupName,
+  );
+  return memberPaths
+    .filter((memberPath) => path.extname(memberPath) === '')
+    .map((memberPath) => ({
+      target: [...outerPaths, ...memberPaths.filter((otherPath) => otherPath !== memberPath)],
+      from: memberPath,
+      except: ['./index.ts'],
+      message: `Import ${path.basename(memberPath)} through its index.ts.`,
+    }))
+    .filter((zone) => zone.target.length > 0);
+}
+
+const importZones = [
+  { target: './packages', from: ['./apps', './dev', './test', './bench'] },
+  { target: './apps', from: ['./dev', './test', './bench'] },
+  { target: './apps/server/src/infra', from: './apps/server/src/modules' },
+  {
+    target: ['api', 'components', 'lib', 'services'].map((name) => `./apps/mobile/src/${name}`),
+    from: './apps/mobile/src/features',
+  },
+  ...createIndexOnlyZones('apps/mobile/src', 'features'),
+  ...createIndexOnlyZones('apps/server/src', 'modules'),
+];
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '**/.data/', '**/test-results/', '**/*-env.d.ts']),
+  javascript.configs.recommended,
+  typescript.configs.strict,
+  {
+    plugins: { import: importPlugin },
+    settings: {
+      'import/extensions': ['.ts', '.tsx'],
+      'import/ignore': ['node_modules'],
+      'import/resolver': {
+        typescript: { project: path.join(rootDirectory, 'apps/mobile/tsconfig.json') },
+      },
+    },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-import-type-side-effects': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-duplicates': 'error',
+      'import/no-restricted-paths': ['error', { basePath: rootDirectory, zones: importZones }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [
+            { pattern: '@riffcue/**', group: 'external' },
+            { pattern: '@/**', group: 'internal' },
+          ],
+          pathGroupsExcludedImportTypes: ['builtin'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'lucide-react-native',
+              message: 'Import lucide-react-native/icons/<name>: the root bundles every icon.',
+              allowTypeImports: true,
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**', '**/*.test.{ts,tsx}'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    files: ['{apps/mobile,dev/app,test/components}/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['test/**', '**/*.test.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+  {
+    files: ['**/*.{js,cjs,mjs}'],
+    languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+);
