@@ -1,0 +1,2 @@
+export * from './chord-symbol';
+export * from './tab';
