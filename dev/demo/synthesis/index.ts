@@ -1,0 +1,3 @@
+export type { DrumVoice, NoteEvent, StringVoice, Voice } from './note-event';
+export { renderNotes } from './render-notes';
+export { createNoiseGenerator } from './signal';
