@@ -1,0 +1,1 @@
+export type { AnalysisOutcome, AnalysisProgress, EditorAnalysis } from './editor-analysis';
