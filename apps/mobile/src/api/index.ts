@@ -1,0 +1,18 @@
+export { ApiError, hasErrorCode, isTransientError } from './api-error';
+export { getAuthToken, setAuthToken } from './auth-token';
+export { type ApiInput, type ApiResponse, callApi } from './client';
+export {
+  getIsOnline,
+  probeServer,
+  setIsOnline,
+  subscribeToConnectivity,
+  useIsOnline,
+} from './connectivity';
+export { getErrorMessage } from './error-messages';
+export { setFormErrors } from './form-errors';
+export { getQueryKey, invalidateEndpoints, queryClient } from './query-client';
+export { type AppSocket, connectSocket, disconnectSocket, getSocket } from './socket';
+export { createSocketPushGateway } from './socket-push-gateway';
+export { useApiMutation } from './useApiMutation';
+export { useApiQuery } from './useApiQuery';
+export { type PagedData, type PagedQuery, usePagedQuery } from './usePagedQuery';

@@ -1,0 +1,108 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { type ReactElement, type Ref, use, useState } from 'react';
+import { FlatList, type FlatListProps, RefreshControl, View } from 'react-native';
+
+import { getErrorMessage, type PagedQuery, probeServer } from '@/api';
+import { colors, sizes } from '@/lib/theme';
+import { useBottomInset } from '@/lib/useBottomInset';
+
+import { Button } from './Button';
+import { QueryFallback } from './ErrorState';
+import { IsInSheetContext } from './sheet-context';
+import { RowListSkeleton } from './Skeleton';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import { showToast } from './Toast';
+
+export interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
+  ref?: Ref<FlatList<Item>>;
+  query: PagedQuery<Item>;
+  emptyState: ReactElement;
+  skeleton?: ReactElement;
+}
+
+function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
+  if (!query.isFetchingNextPage && !query.isFetchNextPageError) return null;
+  return (
+    <View className="items-center gap-3 p-4">
+      {query.isFetchingNextPage ? (
+        <Spinner />
+      ) : (
+        <>
+          <Text variant="caption" className="text-center">
+            {getErrorMessage(query.error)}
+          </Text>
+          <Button
+            label="Retry"
+            size="small"
+            variant="muted"
+            onPress={() => query.fetchNextPage()}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+/**
+ * A FlatList over a paged query, with its loading, empty, offline and error states. Pulling down
+ * refetches and also calls `onRefresh`, except in a Sheet, which that gesture closes.
+ */
+export function PagedList<Item extends { id: string }>({
+  ref,
+  query,
+  emptyState,
+  skeleton = <RowListSkeleton />,
+  contentContainerStyle,
+  onRefresh,
+  ...props
+}: PagedListProps<Item>): ReactElement {
+  const isInSheet = use(IsInSheetContext);
+  const bottomInset = useBottomInset();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    onRefresh?.();
+    if (query.isPaused) void probeServer();
+    const { isRefetchError, error } = await query.refetch();
+    setIsRefreshing(false);
+    if (isRefetchError) showToast(getErrorMessage(error), 'error');
+  }
+
+  const listProps = {
+    data: query.items,
+    keyExtractor: (item) => item.id,
+    keyboardShouldPersistTaps: 'handled',
+    onEndReached: query.loadNextPage,
+    onEndReachedThreshold: 1,
+    ListEmptyComponent: query.data ? (
+      emptyState
+    ) : (
+      <QueryFallback query={query} skeleton={skeleton} />
+    ),
+    ListFooterComponent: <NextPageStatus query={query} />,
+    contentContainerStyle: [
+      { flexGrow: 1, paddingBottom: sizes.gutter + (isInSheet ? 0 : bottomInset) },
+      contentContainerStyle,
+    ],
+    ...props,
+  } satisfies FlatListProps<Item>;
+
+  if (isInSheet) return <BottomSheetFlatList {...listProps} />;
+  return (
+    <FlatList
+      ref={ref}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing && !query.isPaused}
+          onRefresh={refreshList}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.muted}
+        />
+      }
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { Category, Instrument, SkillLevel } from '@riffcue/contracts';
+
+export const INSTRUMENT_LABELS: Record<Instrument, string> = {
+  guitar: 'Guitar',
+  bass: 'Bass',
+  drums: 'Drums',
+  piano: 'Piano',
+  vocals: 'Vocals',
+  other: 'Other',
+};
+
+export const CATEGORY_LABELS: Record<Category, string> = {
+  riff: 'Riff',
+  solo: 'Solo',
+  cover: 'Cover',
+  lesson: 'Lesson',
+  jam: 'Jam',
+  original: 'Original',
+};
+
+export const SKILL_LEVEL_LABELS: Record<SkillLevel, string> = {
+  beginner: 'Beginner',
+  intermediate: 'Intermediate',
+  advanced: 'Advanced',
+  pro: 'Pro',
+};

@@ -1,0 +1,68 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import {
+  type CompositeScreenProps,
+  type NavigatorScreenParams,
+  useNavigation,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Feed: { feed: 'following' | 'discover' } | undefined;
+  Explore: undefined;
+  Create: undefined;
+  Notifications: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: undefined;
+  ForgotPassword: { email: string };
+  ProfileSetup: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Player: { postId: string; opensComments?: boolean };
+  EditPost: { postId: string };
+
+  UserProfile: { userId: string };
+  EditProfile: undefined;
+  GearPosts: { gearId: string; name: string };
+
+  Capture: undefined;
+  Trim: undefined;
+  Details: undefined;
+  ChordEditor: undefined;
+  Publish: undefined;
+
+  LiveSetup: undefined;
+  LiveViewer: { sessionId: string };
+
+  Settings: undefined;
+  NotificationSettings: undefined;
+  PlayerPreferences: undefined;
+  BlockedUsers: undefined;
+  ChangePassword: undefined;
+  CommunityRules: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  ScreenProps<'Tabs'>
+>;
+
+export type AppNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}

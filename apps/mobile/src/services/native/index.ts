@@ -1,0 +1,18 @@
+import { createSocketPushGateway } from '@/api';
+
+import type { Services } from '../services';
+import { createNativeSecretStore } from './secret-store';
+
+function readApiUrl(): string {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+  return apiUrl.replace(/\/+$/, '');
+}
+
+export function createNativeServices(): Services {
+  return {
+    apiUrl: readApiUrl(),
+    secretStore: createNativeSecretStore(),
+    pushGateway: createSocketPushGateway(),
+  };
+}

@@ -1,0 +1,10 @@
+import type { PushGateway } from './push-gateway';
+import type { SecretStore } from './secret-store';
+
+/** Everything that an entry point hands to `createApp`. */
+export interface Services {
+  /** The server's origin, without a trailing slash. */
+  apiUrl: string;
+  secretStore: SecretStore;
+  pushGateway: PushGateway;
+}
