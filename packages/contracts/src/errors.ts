@@ -33,3 +33,6 @@ export const errorResponseSchema = z.object({
   }),
 });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+
+/** What the acknowledgement callback of a socket event receives. */
+export type SocketResult<Data = null> = { data: Data } | ErrorResponse;

@@ -1,0 +1,13 @@
+export { createServer, type RunningServer } from './create-server';
+export type { Clock } from './infra/clock';
+export { type Environment, parseConfig, readEnvironment, type ServerConfig } from './infra/config';
+export type { ServerContext } from './infra/context';
+export { connectClient } from './infra/database/connect-client';
+export { acquireTransactionLock } from './infra/database/database.queries';
+export { getErrorCode } from './infra/error-code';
+export { createLogger } from './infra/logger';
+export type { Mailer, MailMessage } from './infra/mailer';
+export type { ServerServices } from './infra/services';
+export { stopOnSignals } from './infra/shutdown';
+export { exitWithError, StartupError } from './infra/startup-error';
+export { createProductionServices } from './production-services';

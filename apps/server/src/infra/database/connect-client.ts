@@ -1,0 +1,35 @@
+import pg from 'pg';
+
+import { getErrorCode } from '../error-code';
+import { StartupError } from '../startup-error';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+function describeConnectionFailure(client: pg.Client, error: unknown): string {
+  const { host, port, user, database } = client;
+  const reason = (error instanceof Error && error.message) || getErrorCode(error);
+  if (getErrorCode(error) === '3D000') {
+    return `The database "${database}" does not exist. Create it with: createdb ${database}`;
+  }
+  if (error instanceof pg.DatabaseError && error.routine === 'InitializeSessionUserId') {
+    return `PostgreSQL has no login role "${user}". Create it with: sudo -u postgres createuser --createdb "${user}"`;
+  }
+  if (error instanceof pg.DatabaseError || reason.startsWith('SASL')) {
+    return `PostgreSQL refused role "${user}" (${reason}). Check the role and password in DATABASE_URL.`;
+  }
+  return `No PostgreSQL server answers at ${host}, port ${port} (${reason}). Start PostgreSQL 15 or later, or set DATABASE_URL.`;
+}
+
+/** Opens one connection, or throws a StartupError that names the cause and its remedy. */
+export async function connectClient(databaseUrl: string): Promise<pg.Client> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  try {
+    await client.connect();
+    return client;
+  } catch (error) {
+    throw new StartupError(describeConnectionFailure(client, error), { cause: error });
+  }
+}

@@ -1,0 +1,30 @@
+import type { Queryable } from './database';
+
+export async function pingDatabase(queryable: Queryable): Promise<void> {
+  await queryable.query('SELECT 1');
+}
+
+/** Waits for the advisory lock lockName and holds it until the connection closes. */
+export async function acquireSessionLock(client: Queryable, lockName: string): Promise<void> {
+  await client.query('SELECT pg_advisory_lock(hashtextextended($1, 0))', [lockName]);
+}
+
+/** Waits for the advisory lock lockName and holds it until the transaction ends. */
+export async function acquireTransactionLock(
+  transaction: Queryable,
+  lockName: string,
+): Promise<void> {
+  await transaction.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [lockName]);
+}
+
+/** Returns false, without waiting, when another transaction holds the advisory lock lockName. */
+export async function tryTransactionLock(
+  transaction: Queryable,
+  lockName: string,
+): Promise<boolean> {
+  const { rowCount } = await transaction.query(
+    'SELECT WHERE pg_try_advisory_xact_lock(hashtextextended($1, 0))',
+    [lockName],
+  );
+  return rowCount === 1;
+}

@@ -1,0 +1,46 @@
+import { createHash } from 'node:crypto';
+
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
+import { ApiError } from '../api-error';
+import type { RateLimitName, RateLimitRules } from './rules';
+import type { Queryable } from '../database/database';
+
+export interface RateLimiter {
+  /** Counts one action of subject, and throws `rate_limited` past the rule's maxCount. */
+  consume(name: RateLimitName, subject: string): Promise<void>;
+}
+
+export function createRateLimiter(pool: Queryable, rules: Partial<RateLimitRules>): RateLimiter {
+  const limiterByName = new Map(
+    Object.entries(rules).map(([name, rule], index) => [
+      name,
+      new RateLimiterPostgres({
+        storeClient: pool,
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        // The limiters share one table, so one of them deletes the expired rows of all.
+        clearExpiredByTimeout: index === 0,
+        keyPrefix: name,
+        points: rule.maxCount,
+        duration: rule.windowSeconds,
+      }),
+    ]),
+  );
+
+  return {
+    async consume(name, subject) {
+      // Hashing keeps e-mail addresses, client addresses and user ids out of the table.
+      const key = createHash('sha256').update(subject).digest('base64url');
+      try {
+        await limiterByName.get(name)?.consume(key);
+      } catch (rejection) {
+        if (!(rejection instanceof RateLimiterRes)) throw rejection;
+        const retryAfterSeconds = Math.max(1, Math.ceil(rejection.msBeforeNext / 1000));
+        const message = `Too many requests. Try again in ${retryAfterSeconds} seconds.`;
+        throw new ApiError('rate_limited', message, { retryAfterSeconds });
+      }
+    },
+  };
+}

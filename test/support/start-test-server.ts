@@ -1,0 +1,118 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import {
+  acquireTransactionLock,
+  createProductionServices,
+  createServer,
+  type Environment,
+  parseConfig,
+  readEnvironment,
+  type ServerServices,
+} from '@riffcue/server';
+
+import { findFreePort } from './free-port';
+import { createTestDatabase } from './test-database';
+import { waitUntil } from './wait-until';
+import { createApiClient } from '../../dev/api-client';
+import { createFakeMailer } from '../../dev/server/fake-mailer';
+import { LOOPBACK_ORIGIN_PATTERN } from '../../dev/server/start-dev-server';
+
+export interface TestServerOptions {
+  services?: Partial<ServerServices>;
+  /** With DATABASE_URL, the server shares that database and does not drop it. */
+  environment?: Environment;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Returns a clock that runs in real time, plus an offset that the test advances. */
+function createTestClock() {
+  let offsetMs = 0;
+  return {
+    now: () => new Date(Date.now() + offsetMs),
+    advanceBy(durationMs: number) {
+      offsetMs += durationMs;
+    },
+  };
+}
+
+/** Starts the real server in this process, with its own database and storage directory. */
+export async function startTestServer({ services, environment }: TestServerOptions = {}) {
+  const database = environment?.DATABASE_URL ? undefined : await createTestDatabase();
+  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'riffcue-test-'));
+  const port = environment?.PORT ?? String(await findFreePort());
+  const config = parseConfig({
+    DATABASE_URL: database?.url,
+    DATABASE_POOL_SIZE: '4',
+    PORT: port,
+    PUBLIC_URL: `http://127.0.0.1:${port}`,
+    STORAGE_URL: pathToFileURL(storageDirectory).href,
+    SIGNING_SECRET: 'riffcue-test-signing-secret-0123456789',
+    SERVER_ROLES: 'api,worker',
+    FFMPEG_PATH: readEnvironment().FFMPEG_PATH,
+    LOG_LEVEL: process.env.TEST_LOG_LEVEL ?? 'error',
+    ...environment,
+  });
+  const clock = createTestClock();
+  const mailer = createFakeMailer();
+
+  async function removeData() {
+    await database?.drop();
+    await rm(storageDirectory, { recursive: true, force: true });
+  }
+
+  const server = await createServer(config, {
+    ...createProductionServices(config),
+    clock,
+    mailer,
+    rateLimitRules: {},
+    corsOrigins: [LOOPBACK_ORIGIN_PATTERN],
+    ...services,
+  }).catch(async (error) => {
+    await removeData();
+    throw error;
+  });
+
+  async function queryRows(sql: string, values?: unknown[]) {
+    return (await server.context.database.write.query(sql, values)).rows;
+  }
+
+  return {
+    ...server,
+    clock,
+    mailer,
+    storageDirectory,
+    guest: createApiClient(server.url),
+    queryRows,
+
+    /** Runs a recurring job now, after any run that is in progress. */
+    async runRecurringJob(name: string) {
+      const jobs = server.modules.flatMap((module) => module.recurringJobs ?? []);
+      const job = jobs.find((candidate) => candidate.name === name);
+      if (!job) throw new Error(`No recurring job has the name ${name}`);
+      await server.context.database.runTransaction(async (transaction) => {
+        await acquireTransactionLock(transaction, name);
+        await job.run();
+      });
+    },
+
+    /** Waits until no job is running or due. */
+    async waitForJobs() {
+      await waitUntil('the job queue is idle', async () => {
+        const rows = await queryRows(
+          `SELECT FROM graphile_worker.jobs
+           WHERE locked_at IS NOT NULL OR (run_at <= now() AND attempts < max_attempts)`,
+        );
+        return rows.length === 0;
+      });
+    },
+
+    async stop() {
+      await server.stop();
+      await removeData();
+    },
+  };
+}
