@@ -1,0 +1,19 @@
+import { useCallback, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Returns a view's size, 0 by 0 until measured, and the `onLayout` handler that measures it. */
+export function useLayoutSize(): [Size, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  const onLayout = useCallback((event: LayoutChangeEvent) => {
+    const { width, height } = event.nativeEvent.layout;
+    // In a browser, a covered screen measures 0 by 0.
+    if (width === 0 && height === 0) return;
+    setSize((size) => (size.width === width && size.height === height ? size : { width, height }));
+  }, []);
+  return [size, onLayout];
+}
