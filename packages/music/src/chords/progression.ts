@@ -1,0 +1,94 @@
+import { splitSourceLines } from '../source-lines';
+import { parseChordSymbol } from './chord-symbol';
+
+const REPEAT_PATTERN = /^\(?(?:[x×](\d{1,2})|(\d{1,2})[x×])\)?$/i;
+/** Beat marks, simile marks and "no chord". */
+const FILLER_PATTERN = /^(?:[^A-Za-z\d\u00c0-\u1fff\u3040-\ud7ff]+|\(?N\.?C\.?\)?)$/;
+const SECTION_LABEL_PATTERN = /^\s*(?:\[([^\]]*)\]|([A-Za-z][\w -]*):(?!\|))/;
+/** Commas separate chords, except inside a suffix such as `7(9,13)`. */
+const TOKEN_PATTERN = /(?:[^\s|,;>→]|,(?=[#b]?\d+[,)]))+/g;
+
+export interface ChordToken {
+  column: number;
+  text: string;
+  /** The stored symbol, or null when text is not a chord. */
+  symbol: string | null;
+}
+
+export interface Progression {
+  chords: string[];
+  /** Words that stand among chords but are not chords. */
+  invalidTokens: string[];
+}
+
+/** Parses a chord that a chord sheet may have bracketed or footnoted, such as `(Am)` or `G*`. */
+function parseDecoratedChord(text: string): string | null {
+  const bareText = text.replace(/^[([:]+/, '').replace(/[\]*~.:]{1,8}$/, '');
+  const chord = parseChordSymbol(bareText) ?? parseChordSymbol(bareText.replace(/\)$/, ''));
+  return chord?.symbol ?? null;
+}
+
+/** Splits line into words, leaving out a leading section label, bar lines and beat marks. */
+function tokenizeLine(line: string): ChordToken[] {
+  const content = line
+    .replace(SECTION_LABEL_PATTERN, (label) =>
+      parseDecoratedChord(label.trim().split(' ')[0] ?? '') ? label : ' '.repeat(label.length),
+    )
+    .replace(/[-–—](?=[A-H]|[a-g](?!dd))/g, ' ');
+  return [...content.matchAll(TOKEN_PATTERN)]
+    .filter(([text]) => !FILLER_PATTERN.test(text))
+    .map(({ 0: text, index }) => ({ column: index, text, symbol: parseDecoratedChord(text) }));
+}
+
+function isInvalidToken({ text, symbol }: ChordToken): boolean {
+  return symbol === null && !REPEAT_PATTERN.test(text);
+}
+
+/** Returns the tokens of a line of capitalized chord names, or null for any other line. */
+export function parseChordLine(line: string): ChordToken[] | null {
+  const tokens = tokenizeLine(line);
+  const hasCapitalizedChord = tokens.some(({ text, symbol }) => symbol && /^\W*[A-G]/.test(text));
+  return hasCapitalizedChord &&
+    !tokens.some(isInvalidToken) &&
+    !/--|[–—]{2}/.test(line.replace(/\s-+\s/g, ''))
+    ? tokens
+    : null;
+}
+
+/** Lists the chords of one line; `x2` repeats those since the previous repeat mark. */
+function expandRepeats(tokens: readonly ChordToken[]): string[] {
+  const chords: string[] = [];
+  let sectionStartIndex = 0;
+  for (const { text, symbol } of tokens) {
+    if (symbol !== null) chords.push(symbol);
+    const repeatMatch = REPEAT_PATTERN.exec(text);
+    if (!repeatMatch) continue;
+    const section = chords.slice(sectionStartIndex);
+    const playCount = Number(repeatMatch[1] ?? repeatMatch[2]);
+    for (let playIndex = 1; playIndex < playCount; playIndex += 1) chords.push(...section);
+    sectionStartIndex = chords.length;
+  }
+  return chords;
+}
+
+/** Reads a typed progression, or a pasted chord sheet, whose lyrics and headings are skipped. */
+export function parseProgression(text: string): Progression {
+  const lines = splitSourceLines(text).map((line) => {
+    const inlineChords = line.match(/\[[^\][\s]+\]/g)?.filter(parseDecoratedChord) ?? [];
+    return tokenizeLine(inlineChords.length > 0 ? inlineChords.join(' ') : line);
+  });
+  const chordLines = lines.filter((tokens) => {
+    const wordCount = tokens.filter(
+      (token) => isInvalidToken(token) && !/^[A-H](?:m?$|m?[#\d/])/.test(token.text),
+    ).length;
+    return wordCount * 2 < tokens.length;
+  });
+  const sourceLines = chordLines.length > 0 ? chordLines : lines;
+  return {
+    chords: sourceLines.flatMap(expandRepeats),
+    invalidTokens: sourceLines
+      .flat()
+      .filter(isInvalidToken)
+      .map((token) => token.text),
+  };
+}

@@ -1,0 +1,59 @@
+import type { PositionedNote } from './row-notes';
+import type { TabBar, TabNote } from './tab-types';
+
+/** A bar in the columns of its staff's grid. */
+export type GridBar = Omit<TabBar, 'firstEventIndex' | 'eventCount'>;
+
+function readColumn(rows: readonly string[], column: number): string {
+  return rows.map((row) => row.charAt(column)).join('');
+}
+
+/** Returns one character for each column: `|` for a bar line, a space for a gap, or else `-`. */
+function classifyColumns(rows: readonly string[]): string {
+  return Array.from({ length: rows[0]?.length ?? 0 }, (_, column) => {
+    const countRows = (character: string): number =>
+      rows.filter((row) => row[column] === character).length;
+    if (countRows('|') * 2 > rows.length) return '|';
+    return countRows(' ') === rows.length ? ' ' : '-';
+  }).join('');
+}
+
+export function findGridBars(rows: readonly string[], isDrums: boolean): GridBar[] {
+  const repeatDotPattern = isDrums ? /[*:]/ : /[*:o•]/;
+  return [...classifyColumns(rows).matchAll(/-(?:[ -]*-)?/g)].flatMap(({ 0: span, index }) => {
+    const endColumn = index + span.length;
+    // The dash between two double bars, as in `||-||`, is not a bar.
+    if (span.length === 1 && !/\w/.test(readColumn(rows, index))) return [];
+    // A digit that replaces part of a closing double bar is a repeat count.
+    const repeatDigit = /\d/.exec(readColumn(rows, endColumn))?.[0];
+    return {
+      startColumn: index,
+      endColumn,
+      hasRepeatStart: repeatDotPattern.test(readColumn(rows, index)),
+      hasRepeatEnd:
+        repeatDigit !== undefined || repeatDotPattern.test(readColumn(rows, endColumn - 1)),
+      repeatCount: repeatDigit === undefined ? null : Number(repeatDigit),
+    };
+  });
+}
+
+/** Groups notes by column. A one-digit fret under either digit of a two-digit fret joins it. */
+export function groupSimultaneousNotes(
+  positionedNotes: readonly PositionedNote[],
+): { column: number; notes: TabNote[] }[] {
+  const groups: { column: number; notes: TabNote[] }[] = [];
+  for (const { column, note } of [...positionedNotes].sort(
+    (left, right) => left.column - right.column,
+  )) {
+    const group = groups[groups.length - 1];
+    const isRightAligned =
+      group?.column === column - 1 &&
+      note.text.length === 1 &&
+      group.notes.some(({ text }) => text.length === 2) &&
+      group.notes.every(({ stringIndex }) => stringIndex !== note.stringIndex);
+    if (group && (group.column === column || isRightAligned)) group.notes.push(note);
+    else groups.push({ column, notes: [note] });
+  }
+  for (const { notes } of groups) notes.sort((left, right) => left.stringIndex - right.stringIndex);
+  return groups;
+}

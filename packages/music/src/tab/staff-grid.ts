@@ -1,0 +1,71 @@
+import { findMinimumBy } from '../collections';
+import type { StaffRow } from './staff-row';
+
+/** The hyphens that one em dash and one en dash stand for. */
+interface DashWidths {
+  em: number;
+  en: number;
+}
+const TYPED_DASHES = { em: 1, en: 1 };
+const PHONE_DASHES = { em: 2, en: 1 };
+const BLOG_DASHES = { em: 3, en: 2 };
+const WORD_PROCESSOR_DASHES = { em: 2, en: 2 };
+
+export interface StaffGrid {
+  /** Rows of equal length in which simultaneous notes share a column. */
+  rows: string[];
+  /** The column of the source lines at which the grid starts. */
+  sourceColumn: number;
+}
+
+function expandDashes(row: string, { em, en }: DashWidths): string {
+  return row.replace(/—/g, '-'.repeat(em)).replace(/–/g, '-'.repeat(en));
+}
+
+/** Undoes smart punctuation, with the dash widths that give the most rows the same length. */
+function restoreHyphens(rows: string[]): string[] {
+  const content = rows.join('\n');
+  if (!/[–—]/.test(content)) return rows;
+  const collapsedWidths = content.includes('–')
+    ? [BLOG_DASHES, WORD_PROCESSOR_DASHES, PHONE_DASHES]
+    : [PHONE_DASHES, BLOG_DASHES];
+  // Smart punctuation leaves single hyphens but no pair; that evidence breaks a tie.
+  const isCollapsed = content.includes('-') && !content.includes('--');
+  const candidates = (
+    isCollapsed ? [...collapsedWidths, TYPED_DASHES] : [TYPED_DASHES, ...collapsedWidths]
+  ).map((widths) => rows.map((row) => expandDashes(row, widths)));
+  return (
+    findMinimumBy(candidates, (candidate) => new Set(candidate.map((row) => row.length)).size) ??
+    rows
+  );
+}
+
+function padToLongest(texts: string[]): string[] {
+  const width = Math.max(...texts.map((text) => text.length));
+  return texts.map((text) => text.padEnd(width, '-'));
+}
+
+/** Pads each bar separately, so that a missing dash does not shift the bars after it. */
+function alignBarLines(rows: string[]): string[] {
+  const segmentsByRow = rows.map((row) => row.split('|'));
+  const [firstSegments = []] = segmentsByRow;
+  if (segmentsByRow.some((segments) => segments.length !== firstSegments.length)) return rows;
+  const paddedColumns = firstSegments.map((_, segmentIndex) =>
+    padToLongest(segmentsByRow.map((segments) => segments[segmentIndex] ?? '')),
+  );
+  return rows.map((_, rowIndex) => paddedColumns.map((column) => column[rowIndex]).join('|'));
+}
+
+/** Aligns rows on their opening bar lines or, without those, on their labels. */
+export function createStaffGrid(staffRows: readonly StaffRow[]): StaffGrid {
+  const hasOpeningBar = staffRows.every(({ body }) => /^ *[:–—-]?\|/.test(body));
+  const rows = staffRows.map(({ label, body }) =>
+    hasOpeningBar ? body.slice(body.indexOf('|')) : ' '.repeat(label.length) + body,
+  );
+  // The first row is the one that trimming or markup may have shifted.
+  const { indent = 0, label = '', body = '' } = staffRows[1] ?? staffRows[0] ?? {};
+  return {
+    rows: padToLongest(alignBarLines(restoreHyphens(rows))),
+    sourceColumn: indent + (hasOpeningBar ? label.length + body.indexOf('|') : 0),
+  };
+}

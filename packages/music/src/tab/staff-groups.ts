@@ -1,0 +1,118 @@
+import { countMatches } from '../collections';
+import { isNoteLabel, parseStaffRow, type StaffRow } from './staff-row';
+import type { TabStaff } from './tab-types';
+import { isTrebleFirst, MAX_STRING_COUNT, MIN_STRING_COUNT } from '../instruments/string-notes';
+
+const MAX_DRUM_ROW_COUNT = 12;
+/** Most common first. */
+const STAFF_SIZES = [6, 4, 5, 7, 8, 3];
+const STANDARD_LABELS = ['EBGDAE', 'EBGDAD', 'GDAE', 'AECG'];
+
+export interface StaffGroup {
+  kind: TabStaff['kind'];
+  /** In stringIndex order. */
+  rows: StaffRow[];
+  firstLineIndex: number;
+  lastLineIndex: number;
+}
+
+/** Groups rows on consecutive lines, and single rows that one blank line separates. */
+function groupAdjacentRows(lines: readonly string[]): StaffRow[][] {
+  const rows = lines.map(parseStaffRow);
+  const isSingleRow = (index: number): boolean =>
+    Boolean(rows[index]) && !rows[index - 1] && !rows[index + 1];
+  const groups: StaffRow[][] = [];
+  rows.forEach((row, index) => {
+    if (!row) return;
+    const isDoubleSpaced = lines[index - 1] === '' && isSingleRow(index) && isSingleRow(index - 2);
+    if (rows[index - 1] || isDoubleSpaced) groups[groups.length - 1]?.push(row);
+    else groups.push([row]);
+  });
+  return groups;
+}
+
+/** Splits rows at the rules and repeat brackets that touch a staff without being part of it. */
+function splitAtForeignRows(rows: StaffRow[]): StaffRow[][] {
+  const isMajority = (matches: (row: StaffRow) => boolean): boolean =>
+    rows.filter(matches).length * 2 > rows.length;
+  const isLabelled = isMajority((row) => row.label !== '');
+  const hasBarLines = isMajority((row) => row.body.includes('|'));
+  const groups: StaffRow[][] = [[]];
+  rows.forEach((row, index) => {
+    const isForeign =
+      row.label === '' &&
+      (isLabelled || (row.hasWords && index === 0) || (hasBarLines && !row.body.includes('|')));
+    if (isForeign) groups.push([]);
+    else groups[groups.length - 1]?.push(row);
+  });
+  return groups;
+}
+
+/** Splits staves that follow each other without a blank line. */
+function splitStackedStaves(rows: StaffRow[]): StaffRow[][] {
+  if (rows[0]?.label === '' && rows.length <= MAX_STRING_COUNT) return [rows];
+  const isPeriod = (size: number): boolean =>
+    size < rows.length &&
+    rows.length % size === 0 &&
+    rows.every((row, index) => row.label === rows[index % size]?.label);
+  const periods = STAFF_SIZES.filter(isPeriod).filter(
+    (size) => size >= MIN_STRING_COUNT || !rows.every((row) => isNoteLabel(row.label)),
+  );
+  const size = rows[0]?.label === '' ? periods[0] : periods.sort()[0];
+  if (size === undefined) return [rows];
+  return Array.from({ length: rows.length / size }, (_, index) =>
+    rows.slice(index * size, (index + 1) * size),
+  );
+}
+
+function classifyRows(rows: readonly StaffRow[]): StaffGroup['kind'] | null {
+  if (rows.filter((row) => row.hasWords).length * 2 >= rows.length) return null;
+  const content = rows.map((row) => row.body).join('\n');
+  const digitCount = countMatches(content, /\d/g);
+  const hitCount = countMatches(content, /[xo]/gi);
+  const hasStringCount = rows.length >= MIN_STRING_COUNT && rows.length <= MAX_STRING_COUNT;
+  const hasDrumLabel = rows.some(({ label }) => !/^(?:[A-Ha-h][#b]?)?\d?$/.test(label));
+  const isDrums =
+    rows.every((row) => row.label !== '') &&
+    (hasDrumLabel || !hasStringCount) &&
+    (hitCount > digitCount || (hasDrumLabel && digitCount === 0 && rows.length > 1));
+  if (isDrums) return rows.length <= MAX_DRUM_ROW_COUNT ? 'drums' : null;
+  return hasStringCount ? 'strings' : null;
+}
+
+/** Removes an empty row that repeats its neighbour's label in an otherwise standard staff. */
+function removeDuplicatedString(rows: StaffRow[]): StaffRow[] {
+  for (const [index, row] of rows.entries()) {
+    const isDuplicate = [rows[index - 1]?.label, rows[index + 1]?.label].includes(row.label);
+    if (!isDuplicate || /[\dx]/i.test(row.body)) continue;
+    const otherRows = rows.filter((otherRow) => otherRow !== row);
+    const labels = otherRows.map(({ label }) => label.toUpperCase()).join('');
+    if (STANDARD_LABELS.includes(labels)) return otherRows;
+  }
+  return rows;
+}
+
+function orderStrings(rows: StaffRow[]): StaffRow[] {
+  const labels = rows.map((row) => row.label);
+  const isBassOnTop =
+    labels.every(isNoteLabel) && !isTrebleFirst(labels) && isTrebleFirst([...labels].reverse());
+  return isBassOnTop ? [...rows].reverse() : rows;
+}
+
+/** Finds the staves among lines, in written order. */
+export function findStaffGroups(lines: readonly string[]): StaffGroup[] {
+  return groupAdjacentRows(lines)
+    .flatMap(splitAtForeignRows)
+    .flatMap(splitStackedStaves)
+    .flatMap((rows) => {
+      const kind = classifyRows(rows);
+      if (kind === null) return [];
+      const lineIndexes = rows.map((row) => row.lineIndex);
+      return {
+        kind,
+        rows: kind === 'strings' ? orderStrings(removeDuplicatedString(rows)) : rows,
+        firstLineIndex: Math.min(...lineIndexes),
+        lastLineIndex: Math.max(...lineIndexes),
+      };
+    });
+}

@@ -1,0 +1,86 @@
+import { countMatches } from '../collections';
+import { normalizeAccidentals } from '../pitch';
+
+/** A note name with an optional octave, a drum abbreviation, or a string number before a bar. */
+const LABEL_PATTERN =
+  /^(?:[A-Ga-g][#b]?\d?(?= *[|:[])|[A-Za-z]{1,2}\d(?= *[|:])|[A-Za-z][A-Za-z -]{0,6}[A-Za-z](?= *\|)|\d(?= *\|)|[A-Ga-g][#b]?(?=[ \d–—-])|[A-Za-z]{1,3}(?=[ |:–—-]))/;
+const DASH_PATTERN = /[–—-]/g;
+/** A chord written as its frets, such as `x-3-2-0-1-0`. */
+const CHORD_FRETS_PATTERN = /^ *(?:[x\d]{1,2}-){3,6}[x\d]{1,2}$/i;
+const WORD_PATTERN = /[a-z]{3,}/gi;
+
+export interface StaffRow {
+  lineIndex: number;
+  label: string;
+  /** The column of the label, or of body when there is no label. */
+  indent: number;
+  /** The row after its label, with words replaced by dashes. */
+  body: string;
+  /** Text to the right of the row, such as `x2`. */
+  comment: string;
+  hasWords: boolean;
+}
+
+export function isNoteLabel(label: string): boolean {
+  return /^[A-Ga-g][#b]?$/.test(label);
+}
+
+function splitComment(text: string): { body: string; comment: string } {
+  const lastBarIndex = text.lastIndexOf('|');
+  const tail = text.slice(lastBarIndex + 1);
+  const isClosed = /[^\s|]/.test(text.slice(0, Math.max(0, lastBarIndex - 1)));
+  const commentStart =
+    isClosed && /^\(?(?:[x×]\d+|\d+[x×])\)?$/i.test(tail)
+      ? 0
+      : tail.search(isClosed ? / (?! *[–—-]{2})/ : /(?<=[^\s:]) (?! *[–—-]{2})/);
+  if (commentStart < 0) return { body: text, comment: '' };
+  const bodyLength = lastBarIndex + 1 + commentStart;
+  return { body: text.slice(0, bodyLength), comment: text.slice(bodyLength).trim() };
+}
+
+/** Technique letters and drum hits include none of these vowels. */
+function maskWords(body: string): string {
+  return body.replace(WORD_PATTERN, (letters) =>
+    /[aeiu]/i.test(letters.replace('full', '')) ? '-'.repeat(letters.length) : letters,
+  );
+}
+
+function isStaffBody(body: string, hasLabel: boolean): boolean {
+  const content = body.trim();
+  if (CHORD_FRETS_PATTERN.test(body.replace(/^:/, ''))) return false;
+  if (countMatches(content, / /g) > content.length * 0.3) return false;
+  const dashCount = countMatches(content, DASH_PATTERN);
+  const isDenseRow = content.startsWith('|') && (hasLabel || /^\|[\dxhp|/\\-]+\|$/.test(content));
+  return (
+    (dashCount >= 2 && dashCount >= content.length * 0.15) || (isDenseRow && content.length > 3)
+  );
+}
+
+function findLabel(text: string): string {
+  const label = LABEL_PATTERN.exec(text)?.[0] ?? '';
+  // An unlabelled row may start with mutes or drum hits.
+  return /^[xo-]+$/i.test(label) || label.includes('--')
+    ? (/^[A-Ga-g](?=-)/.exec(text)?.[0] ?? '')
+    : label;
+}
+
+/** Returns line as a candidate row of a staff, or null when it is ordinary text. */
+export function parseStaffRow(line: string, lineIndex: number): StaffRow | null {
+  const text = normalizeAccidentals(line.trimStart())
+    .replace(/[‐‑‒−―─]/g, '-')
+    .replace(/[│¦｜]/g, '|')
+    .replace(/…/g, '...');
+  const label = findLabel(text);
+  const { body, comment } = splitComment(text.slice(label.length));
+  const isPalmMuteOrEnding = /^(?:P\.?M|\d\.)/i.test(text);
+  if (isPalmMuteOrEnding || !isStaffBody(body, label !== '')) return null;
+  const maskedBody = maskWords(body);
+  return {
+    lineIndex,
+    label,
+    indent: line.length - line.trimStart().length,
+    body: maskedBody.replace(/^( *)(?::(?!\|)|\[(?!\d+\]))/, '$1|'),
+    comment,
+    hasWords: maskedBody !== body,
+  };
+}
