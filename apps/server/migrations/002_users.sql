@@ -25,6 +25,7 @@ CREATE TABLE users (
     num_nulls(handle, display_name, skill_level, instruments[1]) IN (0, 4)
   )
 );
+CREATE INDEX users_skill_level_idx ON users (skill_level, created_at);
 CREATE INDEX users_search_document_idx ON users USING gin (search_document) WITH (fastupdate = off);
 
 CREATE TABLE gear_items (

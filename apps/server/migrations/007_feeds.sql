@@ -1,5 +1,9 @@
 -- Up Migration
 
+CREATE INDEX posts_recent_idx ON posts (published_at, id) INCLUDE (author_id);
+-- A profile's grid sorts by created_at, which does not change when a post is published.
+CREATE INDEX posts_profile_idx ON posts (author_id, created_at, id);
+
 -- The order in which one pagination of Discover returns posts. Unlogged, because losing a row only
 -- ends that pagination.
 CREATE UNLOGGED TABLE discover_snapshots (
