@@ -13,6 +13,7 @@ import {
 import { createPageSchema, idParamsSchema, idSchema, timestampSchema } from './primitives';
 import { createMultilineSchema, createSingleLineSchema } from './text';
 
+export const HANDLE_TAKEN_MESSAGE = 'Handle taken';
 const HANDLE_LENGTH_MESSAGE = `Use ${MIN_HANDLE_LENGTH} to ${MAX_HANDLE_LENGTH} characters`;
 
 /** Accepts the leading `@`, capital letter and trailing space that phone keyboards add. */

@@ -53,3 +53,12 @@ export function buildPage<Row, Item>(
     nextCursor: lastRow === undefined ? null : encodeCursor(getCursorValue(lastRow)),
   };
 }
+
+/** Builds a page of ids from rows that are their own cursors. */
+export function buildIdPage(rows: TimeCursor[]): Page<string> {
+  return buildPage(
+    rows,
+    (row) => row.id,
+    (row) => row,
+  );
+}
