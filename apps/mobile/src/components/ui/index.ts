@@ -24,6 +24,7 @@ export { ProgressBar } from './ProgressBar';
 export { RailButton } from './RailButton';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
+export { SearchField } from './SearchField';
 export { SectionLabel } from './SectionLabel';
 export { SettingsGroup, SettingsRow } from './SettingsRow';
 export { Sheet } from './Sheet';

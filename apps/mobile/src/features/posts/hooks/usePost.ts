@@ -1,0 +1,40 @@
+import type { Post } from '@riffcue/contracts';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { hasErrorCode, queryClient, useApiQuery } from '@/api';
+
+import { findCachedPost, removeCachedPost } from '../api/entity-cache';
+
+const STATUS_POLL_INTERVAL_MS = 2_000;
+
+/** Returns the `refetchInterval` of a query that holds posts: it polls until none is in progress. */
+export function getStatusPollInterval(posts: readonly Post[]): number | false {
+  const isInProgress = posts.some(
+    ({ status }) => status === 'uploading' || status === 'processing',
+  );
+  return isInProgress && STATUS_POLL_INTERVAL_MS;
+}
+
+/** Starts from any cached copy of the post. A deleted post has no data and a `not_found` error. */
+export function usePost(postId: string): UseQueryResult<{ post: Post }> {
+  const query = useApiQuery(
+    'getPost',
+    { params: { id: postId } },
+    {
+      initialData: () => {
+        const post = findCachedPost(queryClient, postId);
+        return post && { post };
+      },
+      refetchOnMount: 'always',
+      refetchInterval: ({ state }) => getStatusPollInterval(state.data ? [state.data.post] : []),
+    },
+  );
+
+  const isDeleted = hasErrorCode(query.error, 'not_found');
+  useEffect(() => {
+    if (isDeleted) removeCachedPost(queryClient, postId);
+  }, [isDeleted, postId]);
+
+  return query;
+}

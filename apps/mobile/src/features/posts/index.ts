@@ -1,0 +1,9 @@
+export {
+  removeCachedPost,
+  removeCachedUser,
+  updateCachedPost,
+  updateCachedUser,
+} from './api/entity-cache';
+export { sharePost, shareUser } from './api/share-link';
+export { PostGrid, PostGridSkeleton } from './components/PostGrid';
+export { getStatusPollInterval, usePost } from './hooks/usePost';
