@@ -14,9 +14,9 @@ export async function openContext(
 ): Promise<{ context: ServerContext; closeContext(): Promise<void> }> {
   await migrateDatabase(config.databaseUrl, services.logger);
   const database = createDatabase(config, services.logger);
-  const socketServer = createSocketServer(database, services.logger);
+  const socketServer = await createSocketServer(database, services.logger);
   const rateLimiter = createRateLimiter(database.write, services.rateLimitRules);
-  const mediaUrlSigner = createMediaUrlSigner(config);
+  const mediaUrlSigner = createMediaUrlSigner(config, () => services.clock.now().getTime());
   return {
     context: { ...services, config, database, io: socketServer.io, mediaUrlSigner, rateLimiter },
     async closeContext() {
