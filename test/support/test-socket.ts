@@ -36,3 +36,8 @@ export function waitForSocketEvent<Event extends keyof ServerToClientEvents>(
     });
   });
 }
+
+/** Resolves with the reason. Call it before the action that disconnects socket. */
+export function waitForDisconnect(socket: Socket) {
+  return new Promise<string>((resolve) => socket.once('disconnect', resolve));
+}

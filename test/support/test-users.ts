@@ -36,3 +36,12 @@ export async function createTestUser(server: { url: string }, profile: Partial<P
   });
   return { ...account, handle: user.handle, displayName: user.displayName, gear: user.gear };
 }
+
+/** Opens another session of an account, as a second device would. */
+export async function signInAgain(
+  server: { url: string },
+  { email, password }: { email: string; password: string },
+) {
+  const { token } = await createApiClient(server.url).signIn({ body: { email, password } });
+  return { token, api: createApiClient(server.url, token) };
+}

@@ -5,8 +5,8 @@ CREATE TABLE sessions (
   created_at timestamptz NOT NULL DEFAULT now(),
   expires_at timestamptz NOT NULL
 );
-CREATE INDEX sessions_user_id_index ON sessions (user_id);
-CREATE INDEX sessions_expires_at_index ON sessions (expires_at);
+CREATE INDEX sessions_user_id_idx ON sessions (user_id);
+CREATE INDEX sessions_expires_at_idx ON sessions (expires_at);
 
 CREATE TABLE password_resets (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,

@@ -2,12 +2,14 @@ import type { ServerContext } from './infra/context';
 import type { ServerModule } from './infra/server-module';
 import { createAuthModule } from './modules/auth';
 import { createGearModule } from './modules/gear';
+import { createNotificationsModule } from './modules/notifications';
 import { createShareModule } from './modules/share';
 import { createUsersModule } from './modules/users';
 
 export const MODULE_FACTORIES: ((context: ServerContext) => ServerModule)[] = [
   // Modules start in this order and stop in the reverse order.
   createAuthModule,
+  createNotificationsModule,
   createUsersModule,
   createGearModule,
   createShareModule,

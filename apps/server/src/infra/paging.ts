@@ -62,3 +62,12 @@ export function buildIdPage(rows: TimeCursor[]): Page<string> {
     (row) => row,
   );
 }
+
+/** Builds a page of rows that are sorted by createdAt and id, newest first. */
+export function buildTimePage<Row extends TimeCursor>(rows: Row[]): Page<Row> {
+  return buildPage(
+    rows,
+    (row) => row,
+    ({ createdAt, id }) => ({ createdAt, id }),
+  );
+}

@@ -31,7 +31,7 @@ interface JobHandlerOptions<Payload> {
   /** Must be idempotent: a job runs again when its worker dies. */
   run(payload: Payload, attempt: JobAttempt): Promise<unknown>;
   /** Without it a job is attempted 25 times, with exponential backoff. */
-  retryLimit?: { maxAttemptCount: number; onExhausted(payload: Payload): Promise<unknown> };
+  retryLimit?: { maxAttemptCount: number; onExhausted?(payload: Payload): Promise<unknown> };
 }
 
 export interface RecurringJob {
@@ -77,7 +77,7 @@ export function createJobHandler<Payload>(
           attempt.logger.error({ error }, 'Job reached maxAttemptCount');
         }
       }
-      await retryLimit?.onExhausted(payload);
+      await retryLimit?.onExhausted?.(payload);
     },
   };
 }

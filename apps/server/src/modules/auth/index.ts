@@ -1,4 +1,5 @@
 import { createAuthRoutes } from './auth.routes';
+import { createResetCodeJobHandler } from './password-reset.service';
 import { revokeExpiredSessions } from './sessions.service';
 import { MINUTE_MS } from '../../infra/clock';
 import type { ServerContext } from '../../infra/context';
@@ -9,6 +10,7 @@ export { authenticateSession } from './sessions.service';
 export function createAuthModule(context: ServerContext): ServerModule {
   return {
     routes: createAuthRoutes(context),
+    jobHandlers: [createResetCodeJobHandler(context)],
     recurringJobs: [
       { name: 'expire_sessions', intervalMs: MINUTE_MS, run: () => revokeExpiredSessions(context) },
     ],
