@@ -1,6 +1,7 @@
 import type { ServerContext } from './infra/context';
 import type { ServerModule } from './infra/server-module';
 import { createAuthModule } from './modules/auth';
+import { createFollowsModule } from './modules/follows';
 import { createGearModule } from './modules/gear';
 import { createNotificationsModule } from './modules/notifications';
 import { createShareModule } from './modules/share';
@@ -13,4 +14,5 @@ export const MODULE_FACTORIES: ((context: ServerContext) => ServerModule)[] = [
   createUsersModule,
   createGearModule,
   createShareModule,
+  createFollowsModule,
 ];
