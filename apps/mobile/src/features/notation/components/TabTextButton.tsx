@@ -1,0 +1,54 @@
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import FileText from 'lucide-react-native/icons/file-text';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { Button, IconButton, Sheet, showToast, Text } from '@/components/ui';
+
+async function copyTabText(tabText: string): Promise<void> {
+  const isCopied = await setStringAsync(tabText).catch(() => false);
+  if (isCopied) showToast('Tab copied', 'success');
+  else showToast("Couldn't copy the tab", 'error');
+}
+
+/** Opens the tab as its author typed it. */
+export function TabTextButton({ tabText }: { tabText: string }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={FileText}
+        iconSize={18}
+        label="Original text"
+        variant="ghost"
+        color="muted-foreground"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isOpen={isOpen} title="Original text" onClose={() => setIsOpen(false)}>
+        <View className="gap-3">
+          <Button
+            label="Copy tab"
+            icon={Copy}
+            variant="secondary"
+            size="medium"
+            onPress={() => copyTabText(tabText)}
+          />
+          <View className="overflow-hidden rounded-card border border-border bg-card">
+            <ScrollView horizontal tabIndex={0}>
+              <Text
+                selectable
+                variant="mono"
+                className="p-3"
+                style={{ fontVariant: ['no-contextual'] }}
+              >
+                {tabText}
+              </Text>
+            </ScrollView>
+          </View>
+        </View>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { TabNote, TabStaff } from '@riffcue/music';
+
+import type { StaffSegment } from './staff-segments';
+
+export const ANNOTATION_HEIGHT = 16;
+const TECHNIQUE_LABEL_HEIGHT = 10;
+const LABELLED_TECHNIQUES: TabNote['techniques'] = ['hammerOn', 'pullOff', 'tap', 'bend'];
+
+export const STAFF_SIZES = {
+  panel: { rowGap: 17, fontSize: 14, padding: 14 },
+  strip: { rowGap: 13, fontSize: 13, padding: 13 },
+  compactStrip: { rowGap: 10, fontSize: 11, padding: 10 },
+};
+type StaffSize = (typeof STAFF_SIZES)['panel'];
+
+export interface StaffMetrics extends StaffSize {
+  /** The y of the first string. */
+  top: number;
+  height: number;
+  labelWidth: number;
+}
+
+/** Returns the width of the column that names the rows of staff. */
+export function measureRowLabels({ rowLabels }: TabStaff): number {
+  const characterCount = Math.max(...rowLabels.map((label) => label.length));
+  return characterCount === 0 ? 0 : characterCount * 9 + 7;
+}
+
+function hasTechniqueLabels({ events, bars }: StaffSegment): boolean {
+  return (
+    bars.some((bar) => bar.repeatCount !== null) ||
+    events.some(({ notes }) =>
+      notes.some(({ techniques }) => techniques.some((name) => LABELLED_TECHNIQUES.includes(name))),
+    )
+  );
+}
+
+/** Returns the metrics that fit every one of segments. */
+export function computeStaffMetrics(
+  segments: readonly StaffSegment[],
+  size: StaffSize,
+): StaffMetrics {
+  const findMaximum = (getCount: (segment: StaffSegment) => number): number =>
+    Math.max(0, ...segments.map(getCount));
+  const measureAnnotations = (placement: 'above' | 'below'): number =>
+    ANNOTATION_HEIGHT *
+    findMaximum(
+      ({ annotations }) => annotations.filter((row) => row.placement === placement).length,
+    );
+
+  const labelHeight = segments.some(hasTechniqueLabels) ? TECHNIQUE_LABEL_HEIGHT : 0;
+  const top = measureAnnotations('above') + labelHeight + size.padding;
+  const staffHeight = size.rowGap * findMaximum(({ staff }) => staff.rowLabels.length - 1);
+  return {
+    ...size,
+    top,
+    height: top + staffHeight + size.padding + measureAnnotations('below'),
+    labelWidth: findMaximum(({ staff }) => measureRowLabels(staff)),
+  };
+}
+
+export function getRowY({ top, rowGap }: StaffMetrics, stringIndex: number): number {
+  return top + stringIndex * rowGap;
+}
