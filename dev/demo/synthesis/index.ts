@@ -1,3 +1,9 @@
-export type { DrumVoice, NoteEvent, StringVoice, Voice } from './note-event';
+export {
+  convertMidiToHz,
+  type DrumVoice,
+  type NoteEvent,
+  type StringVoice,
+  type Voice,
+} from './note-event';
 export { renderNotes } from './render-notes';
-export { createNoiseGenerator } from './signal';
+export { addSignal, createLowPassFilter, createNoiseGenerator } from './signal';
