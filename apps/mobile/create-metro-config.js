@@ -7,6 +7,7 @@ const { withNativeWind } = require('nativewind/metro');
 exports.createMetroConfig = (projectRoot) =>
   withNativeWind(getDefaultConfig(projectRoot), {
     input: path.join(__dirname, 'src/app/global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.js'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   });

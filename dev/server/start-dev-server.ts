@@ -10,7 +10,7 @@ import {
 import { createFakeMailer } from './fake-mailer';
 import { createDatabaseIfMissing, getDatabaseUrl } from './local-database';
 
-const DEFAULT_PORT = '4000';
+export const DEFAULT_PORT = '4000';
 export const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 function printMail({ to, subject, text }: MailMessage): void {

@@ -97,6 +97,7 @@ export function PagedList<Item extends { id: string }>({
         <RefreshControl
           refreshing={isRefreshing && !query.isPaused}
           onRefresh={refreshList}
+          progressViewOffset={props.progressViewOffset}
           tintColor={colors.primary}
           colors={[colors.primary]}
           progressBackgroundColor={colors.muted}

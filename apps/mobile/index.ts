@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/app/create-app';
+import { createNativeServices } from '@/services/native';
+
+registerRootComponent(createApp(createNativeServices()));

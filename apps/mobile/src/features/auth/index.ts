@@ -1,0 +1,4 @@
+export { useSignOut } from './hooks/useSignOut';
+export { SignInScreen } from './screens/SignInScreen';
+export { SignUpScreen } from './screens/SignUpScreen';
+export { WelcomeScreen } from './screens/WelcomeScreen';

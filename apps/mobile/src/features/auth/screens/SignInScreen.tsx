@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui';
+import { useSessionStore } from '@/features/session';
+import type { ScreenProps } from '@/lib/navigation';
+
+import { AuthLayout } from '../components/AuthLayout';
+import { AuthLink } from '../components/AuthLink';
+import { CredentialsFields } from '../components/CredentialsFields';
+import { useCredentialsForm } from '../hooks/useCredentialsForm';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const expiredEmail = useSessionStore((state) => state.expiredEmail);
+  const { form, submitForm } = useCredentialsForm('signIn', expiredEmail ?? '');
+  return (
+    <AuthLayout
+      title="Welcome back"
+      message={
+        expiredEmail
+          ? 'Your session has ended. Sign in to pick up where you left off.'
+          : 'Sign in to hear what’s new.'
+      }
+    >
+      <CredentialsFields form={form} submitForm={submitForm} />
+      <Button label="Sign in" isLoading={form.formState.isSubmitting} onPress={submitForm} />
+      <AuthLink
+        prompt="New here?"
+        label="Create a free account"
+        onPress={() => navigation.replace('SignUp')}
+      />
+    </AuthLayout>
+  );
+}

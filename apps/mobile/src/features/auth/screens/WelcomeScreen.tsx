@@ -1,0 +1,47 @@
+import { type ReactElement, useEffect } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { Button, Screen, Text } from '@/components/ui';
+import { useSessionStore } from '@/features/session';
+import type { ScreenProps } from '@/lib/navigation';
+
+import { AuthLink } from '../components/AuthLink';
+import { StageBackdrop } from '../components/StageBackdrop';
+import { Wordmark } from '../components/Wordmark';
+
+const MAX_COMPACT_HEIGHT_PX = 700;
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const isCompact = useWindowDimensions().height <= MAX_COMPACT_HEIGHT_PX;
+  const hasSessionExpired = useSessionStore((state) => state.expiredEmail !== null);
+  useEffect(() => {
+    if (hasSessionExpired) navigation.navigate('SignIn');
+  }, [hasSessionExpired, navigation]);
+
+  return (
+    <Screen edges={['bottom']}>
+      <ScrollView bounces={false} contentContainerClassName="grow">
+        <View className="grow items-center justify-center">
+          <View className="absolute inset-x-0 -bottom-12 top-0">
+            <StageBackdrop />
+          </View>
+        </View>
+        <View className="gap-2.5 px-6 pb-4">
+          <Wordmark />
+          <Text role="heading" variant={isCompact ? 'title' : 'display'}>
+            {'See the riff.\nPlay it back.'}
+          </Text>
+          <Text variant="muted" className="mb-3">
+            Short videos from players like you, with chords and tab that follow the music.
+          </Text>
+          <Button label="Create a free account" onPress={() => navigation.navigate('SignUp')} />
+          <AuthLink
+            prompt="Already playing here?"
+            label="Sign in"
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { createSocketPushGateway } from '@/api';
+import type { Services } from '@/services';
+
+import { createBrowserSecretStore } from './browser-secret-store';
+
+/** Browser tests set the meta element, so that one export serves servers on any port. */
+function readApiUrl(): string {
+  const apiUrl =
+    document.querySelector<HTMLMetaElement>('meta[name="api-url"]')?.content ??
+    process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl)
+    throw new Error('EXPO_PUBLIC_API_URL is not set: start the preview with npm run dev');
+  return apiUrl;
+}
+
+export function createBrowserServices(): Services {
+  return {
+    apiUrl: readApiUrl(),
+    secretStore: createBrowserSecretStore(),
+    pushGateway: createSocketPushGateway(),
+  };
+}

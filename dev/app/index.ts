@@ -1,0 +1,21 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { createApp } from '@/app/create-app';
+import type { Services } from '@/services';
+import type * as NativeServices from '@/services/native';
+
+import { createBrowserServices } from './browser-services';
+import { isDesktopWindow, PhoneFrame } from './PhoneFrame';
+
+function loadNativeServices(): Services {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Native WebRTC throws when a browser evaluates it.
+  const nativeServices: typeof NativeServices = require('@/services/native');
+  return nativeServices.createNativeServices();
+}
+
+if (Platform.OS !== 'web') registerRootComponent(createApp(loadNativeServices()));
+else if (isDesktopWindow()) registerRootComponent(PhoneFrame);
+else registerRootComponent(createApp(createBrowserServices()));

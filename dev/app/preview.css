@@ -1,0 +1,7 @@
+html {
+  color-scheme: dark;
+}
+
+* {
+  scrollbar-width: none;
+}

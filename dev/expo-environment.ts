@@ -1,0 +1,8 @@
+/** Keeps the Expo CLI from contacting its services and from opening windows. */
+export const EXPO_ENVIRONMENT = {
+  BROWSER: 'none',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};

@@ -1,0 +1,21 @@
+import type { Services } from '@/services';
+
+import { createFakePushGateway } from '../../../dev/app/fake-push-gateway';
+
+function createFakeSecretStore() {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key: string) => values.get(key) ?? null,
+    setItem: async (key: string, value: string) => void values.set(key, value),
+    removeItem: async (key: string) => void values.delete(key),
+  };
+}
+
+export function createFakeServices(overrides: Partial<Services> = {}) {
+  return {
+    apiUrl: 'http://api.invalid',
+    secretStore: createFakeSecretStore(),
+    pushGateway: createFakePushGateway(),
+    ...overrides,
+  };
+}
