@@ -1,5 +1,6 @@
 import type { PushGateway } from './push-gateway';
 import type { SecretStore } from './secret-store';
+import type { VideoCache } from './video-cache';
 
 /** Everything that an entry point hands to `createApp`. */
 export interface Services {
@@ -7,4 +8,5 @@ export interface Services {
   apiUrl: string;
   secretStore: SecretStore;
   pushGateway: PushGateway;
+  videoCache: VideoCache;
 }

@@ -2,6 +2,7 @@ import { createSocketPushGateway } from '@/api';
 
 import type { Services } from '../services';
 import { createNativeSecretStore } from './secret-store';
+import { createNativeVideoCache } from './video-cache';
 
 function readApiUrl(): string {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -14,5 +15,6 @@ export function createNativeServices(): Services {
     apiUrl: readApiUrl(),
     secretStore: createNativeSecretStore(),
     pushGateway: createSocketPushGateway(),
+    videoCache: createNativeVideoCache(),
   };
 }

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+
+import { clamp } from '@/lib/clamp';
+import { cn } from '@/lib/class-names';
+import { colors } from '@/lib/theme';
+
+const FILL_STYLE = { flex: 1, backgroundColor: colors.primary, transformOrigin: 'left' };
+
+interface RangeProgressProps {
+  positionMs: SharedValue<number>;
+  startMs: number;
+  endMs: number;
+  className?: string;
+}
+
+/** A decorative bar that fills as positionMs moves from startMs to endMs. */
+export function RangeProgress({
+  positionMs,
+  startMs,
+  endMs,
+  className,
+}: RangeProgressProps): ReactElement {
+  const fillStyle = useAnimatedStyle(() => ({
+    transform: [
+      { scaleX: clamp((positionMs.get() - startMs) / Math.max(1, endMs - startMs), 0, 1) },
+    ],
+  }));
+  return (
+    <View className={cn('h-[3px] overflow-hidden rounded-full bg-white/20', className)}>
+      <Animated.View style={[FILL_STYLE, fillStyle]} />
+    </View>
+  );
+}

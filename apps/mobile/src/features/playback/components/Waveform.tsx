@@ -1,0 +1,62 @@
+import { memo, type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+
+import { clamp } from '@/lib/clamp';
+import { colors } from '@/lib/theme';
+
+import { BAR_WIDTH_PX, createWaveformPath } from '../waveform-path';
+
+interface WaveformProps {
+  /** Amplitudes evenly spaced over durationMs, on any scale. */
+  peaks: readonly number[];
+  widthPx: number;
+  heightPx: number;
+  positionMs: SharedValue<number>;
+  durationMs: number;
+}
+
+export const Waveform = memo(function Waveform({
+  peaks,
+  widthPx,
+  heightPx,
+  positionMs,
+  durationMs,
+}: WaveformProps): ReactElement {
+  const path = useMemo(
+    () => createWaveformPath(peaks, widthPx, heightPx),
+    [peaks, widthPx, heightPx],
+  );
+  const remainingPx = useDerivedValue(() =>
+    Math.round((1 - clamp(positionMs.get() / durationMs, 0, 1)) * widthPx),
+  );
+  // Opposite translations slide a clipping window over the bright copy without a layout pass.
+  const windowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -remainingPx.get() }] }));
+  const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: remainingPx.get() }] }));
+
+  const renderBars = (opacity: number): ReactElement => (
+    <Svg width={widthPx} height={heightPx}>
+      <Path
+        d={path}
+        stroke={colors.foreground}
+        strokeOpacity={opacity}
+        strokeWidth={BAR_WIDTH_PX}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+
+  return (
+    <View aria-hidden pointerEvents="none" style={{ width: widthPx, height: heightPx }}>
+      {renderBars(0.28)}
+      <Animated.View style={[StyleSheet.absoluteFill, { overflow: 'hidden' }, windowStyle]}>
+        <Animated.View style={contentStyle}>{renderBars(0.9)}</Animated.View>
+      </Animated.View>
+    </View>
+  );
+});

@@ -1,0 +1,215 @@
+import type { VideoPlayer } from 'expo-video';
+import { createStore } from 'zustand/vanilla';
+
+import { clamp } from '@/lib/clamp';
+
+import { createPlaybackClock } from './playback-clock';
+import type {
+  LoopRange,
+  PlaybackController,
+  PlaybackSettings,
+  PlaybackState,
+} from './playback-types';
+
+const TIME_EVENT_INTERVAL_SECONDS = 0.5;
+const SCRUB_SEEK_INTERVAL_MS = 80;
+/** A file's duration differs from durationMs by up to a few frames. */
+const DURATION_TOLERANCE_MS = 150;
+
+const INITIAL_STATE: PlaybackState = {
+  isPlaying: false,
+  isBuffering: false,
+  isScrubbing: false,
+  isCountingIn: false,
+  hasEnded: false,
+  hasError: false,
+  playbackRate: 1,
+  loopRange: null,
+};
+
+/** Holds the position and the requested state, which outlive any one attached player. */
+export function createPlaybackController(initialSettings: PlaybackSettings): PlaybackController {
+  const stateStore = createStore(() => INITIAL_STATE);
+  const { getState, setState } = stateStore;
+  let settings = initialSettings;
+  let player: VideoPlayer | null = null;
+  let subscriptions: { remove: () => void }[] = [];
+  let isPlayerStarted = false;
+  let scrubTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const clock = createPlaybackClock({
+    readPlayerPositionMs: () => (player?.currentTime ?? 0) * 1000 - settings.startMs,
+    onAdvance: () => setState({ isBuffering: false }),
+    onStall() {
+      // The system refused or interrupted playback: autoplay policy, a call, unplugged headphones.
+      const isInterrupted = player?.status === 'readyToPlay' && !player.playing;
+      if (isInterrupted) pause();
+      else setState({ isBuffering: true });
+    },
+    onEnd: handleRangeEnd,
+  });
+
+  function getRange(): LoopRange {
+    return getState().loopRange ?? { startMs: 0, endMs: settings.durationMs };
+  }
+
+  function needsCountIn(): boolean {
+    return settings.hasCountIn && getState().isPlaying && getState().loopRange !== null;
+  }
+
+  /** The player's own loop has the shortest gap, but can only repeat the whole file. */
+  function canLoopNatively({ duration }: VideoPlayer): boolean {
+    const isWholeFile =
+      settings.startMs === 0 && duration * 1000 - settings.durationMs < DURATION_TOLERANCE_MS;
+    return settings.isLoopEnabled && isWholeFile && getState().loopRange === null;
+  }
+
+  /** Merges changes into the state, then starts or halts the player and the clock to match it. */
+  function applyState(changes: Partial<PlaybackState> = {}): void {
+    setState(changes);
+    if (!player) return;
+    const { isPlaying, isScrubbing, isCountingIn, hasError, playbackRate } = getState();
+    const shouldRun =
+      isPlaying && !isScrubbing && !isCountingIn && !hasError && !settings.isSuspended;
+    player.loop = canLoopNatively(player);
+    // Assigning playbackRate starts a paused player on iOS.
+    if (shouldRun && player.playbackRate !== playbackRate) player.playbackRate = playbackRate;
+    if (shouldRun !== isPlayerStarted) {
+      isPlayerStarted = shouldRun;
+      player.timeUpdateEventInterval = shouldRun ? TIME_EVENT_INTERVAL_SECONDS : 0;
+      if (shouldRun) player.play();
+      else player.pause();
+    }
+    if (shouldRun) {
+      clock.start(playbackRate, getRange().endMs);
+    } else {
+      clock.stop();
+      setState({ isBuffering: false });
+    }
+  }
+
+  function seekPlayerToClock(): void {
+    clearTimeout(scrubTimer);
+    scrubTimer = undefined;
+    if (player) player.currentTime = (settings.startMs + clock.getPositionMs()) / 1000;
+  }
+
+  function moveClock(requestedMs: number): void {
+    const positionMs = clamp(requestedMs, 0, settings.durationMs);
+    const { startMs, endMs } = getRange();
+    if (positionMs < startMs || positionMs >= endMs) setState({ loopRange: null });
+    setState({ hasEnded: false });
+    clock.stop(positionMs);
+  }
+
+  function seekTo(positionMs: number, isCountingIn = false): void {
+    moveClock(positionMs);
+    seekPlayerToClock();
+    applyState({ isCountingIn });
+  }
+
+  function restartRange(): void {
+    seekTo(getRange().startMs, needsCountIn());
+  }
+
+  function handleRangeEnd(): void {
+    if (player && canLoopNatively(player)) {
+      clock.stop(0);
+      applyState();
+    } else if (settings.isLoopEnabled || getState().loopRange) {
+      restartRange();
+      // A player that reached the end of its file has paused itself.
+      if (isPlayerStarted) player?.play();
+    } else {
+      clock.stop(settings.durationMs);
+      applyState({ isPlaying: false, hasEnded: true });
+    }
+  }
+
+  function isAtRangeEnd(): boolean {
+    return getRange().endMs - clock.getPositionMs() < DURATION_TOLERANCE_MS;
+  }
+
+  function play(): void {
+    if (getState().isPlaying) return;
+    setState({ isPlaying: true });
+    if (isAtRangeEnd()) restartRange();
+    else applyState({ isCountingIn: needsCountIn() });
+  }
+
+  function pause(): void {
+    applyState({ isPlaying: false, isCountingIn: false });
+  }
+
+  function attachPlayer(attachedPlayer: VideoPlayer): void {
+    player = attachedPlayer;
+    subscriptions = [
+      player.addListener('timeUpdate', ({ currentTime }) => {
+        clock.reportPosition(currentTime * 1000 - settings.startMs);
+      }),
+      player.addListener('statusChange', ({ status }) => {
+        if (status === 'loading') clock.stop();
+        applyState({ hasError: status === 'error' });
+      }),
+      player.addListener('playingChange', ({ isPlaying }) => {
+        if (!isPlaying) clock.stop();
+        // iOS restarts a looping player at the end of its file, even just after a pause.
+        else if (!isPlayerStarted) attachedPlayer.pause();
+        applyState();
+      }),
+      player.addListener('playToEnd', () => {
+        if (isPlayerStarted && isAtRangeEnd()) handleRangeEnd();
+      }),
+    ];
+    if (settings.startMs + clock.getPositionMs() > 0) seekPlayerToClock();
+    applyState({ hasError: player.status === 'error' });
+  }
+
+  function detachPlayer(): void {
+    if (!player) return;
+    subscriptions.forEach((subscription) => subscription.remove());
+    player.timeUpdateEventInterval = 0;
+    player.pause();
+    player = null;
+    isPlayerStarted = false;
+    clock.stop();
+    setState({ isBuffering: false, hasError: false });
+  }
+
+  return {
+    stateStore,
+    anchorStore: clock.anchorStore,
+    getPositionMs: clock.getPositionMs,
+    attachPlayer,
+    detachPlayer,
+    play,
+    pause,
+    togglePlay: () => (getState().isPlaying ? pause() : play()),
+    seekTo: (positionMs) => seekTo(positionMs),
+    scrubTo(positionMs) {
+      moveClock(positionMs);
+      if (!getState().isScrubbing) applyState({ isScrubbing: true, isCountingIn: false });
+      scrubTimer ??= setTimeout(seekPlayerToClock, SCRUB_SEEK_INTERVAL_MS);
+    },
+    endScrub() {
+      if (!getState().isScrubbing) return;
+      seekPlayerToClock();
+      applyState({ isScrubbing: false });
+    },
+    setPlaybackRate: (playbackRate) => applyState({ playbackRate }),
+    setLoopRange(loopRange) {
+      setState({ loopRange });
+      if (loopRange) restartRange();
+      else applyState({ isCountingIn: false });
+    },
+    finishCountIn: () => applyState({ isCountingIn: false }),
+    updateSettings(nextSettings) {
+      const offsetMs = settings.startMs - nextSettings.startMs;
+      const positionMs = clock.getPositionMs() + offsetMs;
+      settings = nextSettings;
+      if (positionMs < 0 || positionMs > settings.durationMs) return seekTo(0);
+      if (offsetMs !== 0) clock.stop(positionMs);
+      applyState({ isCountingIn: getState().isCountingIn && settings.hasCountIn });
+    },
+  };
+}

@@ -1,0 +1,11 @@
+export { BlurredThumbnail } from './components/BlurredThumbnail';
+export { ChordOverlay } from './components/ChordOverlay';
+export { CountIn } from './components/CountIn';
+export { PlaybackTime } from './components/PlaybackTime';
+export { RangeProgress } from './components/RangeProgress';
+export { VideoSurface } from './components/VideoSurface';
+export { Waveform } from './components/Waveform';
+export type { LoopRange } from './engine/playback-types';
+export { useActiveMarkIndex } from './hooks/useActiveMarkIndex';
+export { type Playback, usePlayback, usePlaybackState } from './hooks/usePlayback';
+export { useQuantizedPosition } from './hooks/useQuantizedPosition';
