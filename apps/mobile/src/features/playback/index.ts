@@ -1,3 +1,4 @@
+export { fitChordFontSize } from './chord-font-size';
 export { BlurredThumbnail } from './components/BlurredThumbnail';
 export { ChordOverlay } from './components/ChordOverlay';
 export { CountIn } from './components/CountIn';

@@ -9,6 +9,7 @@ import { usePlayerPreferences } from '@/features/preferences';
 import { cn } from '@/lib/class-names';
 
 import { RangeProgress } from './RangeProgress';
+import { CHORD_CHARACTER_WIDTH_EM, fitChordFontSize } from '../chord-font-size';
 import { useActiveMarkIndex } from '../hooks/useActiveMarkIndex';
 import type { Playback } from '../hooks/usePlayback';
 
@@ -16,8 +17,6 @@ const METRICS = {
   regular: { fontSize: 44, maxNameWidth: 132, diagramWidth: 62, upcomingFontSize: 14 },
   compact: { fontSize: 26, maxNameWidth: 96, diagramWidth: 44, upcomingFontSize: 11 },
 };
-/** The widest mean advance of a chord name's characters in the display font, in em. */
-const CHARACTER_WIDTH_EM = 0.62;
 const MAX_UPCOMING_COUNT = 3;
 
 interface ChordOverlayProps {
@@ -70,11 +69,11 @@ export const ChordOverlay = memo(function ChordOverlay({
   const { fontSize, maxNameWidth, diagramWidth, upcomingFontSize } = METRICS[size];
   // The longest name sets the width, so the overlay keeps its size from chord to chord.
   const longestLength = Math.max(3, ...chordMarks.map(({ chord }) => chord.length));
-  const nameWidth = Math.min(maxNameWidth, longestLength * CHARACTER_WIDTH_EM * fontSize);
+  const nameWidth = Math.min(maxNameWidth, longestLength * CHORD_CHARACTER_WIDTH_EM * fontSize);
   const [nextChord = '', ...laterChords] = listUpcomingChords(
     chordMarks,
     shownIndex,
-    nameWidth / (CHARACTER_WIDTH_EM * upcomingFontSize),
+    nameWidth / (CHORD_CHARACTER_WIDTH_EM * upcomingFontSize),
   );
 
   return (
@@ -95,7 +94,7 @@ export const ChordOverlay = memo(function ChordOverlay({
           numberOfLines={1}
           className={isActive ? 'text-primary' : 'text-foreground/70'}
           style={{
-            fontSize: Math.min(fontSize, nameWidth / (CHARACTER_WIDTH_EM * (name.length + 0.4))),
+            fontSize: fitChordFontSize(name, nameWidth, fontSize),
             lineHeight: Math.round(fontSize * 1.2),
           }}
         >
