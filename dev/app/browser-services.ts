@@ -1,6 +1,7 @@
 import { createSocketPushGateway } from '@/api';
 import type { Services } from '@/services';
 
+import { installBrowserPlayback } from './browser-playback';
 import { createBrowserSecretStore } from './browser-secret-store';
 
 /** Browser tests set the meta element, so that one export serves servers on any port. */
@@ -14,9 +15,12 @@ function readApiUrl(): string {
 }
 
 export function createBrowserServices(): Services {
+  installBrowserPlayback();
   return {
     apiUrl: readApiUrl(),
     secretStore: createBrowserSecretStore(),
     pushGateway: createSocketPushGateway(),
+    // The browser's HTTP cache holds the videos.
+    videoCache: { clear: async () => undefined },
   };
 }

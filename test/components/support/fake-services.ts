@@ -16,6 +16,7 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
     apiUrl: 'http://api.invalid',
     secretStore: createFakeSecretStore(),
     pushGateway: createFakePushGateway(),
+    videoCache: { clear: async () => undefined },
     ...overrides,
   };
 }
