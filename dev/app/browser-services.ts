@@ -1,5 +1,6 @@
 import { createSocketPushGateway } from '@/api';
 import type { Services } from '@/services';
+import { createAvatarPicker } from '@/services/native/avatar-picker';
 
 import { installBrowserPlayback } from './browser-playback';
 import { createBrowserSecretStore } from './browser-secret-store';
@@ -20,6 +21,8 @@ export function createBrowserServices(): Services {
     apiUrl: readApiUrl(),
     secretStore: createBrowserSecretStore(),
     pushGateway: createSocketPushGateway(),
+    // Its two Expo modules also run in a browser.
+    avatarPicker: createAvatarPicker(),
     // The browser's HTTP cache holds the videos.
     videoCache: { clear: async () => undefined },
   };

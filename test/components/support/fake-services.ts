@@ -16,6 +16,7 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
     apiUrl: 'http://api.invalid',
     secretStore: createFakeSecretStore(),
     pushGateway: createFakePushGateway(),
+    avatarPicker: { pickAvatar: async () => null },
     videoCache: { clear: async () => undefined },
     ...overrides,
   };

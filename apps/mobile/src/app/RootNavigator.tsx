@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { SignInScreen, SignUpScreen, WelcomeScreen } from '@/features/auth';
+import { GearPostsScreen } from '@/features/gear';
+import { EditProfileScreen, ProfileSetupScreen, UserProfileScreen } from '@/features/profile';
 import { useCurrentUser } from '@/features/session';
 import type { RootStackParamList } from '@/lib/navigation';
 
@@ -20,9 +22,15 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="SignIn" component={SignInScreen} />
         </>
       )}
+      {user?.hasProfile === false && (
+        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      )}
       {user?.hasProfile && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="UserProfile" component={UserProfileScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="GearPosts" component={GearPostsScreen} />
         </>
       )}
     </Stack.Navigator>

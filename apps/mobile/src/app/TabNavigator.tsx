@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { ExploreScreen } from '@/features/explore';
 import { NotificationsScreen } from '@/features/notifications';
+import { ProfileScreen } from '@/features/profile';
 import type { TabParamList } from '@/lib/navigation';
 import { TabBarHeightContext } from '@/lib/useBottomInset';
 
@@ -16,7 +18,9 @@ export function TabNavigator(): ReactElement {
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} />}
       >
+        <Tab.Screen name="Explore" component={ExploreScreen} />
         <Tab.Screen name="Notifications" component={NotificationsScreen} />
+        <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>
     </TabBarHeightContext>
   );

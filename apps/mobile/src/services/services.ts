@@ -1,3 +1,4 @@
+import type { AvatarPicker } from './avatar-picker';
 import type { PushGateway } from './push-gateway';
 import type { SecretStore } from './secret-store';
 import type { VideoCache } from './video-cache';
@@ -8,5 +9,6 @@ export interface Services {
   apiUrl: string;
   secretStore: SecretStore;
   pushGateway: PushGateway;
+  avatarPicker: AvatarPicker;
   videoCache: VideoCache;
 }

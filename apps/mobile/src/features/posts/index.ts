@@ -1,6 +1,7 @@
 export {
   removeCachedPost,
   removeCachedUser,
+  updateCachedGear,
   updateCachedPost,
   updateCachedUser,
 } from './api/entity-cache';

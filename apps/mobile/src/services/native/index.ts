@@ -1,6 +1,7 @@
 import { createSocketPushGateway } from '@/api';
 
 import type { Services } from '../services';
+import { createAvatarPicker } from './avatar-picker';
 import { createNativeSecretStore } from './secret-store';
 import { createNativeVideoCache } from './video-cache';
 
@@ -15,6 +16,7 @@ export function createNativeServices(): Services {
     apiUrl: readApiUrl(),
     secretStore: createNativeSecretStore(),
     pushGateway: createSocketPushGateway(),
+    avatarPicker: createAvatarPicker(),
     videoCache: createNativeVideoCache(),
   };
 }

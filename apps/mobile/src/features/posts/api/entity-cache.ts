@@ -1,4 +1,4 @@
-import type { Post, User, UserSummary } from '@riffcue/contracts';
+import type { GearItem, Post, User, UserSummary } from '@riffcue/contracts';
 import type { QueryClient } from '@tanstack/react-query';
 
 import { ApiError } from '@/api';
@@ -75,6 +75,11 @@ export function updateCachedUser(
   getChanges: (user: CachedUser) => Partial<User>,
 ): void {
   updateEntity<CachedUser>(queryClient, userId, getChanges);
+}
+
+/** Replaces the item in every cached post that lists it. */
+export function updateCachedGear(queryClient: QueryClient, item: GearItem): void {
+  updateEntity<GearItem>(queryClient, item.id, () => item);
 }
 
 /** Removes the post, its comments and its notifications from every cached query. */

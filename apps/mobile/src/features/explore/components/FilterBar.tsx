@@ -1,0 +1,89 @@
+import { listTuningPresets, TUNING_PRESET_NAMES } from '@riffcue/music';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import {
+  CATEGORY_OPTIONS,
+  Chip,
+  ChipGroup,
+  INSTRUMENT_OPTIONS,
+  SKILL_LEVEL_OPTIONS,
+  Text,
+} from '@/components/ui';
+
+import { CustomTuningField } from './CustomTuningField';
+import { FilterSelect } from './FilterSelect';
+import { InstrumentTiles } from './InstrumentTiles';
+import { canFilterByTuning, type PostFilters } from '../explore-filters';
+
+const CATEGORY_FILTER_OPTIONS = [
+  { value: undefined, label: 'All' },
+  ...CATEGORY_OPTIONS.map(({ value, label }) => ({ value, label: `${label}s` })),
+];
+
+interface FilterBarProps {
+  filters: PostFilters;
+  /** Replaces the instrument tiles with a chip, to leave room for search results. */
+  isCompact: boolean;
+  onChange: (changes: PostFilters) => void;
+}
+
+export function FilterBar({ filters, isCompact, onChange }: FilterBarProps): ReactElement {
+  const tunings = filters.instrument ? listTuningPresets(filters.instrument) : TUNING_PRESET_NAMES;
+  return (
+    <View className="gap-1.5 pb-2.5">
+      {!isCompact && (
+        <InstrumentTiles
+          value={filters.instrument}
+          onChange={(instrument) => onChange({ instrument })}
+        />
+      )}
+      <ChipGroup
+        label="Category"
+        isScrollable
+        options={CATEGORY_FILTER_OPTIONS}
+        value={filters.category}
+        onChange={(category) => onChange({ category })}
+      />
+      <View className="flex-row flex-wrap gap-1.5 px-4">
+        {isCompact && (
+          <FilterSelect
+            title="Instrument"
+            anyLabel="Any instrument"
+            options={INSTRUMENT_OPTIONS}
+            value={filters.instrument}
+            onChange={(instrument) => onChange({ instrument })}
+          />
+        )}
+        <FilterSelect
+          title="Difficulty"
+          anyLabel="Any level"
+          options={SKILL_LEVEL_OPTIONS}
+          value={filters.difficulty}
+          onChange={(difficulty) => onChange({ difficulty })}
+          renderFooter={() => (
+            <Text variant="caption">How hard the clip is to play, whoever posted it.</Text>
+          )}
+        />
+        {canFilterByTuning(filters) && (
+          <FilterSelect<string>
+            title="Tuning"
+            anyLabel="Any tuning"
+            options={tunings.map((tuning) => ({ value: tuning, label: tuning }))}
+            value={filters.tuning}
+            onChange={(tuning) => onChange({ tuning })}
+            renderFooter={(selectTuning) => <CustomTuningField onSubmit={selectTuning} />}
+          />
+        )}
+        <Chip
+          label="Has tab"
+          role="checkbox"
+          variant="outline"
+          size="small"
+          isSelected={filters.hasTab === true}
+          onPress={() => onChange({ hasTab: filters.hasTab ? undefined : true })}
+        />
+      </View>
+    </View>
+  );
+}

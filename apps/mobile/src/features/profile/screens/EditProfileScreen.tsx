@@ -1,0 +1,36 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+
+import { confirmAction, Screen, ScreenHeader } from '@/components/ui';
+import { useOwnProfile } from '@/features/session';
+import type { ScreenProps } from '@/lib/navigation';
+
+import { ProfileForm } from '../components/ProfileForm';
+import { useProfileForm } from '../hooks/useProfileForm';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+  const profile = useOwnProfile();
+  const form = useProfileForm(profile);
+  const { isDirty, isSubmitSuccessful } = form.formState;
+
+  usePreventRemove(isDirty && !isSubmitSuccessful, async ({ data }) => {
+    const isConfirmed = await confirmAction({
+      title: 'Discard your changes?',
+      message: 'Your profile stays as it was.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (isSubmitSuccessful) navigation.goBack();
+  }, [isSubmitSuccessful, navigation]);
+
+  return (
+    <Screen>
+      <ScreenHeader title="Edit profile" />
+      <ProfileForm form={form} profile={profile} />
+    </Screen>
+  );
+}

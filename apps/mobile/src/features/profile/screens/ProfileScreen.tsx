@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { OwnProfileView } from '../components/OwnProfileView';
+
+export function ProfileScreen(): ReactElement {
+  return <OwnProfileView isTab />;
+}
