@@ -1,0 +1,37 @@
+// The control API: `POST /<command>` with a JSON body and the shared secret as a bearer token.
+import { z } from 'zod';
+
+import { RELAY_ERROR_CODES } from '../errors';
+
+const identifierSchema = z.string().min(1).max(128);
+
+export const connectRequestSchema = z.object({
+  roomId: identifierSchema,
+  /** An opaque label by which the caller later selects peers. */
+  ownerId: identifierSchema,
+  role: z.enum(['publisher', 'viewer']),
+  offer: z.string(),
+});
+export type ConnectRequest = z.infer<typeof connectRequestSchema>;
+
+export const connectResultSchema = z.object({ peerId: z.string(), answer: z.string() });
+export type ConnectResult = z.infer<typeof connectResultSchema>;
+
+/** Selects the peers of a room that match every given field. */
+export const peerFilterSchema = z.object({
+  roomId: identifierSchema,
+  ownerId: identifierSchema.optional(),
+  peerId: identifierSchema.optional(),
+});
+export type PeerFilter = z.infer<typeof peerFilterSchema>;
+
+export const roomStatusSchema = z.object({
+  roomId: z.string(),
+  hasVideoFrame: z.boolean(),
+  /** Time since the last media packet; null before the first. */
+  silenceMs: z.number().nullable(),
+  ownerIds: z.array(z.string()),
+});
+export type RoomStatus = z.infer<typeof roomStatusSchema>;
+
+export const failureSchema = z.object({ code: z.enum(RELAY_ERROR_CODES), message: z.string() });
