@@ -28,7 +28,10 @@ export class Relay {
     );
     if (replaceablePeers.length >= MAX_CONNECTION_COUNT[role]) replaceablePeers[0]?.close();
     if (role === 'viewer' && this.countViewers() >= MAX_VIEWER_COUNT) {
-      throw new RelayError('at_capacity', `relay has MAX_VIEWER_COUNT (${MAX_VIEWER_COUNT}) viewers`);
+      throw new RelayError(
+        'at_capacity',
+        `relay has MAX_VIEWER_COUNT (${MAX_VIEWER_COUNT}) viewers`,
+      );
     }
 
     const onClose = (closedPeer: Peer): boolean => peers.delete(closedPeer);
@@ -41,7 +44,8 @@ export class Relay {
 
   disconnectPeers({ roomId, ownerId, peerId }: PeerFilter): void {
     for (const peer of this.entries.get(roomId)?.peers ?? []) {
-      if ((ownerId ?? peer.ownerId) === peer.ownerId && (peerId ?? peer.id) === peer.id) peer.close();
+      if ((ownerId ?? peer.ownerId) === peer.ownerId && (peerId ?? peer.id) === peer.id)
+        peer.close();
     }
   }
 

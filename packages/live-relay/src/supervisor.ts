@@ -1,12 +1,17 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import type { UdpOptions } from './transport/udp-port';
 
 const MIN_RESTART_DELAY_MS = 250;
 const MAX_RESTART_DELAY_MS = 5000;
+
+/** A script that imports `@riffcue/live-relay/process`, and the Node.js flags that it needs. */
+export interface RelayEntryPoint {
+  path: string;
+  execArgv: string[];
+}
 
 export interface RelayOptions extends UdpOptions {
   controlHost: string;
@@ -24,14 +29,6 @@ export interface SupervisedRelay extends RelayPorts {
   stop(): Promise<void>;
 }
 
-/** relay-process lies beside this module: as TypeScript in the source tree, else as a bundle. */
-function forkRelayProcess(): ChildProcess {
-  const extension = path.extname(import.meta.filename);
-  return fork(path.join(import.meta.dirname, `relay-process${extension}`), {
-    execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],
-  });
-}
-
 function waitForStartup(child: ChildProcess, options: RelayOptions): Promise<RelayPorts> {
   return new Promise((resolve, reject) => {
     child.on('error', reject);
@@ -47,9 +44,12 @@ function waitForStartup(child: ChildProcess, options: RelayOptions): Promise<Rel
 
 /** Runs the relay in a child process, and restarts it with backoff whenever it exits. */
 export async function startRelay(
+  entryPoint: RelayEntryPoint,
   options: RelayOptions,
   onFailure: (error: unknown) => void,
 ): Promise<SupervisedRelay> {
+  const forkRelayProcess = (): ChildProcess =>
+    fork(entryPoint.path, { execArgv: entryPoint.execArgv });
   let child = forkRelayProcess();
   const ports = await waitForStartup(child, options);
   let isStopped = false;

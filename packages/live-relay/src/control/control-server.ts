@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 
 import { RelayError } from '../errors';
 import type { Relay } from '../relay';
-import { connectRequestSchema, peerFilterSchema } from './protocol';
+import { connectRequestSchema, createAuthorizationHeader, peerFilterSchema } from './protocol';
 
 function computeDigest(text: string): Buffer {
   return createHash('sha256').update(text).digest();
@@ -25,7 +25,7 @@ async function runCommand(relay: Relay, request: IncomingMessage): Promise<unkno
 }
 
 export function createControlServer(relay: Relay, secret: string): Server {
-  const expectedDigest = computeDigest(`Bearer ${secret}`);
+  const expectedDigest = computeDigest(createAuthorizationHeader(secret));
   return createServer((request, response) => {
     const sendJson = (status: number, body: unknown = null): void => {
       response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));

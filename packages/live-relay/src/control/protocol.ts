@@ -1,7 +1,14 @@
-// The control API: `POST /<command>` with a JSON body and the shared secret as a bearer token.
+// The control API: `POST /<command>` with a JSON body and a bearer token.
+import { createHmac } from 'node:crypto';
+
 import { z } from 'zod';
 
 import { RELAY_ERROR_CODES } from '../errors';
+
+/** The token is derived, so that a secret with other uses never crosses the network. */
+export function createAuthorizationHeader(secret: string): string {
+  return `Bearer ${createHmac('sha256', secret).update('relay-control').digest('base64url')}`;
+}
 
 const identifierSchema = z.string().min(1).max(128);
 

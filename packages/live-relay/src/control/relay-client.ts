@@ -5,6 +5,7 @@ import {
   type ConnectRequest,
   type ConnectResult,
   connectResultSchema,
+  createAuthorizationHeader,
   failureSchema,
   type PeerFilter,
   type RoomStatus,
@@ -21,6 +22,8 @@ export interface RelayClient {
 }
 
 export function createRelayClient(relayUrl: string, secret: string): RelayClient {
+  const authorization = createAuthorizationHeader(secret);
+
   async function sendCommand<Result>(
     command: string,
     body: object,
@@ -29,7 +32,7 @@ export function createRelayClient(relayUrl: string, secret: string): RelayClient
     try {
       const response = await fetch(new URL(command, relayUrl), {
         method: 'POST',
-        headers: { authorization: `Bearer ${secret}`, 'content-type': 'application/json' },
+        headers: { authorization, 'content-type': 'application/json' },
         body: JSON.stringify(body),
         signal: AbortSignal.timeout(COMMAND_TIMEOUT_MS),
       });

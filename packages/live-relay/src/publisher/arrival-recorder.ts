@@ -21,7 +21,8 @@ export class ArrivalRecorder {
 
   /** Returns the feedback body for the arrivals since the last call, if there are any. */
   flushFeedback(): Buffer | undefined {
-    if (this.highestSequenceNumber === undefined || this.arrivalTimesMs.size === 0) return undefined;
+    if (this.highestSequenceNumber === undefined || this.arrivalTimesMs.size === 0)
+      return undefined;
     const end = this.highestSequenceNumber + 1;
     const start = Math.max(this.baseSequenceNumber, end - MAX_STATUS_COUNT);
     const timesMs = Array.from({ length: end - start }, (_, index) =>

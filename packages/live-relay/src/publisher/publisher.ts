@@ -1,4 +1,6 @@
 import { MEDIA_KINDS, type MediaKind, type SendPacket } from '../media';
+import { ArrivalRecorder } from './arrival-recorder';
+import { LossTracker } from './loss-tracker';
 import type { SourcePacket } from '../room/room-track';
 import { type ClockMapping, parsePacket, type RtpMessage } from '../rtp/parse-packet';
 import {
@@ -8,8 +10,6 @@ import {
   writeTransportFeedback,
 } from '../rtp/write-rtcp';
 import type { Offer, OfferedCodec } from '../sdp/parse-offer';
-import { ArrivalRecorder } from './arrival-recorder';
-import { LossTracker } from './loss-tracker';
 
 const FEEDBACK_INTERVAL_MS = 50;
 const MIN_KEYFRAME_INTERVAL_MS = 500;

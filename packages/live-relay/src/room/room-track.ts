@@ -1,9 +1,9 @@
 import { CLOCK_RATE_HZ, type CodecName, type MediaKind, OUTPUT_SSRC } from '../media';
+import { RateCounter } from '../rate-counter';
 import { isKeyframeStart } from '../rtp/keyframe';
 import { createOutboundPacket } from '../rtp/outbound-packet';
 import { type ClockMapping, NTP_FRACTIONS_PER_SECOND } from '../rtp/parse-packet';
 import { writeSenderReport } from '../rtp/write-rtcp';
-import { RateCounter } from '../rate-counter';
 
 const CACHE_PACKET_COUNT = 1024;
 
@@ -18,9 +18,12 @@ export interface SourcePacket {
   isRecovered: boolean;
 }
 
-export interface RoomPacket
-  extends Pick<SourcePacket, 'codecName' | 'sequenceNumber' | 'isRecovered'> {
+export interface RoomPacket extends Pick<
+  SourcePacket,
+  'codecName' | 'sequenceNumber' | 'isRecovered'
+> {
   isKeyframeStart: boolean;
+  arrivalTimeMs: number;
   bytes: Buffer;
 }
 
@@ -63,6 +66,7 @@ export class RoomTrack {
       sequenceNumber: source.sequenceNumber + this.offsets.sequenceNumber,
       isRecovered: source.isRecovered,
       isKeyframeStart: !source.isRecovered && isKeyframeStart(source.codecName, source.payload),
+      arrivalTimeMs: nowMs,
       bytes: createOutboundPacket(this.kind, { ...source, timestamp }),
     };
     if (!source.isRecovered) {

@@ -1,8 +1,8 @@
 import { MEDIA_KINDS, type MediaKind, type SendPacket } from '../media';
+import { RoomTrack, type SourcePacket } from './room-track';
 import { Publisher } from '../publisher/publisher';
 import type { Offer } from '../sdp/parse-offer';
 import { Viewer } from '../viewer/viewer';
-import { RoomTrack, type SourcePacket } from './room-track';
 
 const SENDER_REPORT_INTERVAL_MS = 500;
 

@@ -4,7 +4,7 @@ import { type MediaKind, OUTPUT_SSRC } from '../media';
 import { wrapSequenceNumber } from './sequence-number';
 
 /** Viewers buffer at least this long, which leaves time to retransmit lost packets. */
-const MIN_PLAYOUT_DELAY_MS = 400;
+export const MIN_PLAYOUT_DELAY_MS = 400;
 const MAX_PLAYOUT_DELAY_MS = 2000;
 const PLAYOUT_DELAY_VALUE = ((MIN_PLAYOUT_DELAY_MS / 10) << 12) | (MAX_PLAYOUT_DELAY_MS / 10);
 

@@ -82,7 +82,9 @@ function readSection(section: MediaDescription, role: PeerRole): OfferedSection 
   if (direction !== 'sendrecv' && direction !== (isPublisher ? 'sendonly' : 'recvonly')) {
     throw new Error(`${kind} direction ${direction} is invalid for role ${role}`);
   }
-  const [codec, ...otherCodecs] = CODEC_NAMES[kind].flatMap((name) => findCodec(section, name) ?? []);
+  const [codec, ...otherCodecs] = CODEC_NAMES[kind].flatMap(
+    (name) => findCodec(section, name) ?? [],
+  );
   if (!codec) {
     throw new Error(`${kind} section offers none of ${CODEC_NAMES[kind].join(', ')}`);
   }

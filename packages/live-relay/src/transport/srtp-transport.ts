@@ -1,9 +1,9 @@
 import { PeerConnection, type Track, Video } from 'node-datachannel';
 import { parse } from 'sdp-transform';
 
+import type { UdpPort } from './udp-port';
 import { readCredentials, type TransportCredentials } from '../sdp/credentials';
 import { writeDescription } from '../sdp/write-description';
-import type { UdpPort } from './udp-port';
 
 const TRACK_MID = '0';
 const TRACK_PAYLOAD_TYPE = 96;

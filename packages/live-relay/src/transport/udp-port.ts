@@ -32,7 +32,11 @@ function listLocalIps(boundAddress: string): string[] {
     .map(({ address }) => address);
 }
 
-export async function openUdpPort({ bindAddress, udpPort, publicIp }: UdpOptions): Promise<UdpPort> {
+export async function openUdpPort({
+  bindAddress,
+  udpPort,
+  publicIp,
+}: UdpOptions): Promise<UdpPort> {
   // libdatachannel neither selects a free port nor reports EADDRINUSE, so bind once without it.
   const socket = createSocket(isIPv6(bindAddress) ? 'udp6' : 'udp4').bind(udpPort, bindAddress);
   await once(socket, 'listening');

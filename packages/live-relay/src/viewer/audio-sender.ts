@@ -1,9 +1,9 @@
 import type { SendPacket } from '../media';
+import { RetransmissionBudget } from './retransmission-budget';
 import type { RoomPacket, RoomTrack } from '../room/room-track';
-import { setHeaderFields } from '../rtp/outbound-packet';
+import { MIN_PLAYOUT_DELAY_MS, setHeaderFields } from '../rtp/outbound-packet';
 import { unwrapSequenceNumber } from '../rtp/sequence-number';
 import type { OfferedSection } from '../sdp/parse-offer';
-import { RetransmissionBudget } from './retransmission-budget';
 
 /** Sends a room's audio to one viewer. Audio is never paused. */
 export class AudioSender {
@@ -20,12 +20,14 @@ export class AudioSender {
     this.transmit(packet);
   }
 
-  handleNack(sequenceNumbers: number[]): void {
+  handleNack(sequenceNumbers: number[], nowMs: number): void {
     for (const sequenceNumber of sequenceNumbers) {
       const packet = this.track.findPacket(
         unwrapSequenceNumber(sequenceNumber, this.track.highestSequenceNumber),
       );
-      if (packet && this.budget.tryConsume()) this.transmit(packet);
+      // After an outage a viewer would play stale packets, and stay behind the video.
+      if (!packet || nowMs - packet.arrivalTimeMs > MIN_PLAYOUT_DELAY_MS) continue;
+      if (this.budget.tryConsume()) this.transmit(packet);
     }
   }
 

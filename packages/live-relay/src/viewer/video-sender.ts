@@ -1,12 +1,12 @@
 import type { MediaKind, SendPacket } from '../media';
+import { BandwidthProbe, PROBE_PACKET_COUNT } from './bandwidth-probe';
+import { CongestionDetector } from './congestion-detector';
+import { RetransmissionBudget } from './retransmission-budget';
 import type { RoomPacket, RoomTrack } from '../room/room-track';
 import { createPaddingPacket, setHeaderFields, setVideoExtensions } from '../rtp/outbound-packet';
 import { unwrapSequenceNumber } from '../rtp/sequence-number';
 import type { PacketArrival } from '../rtp/transport-feedback';
 import type { OfferedSection } from '../sdp/parse-offer';
-import { BandwidthProbe, PROBE_PACKET_COUNT } from './bandwidth-probe';
-import { CongestionDetector } from './congestion-detector';
-import { RetransmissionBudget } from './retransmission-budget';
 
 const PROBE_INTERVAL_MS = 750;
 const REQUIRED_CAPACITY_RATIO = 1.2;

@@ -1,9 +1,9 @@
 import { type MediaKind, OUTPUT_SSRC, type SendPacket } from '../media';
+import { AudioSender } from './audio-sender';
+import { VideoSender } from './video-sender';
 import type { RoomTrack } from '../room/room-track';
 import { parsePacket } from '../rtp/parse-packet';
 import type { Offer } from '../sdp/parse-offer';
-import { AudioSender } from './audio-sender';
-import { VideoSender } from './video-sender';
 
 /** The sending side of a WHEP connection. Media that a viewer sends is ignored. */
 export class Viewer {
@@ -23,7 +23,7 @@ export class Viewer {
     for (const message of parsePacket(packet)) {
       if (message.type === 'nack') {
         const sender = message.ssrc === OUTPUT_SSRC.audio ? this.audio : this.video;
-        sender.handleNack(message.sequenceNumbers);
+        sender.handleNack(message.sequenceNumbers, nowMs);
       } else if (message.type === 'pictureLoss') {
         this.video.handlePictureLoss(nowMs);
       } else if (message.type === 'transportFeedback') {
