@@ -26,6 +26,7 @@ export async function startDevServer(environment: Environment): Promise<RunningS
     DATABASE_URL: getDatabaseUrl(environment),
     STORAGE_URL: new URL('../../.data/storage', import.meta.url).href,
     SIGNING_SECRET: 'riffcue-development-signing-secret',
+    LIVE_UDP_PORT: '0',
     LOG_LEVEL: 'warn',
     ...environment,
   });

@@ -3,6 +3,7 @@ import type { ServerModule } from './infra/server-module';
 import { createAuthModule } from './modules/auth';
 import { createFollowsModule } from './modules/follows';
 import { createGearModule } from './modules/gear';
+import { createLiveModule } from './modules/live';
 import { createNotificationsModule } from './modules/notifications';
 import { createShareModule } from './modules/share';
 import { createUsersModule } from './modules/users';
@@ -15,4 +16,5 @@ export const MODULE_FACTORIES: ((context: ServerContext) => ServerModule)[] = [
   createGearModule,
   createShareModule,
   createFollowsModule,
+  createLiveModule,
 ];

@@ -3,6 +3,7 @@ import { commentEndpoints } from './comments';
 import { feedEndpoints } from './feeds';
 import { followEndpoints } from './follows';
 import { gearEndpoints } from './gear';
+import { liveEndpoints } from './live';
 import { notificationEndpoints } from './notifications';
 import { postEndpoints } from './posts';
 import { reactionEndpoints } from './reactions';
@@ -22,6 +23,7 @@ export const endpoints = {
   ...reactionEndpoints,
   ...commentEndpoints,
   ...notificationEndpoints,
+  ...liveEndpoints,
   ...safetyEndpoints,
 };
 

@@ -8,6 +8,7 @@ export * from './feeds';
 export * from './follows';
 export * from './gear';
 export * from './limits';
+export * from './live';
 export * from './notifications';
 export * from './posts';
 export * from './primitives';

@@ -31,3 +31,11 @@ export const MAX_COMMENT_LENGTH = 500;
 export const MAX_SEARCH_QUERY_LENGTH = 100;
 export const MAX_REPORT_DETAILS_LENGTH = 500;
 export const REQUEST_TIMEOUT_MS = 15_000;
+
+export const MAX_LIVE_TITLE_LENGTH = 80;
+export const MAX_LIVE_DURATION_MS = 4 * 60 * 60 * 1000;
+export const LIVE_SIGNAL_TIMEOUT_MS = 60_000;
+export const MAX_CHAT_MESSAGE_LENGTH = 200;
+export const CHAT_INTERVAL_MS = 2_000;
+export const CHAT_HISTORY_COUNT = 50;
+export const MAX_HEART_BATCH_COUNT = 20;

@@ -1,4 +1,5 @@
+import type { LiveClientEvents, LiveServerEvents } from './live';
 import type { NotificationServerEvents } from './notifications';
 
-export type ServerToClientEvents = NotificationServerEvents;
-export type ClientToServerEvents = Record<never, never>;
+export type ServerToClientEvents = LiveServerEvents & NotificationServerEvents;
+export type ClientToServerEvents = LiveClientEvents;

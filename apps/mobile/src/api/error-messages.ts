@@ -1,3 +1,5 @@
+import { CHAT_INTERVAL_MS } from '@riffcue/contracts';
+
 import { ApiError, type ApiErrorCode } from './api-error';
 
 const GENERIC_MESSAGE = 'Something went wrong. Try again.';
@@ -23,6 +25,10 @@ const MESSAGE_BY_ERROR_CODE: Record<ApiErrorCode, string> = {
   rate_limited: 'Too many tries. Wait a moment and try again.',
   internal_error: 'Something went wrong on our side. Try again.',
   service_unavailable: 'Riffcue is busy right now. Try again in a moment.',
+  live_ended: 'Stream ended',
+  live_at_capacity: 'This jam is full. We’ll let you in as soon as there’s room.',
+  removed_from_live: 'The host removed you from this jam.',
+  chat_too_fast: `Slow down: one message every ${CHAT_INTERVAL_MS / 1000} seconds`,
 };
 
 /** Returns the text that the user sees for any thrown value. */

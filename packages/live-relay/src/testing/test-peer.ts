@@ -1,10 +1,6 @@
 import { Audio, PeerConnection, Video } from 'node-datachannel';
 
 import { MEDIA_KINDS, type MediaKind, OUTPUT_SSRC, type PeerRole } from '../media';
-import { ArrivalRecorder } from '../publisher/arrival-recorder';
-import { parsePacket } from '../rtp/parse-packet';
-import { writeTransportFeedback } from '../rtp/write-rtcp';
-import { TRANSPORT_CC_URI } from '../sdp/parse-offer';
 import {
   createTestPacket,
   KEYFRAME_PAYLOAD,
@@ -12,6 +8,10 @@ import {
   SOURCE_SSRCS,
   TRANSPORT_CC_ID,
 } from './test-packets';
+import { ArrivalRecorder } from '../publisher/arrival-recorder';
+import { parsePacket } from '../rtp/parse-packet';
+import { writeTransportFeedback } from '../rtp/write-rtcp';
+import { TRANSPORT_CC_URI } from '../sdp/parse-offer';
 
 const FEEDBACK_INTERVAL_MS = 100;
 
@@ -37,7 +37,10 @@ export function createTestPeer(role: PeerRole): TestPeer {
   media.video.addH264Codec(PAYLOAD_TYPES.video);
   media.video.parseSdpLine(`a=extmap:${TRANSPORT_CC_ID} ${TRANSPORT_CC_URI}`);
   if (role === 'publisher') for (const kind of MEDIA_KINDS) media[kind].addSSRC(SOURCE_SSRCS[kind]);
-  const tracks = { audio: connection.addTrack(media.audio), video: connection.addTrack(media.video) };
+  const tracks = {
+    audio: connection.addTrack(media.audio),
+    video: connection.addTrack(media.video),
+  };
   const opened = new Promise<void>((resolve) => tracks.video.onOpen(resolve));
 
   const byteCounts = { audio: 0, video: 0 };

@@ -19,6 +19,9 @@ export const RATE_LIMIT_RULES = {
   follow: { maxCount: 600, windowSeconds: 600 },
   search: { maxCount: 600, windowSeconds: 60 },
   report: { maxCount: 60, windowSeconds: 3600 },
+  liveStart: { maxCount: 30, windowSeconds: 3600 },
+  liveConnect: { maxCount: 120, windowSeconds: 60 },
+  liveHearts: { maxCount: 30, windowSeconds: 10 },
 } satisfies Record<string, RateLimitRule>;
 
 export type RateLimitName = keyof typeof RATE_LIMIT_RULES;

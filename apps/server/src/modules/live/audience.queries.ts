@@ -1,0 +1,106 @@
+import type { Queryable } from '../../infra/database/database';
+import { PAGE_QUERY_LIMIT, type TimeCursor } from '../../infra/paging';
+
+const PRESENCE_LEASE_SECONDS = 10;
+
+export interface Membership {
+  sessionId: string;
+  userId: string;
+}
+
+export interface Presence extends Membership {
+  socketId: string;
+}
+
+/** Inserts or renews the presences that the admission rule allows, and returns their socket ids. */
+export async function upsertPresences(
+  database: Queryable,
+  presences: Presence[],
+): Promise<Set<string>> {
+  const { rows } = await database.query<{ socketId: string }>(
+    `INSERT INTO live_presences (socket_id, session_id, user_id, expires_at)
+     SELECT "socketId", "sessionId", "userId", now() + make_interval(secs => $2)
+     FROM json_to_recordset($1) AS presences ("socketId" text, "sessionId" uuid, "userId" uuid)
+     WHERE is_live_session_open_to("sessionId", "userId")
+     ON CONFLICT (socket_id) DO UPDATE
+       SET session_id = excluded.session_id, expires_at = excluded.expires_at
+     RETURNING socket_id AS "socketId"`,
+    [JSON.stringify(presences), PRESENCE_LEASE_SECONDS],
+  );
+  return new Set(rows.map(({ socketId }) => socketId));
+}
+
+export async function deletePresences(database: Queryable, socketIds: string[]): Promise<void> {
+  await database.query('DELETE FROM live_presences WHERE socket_id = ANY($1)', [socketIds]);
+}
+
+export async function deleteExpiredPresences(database: Queryable): Promise<void> {
+  await database.query(
+    `DELETE FROM live_presences WHERE socket_id IN (
+       SELECT socket_id FROM live_presences WHERE expires_at < now() FOR UPDATE SKIP LOCKED)`,
+  );
+}
+
+export async function selectRefusedMemberships(
+  database: Queryable,
+  memberships: Membership[],
+): Promise<Membership[]> {
+  const { rows } = await database.query<Membership>(
+    `SELECT * FROM json_to_recordset($1) AS memberships ("sessionId" uuid, "userId" uuid)
+     WHERE NOT is_live_session_open_to("sessionId", "userId")`,
+    [JSON.stringify(memberships)],
+  );
+  return rows;
+}
+
+export async function insertViewer(database: Queryable, viewer: Membership): Promise<void> {
+  await database.query(
+    'INSERT INTO live_viewers (session_id, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+    [viewer.sessionId, viewer.userId],
+  );
+}
+
+/** Returns false when the user has never joined the session. */
+export async function markViewerRemoved(database: Queryable, viewer: Membership): Promise<boolean> {
+  const { rowCount } = await database.query(
+    `WITH presences AS (DELETE FROM live_presences WHERE session_id = $1 AND user_id = $2)
+     UPDATE live_viewers SET is_removed = true WHERE session_id = $1 AND user_id = $2`,
+    [viewer.sessionId, viewer.userId],
+  );
+  return rowCount === 1;
+}
+
+/** Recounts the viewers of every live session, and returns the counts that changed. */
+export async function updateViewerCounts(
+  database: Queryable,
+): Promise<{ sessionId: string; viewerCount: number }[]> {
+  const { rows } = await database.query<{ sessionId: string; viewerCount: number }>(
+    `WITH counts AS (
+       SELECT id AS session_id, count(DISTINCT user_id) AS user_count
+       FROM live_sessions LEFT JOIN live_presences ON session_id = id AND user_id <> host_id
+       WHERE state = 'live' GROUP BY id
+     )
+     UPDATE live_sessions
+     SET viewer_count = user_count, peak_viewer_count = greatest(peak_viewer_count, user_count)
+     FROM counts WHERE id = session_id AND state = 'live' AND viewer_count <> user_count
+     RETURNING id AS "sessionId", viewer_count AS "viewerCount"`,
+  );
+  return rows;
+}
+
+/** Returns the ids of the users who are watching, the latest to join first. */
+export async function selectPresentViewers(
+  database: Queryable,
+  sessionId: string,
+  cursor: TimeCursor,
+): Promise<TimeCursor[]> {
+  const { rows } = await database.query<TimeCursor>(
+    `SELECT user_id AS id, created_at AS "createdAt" FROM live_viewers
+     WHERE session_id = $1 AND (created_at, user_id) < ($2, $3)
+       AND user_id IN (SELECT user_id FROM live_presences WHERE session_id = $1)
+       AND is_live_session_open_to($1, user_id)
+     ORDER BY created_at DESC, user_id DESC LIMIT $4`,
+    [sessionId, cursor.createdAt, cursor.id, PAGE_QUERY_LIMIT],
+  );
+  return rows;
+}

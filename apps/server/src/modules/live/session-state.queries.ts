@@ -1,0 +1,98 @@
+// Every change of a session's state: starting → live → ended.
+import {
+  type LiveEndReason,
+  type LiveSessionInput,
+  LIVE_SIGNAL_TIMEOUT_MS,
+  MAX_LIVE_DURATION_MS,
+} from '@riffcue/contracts';
+import type { RoomStatus } from '@riffcue/live-relay';
+
+import { addMilliseconds } from '../../infra/clock';
+import type { Queryable } from '../../infra/database/database';
+
+export type SessionSelector = { sessionId: string } | { hostId: string };
+
+export async function insertSession(
+  database: Queryable,
+  session: LiveSessionInput & { id: string; hostId: string },
+  now: Date,
+): Promise<void> {
+  await database.query(
+    `INSERT INTO live_sessions (id, host_id, title, instrument, tuning, last_signal_at)
+     VALUES ($1, $2, $3, $4, $5, $6)`,
+    [session.id, session.hostId, session.title, session.instrument, session.tuning, now],
+  );
+}
+
+/** Returns the sessions among sessionIds that were still `starting`. */
+export async function markSessionsLive(
+  database: Queryable,
+  sessionIds: string[],
+  now: Date,
+): Promise<{ sessionId: string; hostId: string; title: string }[]> {
+  const { rows } = await database.query<{ sessionId: string; hostId: string; title: string }>(
+    `UPDATE live_sessions SET state = 'live', started_at = $2
+     WHERE id = ANY($1) AND state = 'starting'
+     RETURNING id AS "sessionId", host_id AS "hostId", title`,
+    [sessionIds, now],
+  );
+  return rows;
+}
+
+export async function updateSignalTimes(
+  database: Queryable,
+  rooms: RoomStatus[],
+  now: Date,
+): Promise<void> {
+  await database.query(
+    `UPDATE live_sessions SET last_signal_at = signal_at
+     FROM unnest($1::uuid[], $2::timestamptz[]) AS rooms (room_id, signal_at)
+     WHERE id = room_id AND state = 'live' AND last_signal_at < signal_at`,
+    [
+      rooms.map(({ roomId }) => roomId),
+      rooms.map(({ silenceMs }) => (silenceMs === null ? null : addMilliseconds(now, -silenceMs))),
+    ],
+  );
+}
+
+/** Returns the id of the session, unless it had already ended. */
+export async function markSessionEnded(
+  database: Queryable,
+  selector: SessionSelector,
+  reason: LiveEndReason,
+  now: Date,
+): Promise<string[]> {
+  const { sessionId, hostId } = { sessionId: null, hostId: null, ...selector };
+  const { rows } = await database.query<{ id: string }>(
+    `UPDATE live_sessions SET state = 'ended', end_reason = $3, ended_at = $4, viewer_count = 0
+     WHERE (id = $1 OR host_id = $2) AND state <> 'ended'
+     RETURNING id`,
+    [sessionId, hostId, reason, now],
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Ends the sessions past a timeout, or whose host is suspended or deleted. Returns their ids. */
+export async function markExpiredSessionsEnded(database: Queryable, now: Date): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    `UPDATE live_sessions
+     SET state = 'ended', ended_at = $1, viewer_count = 0, end_reason = CASE
+       WHEN last_signal_at <= $2 THEN 'no_signal'
+       WHEN started_at <= $3 THEN 'time_limit'
+       ELSE 'moderation' END
+     WHERE state <> 'ended'
+       AND (last_signal_at <= $2 OR started_at <= $3 OR NOT is_user_visible(NULL, host_id))
+     RETURNING id`,
+    [
+      now,
+      addMilliseconds(now, -LIVE_SIGNAL_TIMEOUT_MS),
+      addMilliseconds(now, -MAX_LIVE_DURATION_MS),
+    ],
+  );
+  return rows.map(({ id }) => id);
+}
+
+export async function hasOpenSession(database: Queryable): Promise<boolean> {
+  const { rows } = await database.query(`SELECT FROM live_sessions WHERE state <> 'ended' LIMIT 1`);
+  return rows.length > 0;
+}

@@ -1,0 +1,1 @@
+import '@riffcue/live-relay/process';
