@@ -1,4 +1,4 @@
-import { listTuningPresets, TUNING_PRESET_NAMES } from '@riffcue/music';
+import { listTuningPresets } from '@riffcue/music';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -29,7 +29,7 @@ interface FilterBarProps {
 }
 
 export function FilterBar({ filters, isCompact, onChange }: FilterBarProps): ReactElement {
-  const tunings = filters.instrument ? listTuningPresets(filters.instrument) : TUNING_PRESET_NAMES;
+  const tunings = listTuningPresets(filters.instrument ?? 'other');
   return (
     <View className="gap-1.5 pb-2.5">
       {!isCompact && (
