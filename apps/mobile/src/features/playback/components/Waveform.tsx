@@ -19,6 +19,10 @@ interface WaveformProps {
   heightPx: number;
   positionMs: SharedValue<number>;
   durationMs: number;
+  /** The position at the left edge. */
+  startMs?: number;
+  /** The amplitude of a full-height bar. */
+  maxPeak?: number;
 }
 
 export const Waveform = memo(function Waveform({
@@ -27,13 +31,15 @@ export const Waveform = memo(function Waveform({
   heightPx,
   positionMs,
   durationMs,
+  startMs = 0,
+  maxPeak = Math.max(...peaks),
 }: WaveformProps): ReactElement {
   const path = useMemo(
-    () => createWaveformPath(peaks, widthPx, heightPx),
-    [peaks, widthPx, heightPx],
+    () => createWaveformPath(peaks, maxPeak, widthPx, heightPx),
+    [peaks, maxPeak, widthPx, heightPx],
   );
   const remainingPx = useDerivedValue(() =>
-    Math.round((1 - clamp(positionMs.get() / durationMs, 0, 1)) * widthPx),
+    Math.round((1 - clamp((positionMs.get() - startMs) / durationMs, 0, 1)) * widthPx),
   );
   // Opposite translations slide a clipping window over the bright copy without a layout pass.
   const windowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -remainingPx.get() }] }));
