@@ -1,5 +1,4 @@
 import {
-  createProductionServices,
   createServer,
   type Environment,
   type MailMessage,
@@ -7,11 +6,11 @@ import {
   type RunningServer,
 } from '@riffcue/server';
 
-import { createFakeMailer } from './fake-mailer';
+import { createDevServices } from './dev-services';
+import { FAKE_GOOGLE_CLIENT_ID } from '../google-issuer-settings';
 import { createDatabaseIfMissing, getDatabaseUrl } from './local-database';
 
 export const DEFAULT_PORT = '4000';
-export const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 function printMail({ to, subject, text }: MailMessage): void {
   console.log(`\nMail to ${to}: ${subject}\n${text}\n`);
@@ -29,12 +28,13 @@ export async function startDevServer(environment: Environment): Promise<RunningS
     LIVE_UDP_PORT: '0',
     LOG_LEVEL: 'warn',
     ...environment,
+    GOOGLE_CLIENT_IDS: [FAKE_GOOGLE_CLIENT_ID, environment.GOOGLE_CLIENT_IDS].join(),
   });
   await createDatabaseIfMissing(config.databaseUrl);
+  const { services } = createDevServices(config, printMail);
+  const previewOrigins = environment.PREVIEW_ORIGINS?.split(',') ?? [];
   return createServer(config, {
-    ...createProductionServices(config),
-    mailer: createFakeMailer(printMail),
-    rateLimitRules: {},
-    corsOrigins: [LOOPBACK_ORIGIN_PATTERN, ...(environment.PREVIEW_ORIGINS?.split(',') ?? [])],
+    ...services,
+    corsOrigins: [...services.corsOrigins, ...previewOrigins],
   });
 }

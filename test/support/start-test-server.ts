@@ -5,7 +5,6 @@ import { pathToFileURL } from 'node:url';
 
 import {
   acquireTransactionLock,
-  createProductionServices,
   createServer,
   type Environment,
   parseConfig,
@@ -17,8 +16,8 @@ import { findFreePort } from './free-port';
 import { createTestDatabase } from './test-database';
 import { waitUntil } from './wait-until';
 import { createApiClient } from '../../dev/api-client';
-import { createFakeMailer } from '../../dev/server/fake-mailer';
-import { LOOPBACK_ORIGIN_PATTERN } from '../../dev/server/start-dev-server';
+import { FAKE_GOOGLE_CLIENT_ID } from '../../dev/google-issuer-settings';
+import { createDevServices } from '../../dev/server/dev-services';
 
 export interface TestServerOptions {
   services?: Partial<ServerServices>;
@@ -51,13 +50,14 @@ export async function startTestServer({ services, environment }: TestServerOptio
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     STORAGE_URL: pathToFileURL(storageDirectory).href,
     SIGNING_SECRET: 'riffcue-test-signing-secret-0123456789',
+    GOOGLE_CLIENT_IDS: FAKE_GOOGLE_CLIENT_ID,
     SERVER_ROLES: 'api,worker',
     FFMPEG_PATH: readEnvironment().FFMPEG_PATH,
     LOG_LEVEL: process.env.TEST_LOG_LEVEL ?? 'error',
     ...environment,
   });
   const clock = createTestClock();
-  const mailer = createFakeMailer();
+  const { services: devServices, mailer, googleIssuer } = createDevServices(config);
 
   async function removeData() {
     await database?.drop();
@@ -65,11 +65,8 @@ export async function startTestServer({ services, environment }: TestServerOptio
   }
 
   const server = await createServer(config, {
-    ...createProductionServices(config),
+    ...devServices,
     clock,
-    mailer,
-    rateLimitRules: {},
-    corsOrigins: [LOOPBACK_ORIGIN_PATTERN],
     ...services,
   }).catch(async (error) => {
     await removeData();
@@ -84,6 +81,7 @@ export async function startTestServer({ services, environment }: TestServerOptio
     ...server,
     clock,
     mailer,
+    googleIssuer,
     storageDirectory,
     guest: createApiClient(server.url),
     queryRows,

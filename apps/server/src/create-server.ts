@@ -56,7 +56,9 @@ export async function createServer(
 
     const hasApiRole = config.roles.includes('api');
     const authenticateToken: TokenAuthenticator = (token) => authenticateSession(context, token);
-    const servedModules = hasApiRole ? modules : [healthModule];
+    const servedModules = hasApiRole
+      ? [...modules, { rawRoutes: services.extraRoutes }]
+      : [healthModule];
     const router = createRouter(servedModules, authenticateToken, context.rateLimiter);
     const httpServer = createHttpServer(createHttpApp(context, router));
     if (hasApiRole) acceptSockets(context, httpServer, modules, authenticateToken);

@@ -1,10 +1,12 @@
 export { createServer, type RunningServer } from './create-server';
+export { parseInput } from './infra/api-error';
 export type { Clock } from './infra/clock';
 export { type Environment, parseConfig, readEnvironment, type ServerConfig } from './infra/config';
 export type { ServerContext } from './infra/context';
 export { connectClient } from './infra/database/connect-client';
 export { acquireTransactionLock } from './infra/database/database.queries';
 export { getErrorCode } from './infra/error-code';
+export type { RawRoute } from './infra/http/route';
 export { createLogger } from './infra/logger';
 export type { Mailer, MailMessage } from './infra/mailer';
 export type { ServerServices } from './infra/services';

@@ -1,6 +1,7 @@
 import type { ServerContext } from './infra/context';
 import type { ServerModule } from './infra/server-module';
 import { createAuthModule } from './modules/auth';
+import { createBlocksModule } from './modules/blocks';
 import { createFollowsModule } from './modules/follows';
 import { createGearModule } from './modules/gear';
 import { createLiveModule } from './modules/live';
@@ -11,6 +12,7 @@ import { createUsersModule } from './modules/users';
 export const MODULE_FACTORIES: ((context: ServerContext) => ServerModule)[] = [
   // Modules start in this order and stop in the reverse order.
   createAuthModule,
+  createBlocksModule,
   createNotificationsModule,
   createUsersModule,
   createGearModule,

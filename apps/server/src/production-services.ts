@@ -19,5 +19,6 @@ export function createProductionServices(config: ServerConfig): ServerServices {
     googleKeySet: createRemoteJWKSet(new URL(GOOGLE_JWKS_URL)),
     rateLimitRules: RATE_LIMIT_RULES,
     corsOrigins: [],
+    extraRoutes: [],
   };
 }

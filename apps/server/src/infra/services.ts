@@ -1,6 +1,7 @@
 import type { JWTVerifyGetKey } from 'jose';
 
 import type { Clock } from './clock';
+import type { RawRoute } from './http/route';
 import type { Logger } from './logger';
 import type { Mailer } from './mailer';
 import type { RateLimitRules } from './rate-limit/rules';
@@ -19,4 +20,6 @@ export interface ServerServices {
   rateLimitRules: Partial<RateLimitRules>;
   /** Browser origins that may call the API. */
   corsOrigins: (string | RegExp)[];
+  /** Routes that the entry point serves beside those of the modules. */
+  extraRoutes: RawRoute[];
 }

@@ -1,0 +1,70 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { expect, onTestFinished, test, vi } from 'vitest';
+
+import { parseConfig, readEnvironment } from './config';
+
+const REQUIRED_VARIABLES = {
+  DATABASE_URL: 'postgresql:///riffcue',
+  PUBLIC_URL: 'https://api.example.com/',
+  STORAGE_URL: 'file:///var/lib/riffcue',
+  SIGNING_SECRET: 's'.repeat(32),
+};
+
+test('applies defaults to absent and blank variables', () => {
+  expect(parseConfig({ ...REQUIRED_VARIABLES, PORT: ' ', SMTP_URL: '' })).toMatchObject({
+    publicUrl: 'https://api.example.com',
+    host: '127.0.0.1',
+    port: 4000,
+    roles: ['api', 'worker', 'relay'],
+    trustProxy: false,
+    smtpUrl: undefined,
+  });
+});
+
+test('names every missing variable', () => {
+  expect(() => parseConfig({})).toThrow(
+    /DATABASE_URL: is required\s+PUBLIC_URL: is required\s+STORAGE_URL: is required\s+SIGNING_SECRET/,
+  );
+});
+
+test.each([
+  ['DATABASE_URL', 'mysql://user:hunter2@db'],
+  ['PUBLIC_URL', 'api.example.com'],
+  ['STORAGE_URL', '/var/lib/riffcue'],
+  ['SIGNING_SECRET', 'hunter2'],
+  ['PORT', '70000'],
+  ['SERVER_ROLES', 'api,web'],
+  ['TRUST_PROXY', 'nginx'],
+])('rejects %s=%s without printing the value', (name, value) => {
+  const parseInvalidConfig = () => parseConfig({ ...REQUIRED_VARIABLES, [name]: value });
+  expect(parseInvalidConfig).toThrow(`${name}: `);
+  expect(parseInvalidConfig).not.toThrow(value);
+});
+
+test.each([
+  ['true', true],
+  ['2', 2],
+  ['loopback, 10.0.0.0/8', 'loopback, 10.0.0.0/8'],
+])('parses TRUST_PROXY=%s', (value, expected) => {
+  expect(parseConfig({ ...REQUIRED_VARIABLES, TRUST_PROXY: value }).trustProxy).toBe(expected);
+});
+
+test('reads a .env file with a BOM and CRLF, overridden by the environment', () => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'riffcue-config-'));
+  onTestFinished(() => {
+    rmSync(directory, { recursive: true });
+    vi.unstubAllEnvs();
+  });
+  const filePath = path.join(directory, '.env');
+  writeFileSync(
+    filePath,
+    '\ufeffFIRST_SETTING=1\r\n# comment\r\nSECOND_SETTING="a b"\r\nPORT=1\r\n',
+  );
+  vi.stubEnv('PORT', '2');
+
+  const { FIRST_SETTING, SECOND_SETTING, PORT } = readEnvironment(filePath);
+  expect([FIRST_SETTING, SECOND_SETTING, PORT]).toEqual(['1', 'a b', '2']);
+});

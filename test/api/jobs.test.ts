@@ -1,0 +1,106 @@
+import { once } from 'node:events';
+
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { z } from 'zod';
+
+import {
+  createJobHandler,
+  defineJob,
+  enqueueJob,
+  type JobHandler,
+} from '../../apps/server/src/infra/jobs/job';
+import { startJobWorkers } from '../../apps/server/src/infra/jobs/job-workers';
+import { useTestServer } from '../support/test-server';
+import { waitUntil } from '../support/wait-until';
+
+const server = useTestServer({ environment: { SERVER_ROLES: 'api', LOG_LEVEL: 'silent' } });
+const payloadSchema = z.object({ index: z.int() });
+
+function startWorkers(...handlers: JobHandler[]) {
+  onTestFinished(startJobWorkers(server.context, handlers));
+}
+
+test('runs a job only when its transaction commits', async () => {
+  const job = defineJob('transactional', payloadSchema);
+  const run = vi.fn();
+  startWorkers(createJobHandler(job, { run }));
+  const { runTransaction } = server.context.database;
+
+  await expect(
+    runTransaction(async (transaction) => {
+      await enqueueJob(transaction, job, { index: 0 });
+      throw new Error('rollback');
+    }),
+  ).rejects.toThrow('rollback');
+  await runTransaction((transaction) => enqueueJob(transaction, job, { index: 1 }));
+  await server.waitForJobs();
+
+  expect(run).toHaveBeenCalledExactlyOnceWith({ index: 1 }, expect.anything());
+});
+
+test('runs two heavy jobs at a time and light jobs beside them', async () => {
+  const heavyJob = defineJob('heavy', payloadSchema);
+  const lightJob = defineJob('light', payloadSchema);
+  const completionController = new AbortController();
+  const completion = once(completionController.signal, 'abort');
+  const runHeavyJob = vi.fn(() => completion);
+  const runLightJob = vi.fn();
+  startWorkers(
+    createJobHandler(heavyJob, { queue: 'heavy', run: runHeavyJob }),
+    createJobHandler(lightJob, { run: runLightJob }),
+  );
+
+  const { write } = server.context.database;
+  for (let index = 0; index < 8; index++) await enqueueJob(write, heavyJob, { index });
+  await waitUntil('two heavy jobs run', () => runHeavyJob.mock.calls.length >= 2);
+  await enqueueJob(write, lightJob, { index: 0 });
+  await waitUntil('the light job runs', () => runLightJob.mock.lastCall);
+  const concurrentCount = runHeavyJob.mock.calls.length;
+  completionController.abort();
+  await server.waitForJobs();
+
+  expect(concurrentCount).toBe(2);
+  expect(runHeavyJob).toHaveBeenCalledTimes(8);
+});
+
+test('calls onExhausted once maxAttemptCount is reached', async () => {
+  const run = vi.fn().mockRejectedValue(new Error('failure'));
+  const onExhausted = vi.fn();
+  const handler = createJobHandler(defineJob('failing', payloadSchema), {
+    run,
+    retryLimit: { maxAttemptCount: 2, onExhausted },
+  });
+  const { signal } = new AbortController();
+  const runAttempt = (attemptNumber: number) =>
+    handler.run({ index: 0 }, { attemptNumber, signal, logger: server.context.logger });
+
+  await expect(runAttempt(1)).rejects.toThrow('failure');
+  expect(onExhausted).not.toHaveBeenCalled();
+  await runAttempt(2);
+  expect(onExhausted).toHaveBeenCalledExactlyOnceWith({ index: 0 });
+  await runAttempt(3);
+  expect(run).toHaveBeenCalledTimes(2);
+  expect(onExhausted).toHaveBeenCalledTimes(2);
+});
+
+test('recovers the job of a worker without a heartbeat, and no other job', async () => {
+  const job = defineJob('locked', payloadSchema);
+  for (const [index, workerId] of ['live-worker', 'dead-worker'].entries()) {
+    await enqueueJob(server.context.database.write, job, { index }, { jobKey: workerId });
+    await server.queryRows(
+      `UPDATE graphile_worker._private_jobs
+       SET locked_by = key, locked_at = now() - interval '1 minute' WHERE key = $1`,
+      [workerId],
+    );
+  }
+  await server.queryRows(`INSERT INTO worker_heartbeats VALUES ('live-worker', 'infinity')`);
+  const run = vi.fn();
+  startWorkers(createJobHandler(job, { run }));
+
+  await waitUntil('a job is recovered', () => run.mock.lastCall);
+
+  expect(run).toHaveBeenCalledExactlyOnceWith({ index: 1 }, expect.anything());
+  expect(
+    await server.queryRows(`SELECT FROM graphile_worker.jobs WHERE locked_by = 'live-worker'`),
+  ).toHaveLength(1);
+});
