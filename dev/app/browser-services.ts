@@ -4,6 +4,11 @@ import { createAvatarPicker } from '@/services/native/avatar-picker';
 
 import { installBrowserPlayback } from './browser-playback';
 import { createBrowserSecretStore } from './browser-secret-store';
+import { createBrowserBackgroundScheduler } from './media/browser-background-scheduler';
+import { createBrowserCapturePermissions } from './media/browser-capture-permissions';
+import { createBrowserLocalMediaStore } from './media/browser-local-media-store';
+import { createBrowserUploadTransport } from './media/browser-upload-transport';
+import { BrowserRecorderPreview } from './media/BrowserRecorderPreview';
 
 /** Browser tests set the meta element, so that one export serves servers on any port. */
 function readApiUrl(): string {
@@ -20,6 +25,11 @@ export function createBrowserServices(): Services {
   return {
     apiUrl: readApiUrl(),
     secretStore: createBrowserSecretStore(),
+    localMediaStore: createBrowserLocalMediaStore(),
+    uploadTransport: createBrowserUploadTransport(),
+    backgroundScheduler: createBrowserBackgroundScheduler(),
+    capturePermissions: createBrowserCapturePermissions(),
+    videoRecorder: { Preview: BrowserRecorderPreview },
     pushGateway: createSocketPushGateway(),
     // Its two Expo modules also run in a browser.
     avatarPicker: createAvatarPicker(),

@@ -1,5 +1,6 @@
 import type { Services } from '@/services';
 
+import { createFakeMediaServices } from './fake-media-services';
 import { createFakePushGateway } from '../../../dev/app/fake-push-gateway';
 
 function createFakeSecretStore() {
@@ -18,6 +19,7 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
     pushGateway: createFakePushGateway(),
     avatarPicker: { pickAvatar: async () => null },
     videoCache: { clear: async () => undefined },
+    ...createFakeMediaServices(),
     ...overrides,
   };
 }

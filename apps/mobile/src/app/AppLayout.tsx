@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { OfflineBanner, useOfflineSync } from '@/features/offline';
 import { useCurrentUser, useSessionSync } from '@/features/session';
+import { UploadStatusCards } from '@/features/uploads';
 
 import { useDeepLinks } from './useDeepLinks';
 
@@ -32,6 +33,7 @@ export function AppLayout({ children }: { children: ReactNode }): ReactElement {
           <>
             <SignedInEffects />
             <OfflineBanner />
+            <UploadStatusCards />
           </>
         )}
       </View>

@@ -4,6 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType } from 'react';
 
+import { startUploadQueue } from '@/features/uploads';
 import { installServices, type Services } from '@/services';
 
 import { AppLayout } from './AppLayout';
@@ -14,6 +15,7 @@ import { useAppStartup } from './useAppStartup';
 /** Returns the root component of an app that reaches the device through services. */
 export function createApp(services: Services): ComponentType {
   installServices(services);
+  startUploadQueue();
   void SplashScreen.preventAutoHideAsync();
 
   return function App() {

@@ -33,7 +33,7 @@ export type RootStackParamList = {
   GearPosts: { gearId: string; name: string };
 
   Capture: undefined;
-  Trim: undefined;
+  Trim: { shouldPickVideo: boolean } | undefined;
   Details: undefined;
   ChordEditor: undefined;
   Publish: undefined;

@@ -1,7 +1,12 @@
 import type { AvatarPicker } from './avatar-picker';
+import type { BackgroundScheduler } from './background-scheduler';
+import type { CapturePermissions } from './capture-permissions';
+import type { LocalMediaStore } from './local-media-store';
 import type { PushGateway } from './push-gateway';
 import type { SecretStore } from './secret-store';
+import type { UploadTransport } from './upload-transport';
 import type { VideoCache } from './video-cache';
+import type { VideoRecorder } from './video-recorder';
 
 /** Everything that an entry point hands to `createApp`. */
 export interface Services {
@@ -11,4 +16,9 @@ export interface Services {
   pushGateway: PushGateway;
   avatarPicker: AvatarPicker;
   videoCache: VideoCache;
+  localMediaStore: LocalMediaStore;
+  uploadTransport: UploadTransport;
+  backgroundScheduler: BackgroundScheduler;
+  capturePermissions: CapturePermissions;
+  videoRecorder: VideoRecorder;
 }

@@ -2,7 +2,12 @@ import { createSocketPushGateway } from '@/api';
 
 import type { Services } from '../services';
 import { createAvatarPicker } from './avatar-picker';
+import { createNativeBackgroundScheduler } from './background-scheduler';
+import { createNativeCapturePermissions } from './capture-permissions';
+import { createNativeLocalMediaStore } from './local-media-store';
+import { NativeRecorderPreview } from './NativeRecorderPreview';
 import { createNativeSecretStore } from './secret-store';
+import { createNativeUploadTransport } from './upload-transport';
 import { createNativeVideoCache } from './video-cache';
 
 function readApiUrl(): string {
@@ -17,6 +22,11 @@ export function createNativeServices(): Services {
     secretStore: createNativeSecretStore(),
     pushGateway: createSocketPushGateway(),
     avatarPicker: createAvatarPicker(),
+    localMediaStore: createNativeLocalMediaStore(),
+    uploadTransport: createNativeUploadTransport(),
+    backgroundScheduler: createNativeBackgroundScheduler(),
+    capturePermissions: createNativeCapturePermissions(),
+    videoRecorder: { Preview: NativeRecorderPreview },
     videoCache: createNativeVideoCache(),
   };
 }

@@ -1,0 +1,71 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Upload from 'lucide-react-native/icons/upload';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+
+import { useIsOnline } from '@/api';
+import { Button, ProgressBar, Spinner, Text } from '@/components/ui';
+
+import { StatusCard } from './StatusCard';
+import { useJobActions } from '../hooks/useJobActions';
+import type { UploadFailure, UploadJob } from '../store/upload-job';
+import { useUploadStore } from '../store/upload-store';
+
+const RECOVERY_LABELS: Record<UploadFailure['recovery'], string> = {
+  retry: 'Retry',
+  replace_video: 'Pick another video',
+  edit_draft: 'Edit post',
+};
+
+export function UploadJobCard({ job }: { job: UploadJob }): ReactElement {
+  const isOnline = useIsOnline();
+  const progress = useUploadStore((state) => state.progressByJobId[job.id] ?? 0);
+  const { confirmDiscard, recoverJob } = useJobActions(job);
+  const { category } = job.draft.details;
+  const closeAction = { label: 'Discard upload', onPress: confirmDiscard };
+
+  if (job.state.status === 'failed') {
+    const { failure } = job.state;
+    return (
+      <StatusCard
+        icon={CircleAlert}
+        color="destructive"
+        title={`Your ${category} wasn’t published`}
+        closeAction={closeAction}
+      >
+        <Text role="alert" variant="caption">
+          {failure.message}
+        </Text>
+        <Button
+          label={RECOVERY_LABELS[failure.recovery]}
+          size="small"
+          className="mt-1 self-start"
+          onPress={() => recoverJob(failure)}
+        />
+      </StatusCard>
+    );
+  }
+
+  if (job.state.status === 'processing') {
+    return (
+      <StatusCard
+        icon={AudioLines}
+        title={`Processing your ${category}`}
+        trailing={<Spinner color="primary" />}
+        closeAction={closeAction}
+      />
+    );
+  }
+
+  const activity = isOnline ? `Uploading your ${category}` : 'Waiting for the network';
+  return (
+    <StatusCard
+      icon={isOnline ? Upload : WifiOff}
+      title={`${activity} · ${Math.floor(100 * progress)}%`}
+      closeAction={closeAction}
+    >
+      <ProgressBar label="Upload progress" progress={progress} />
+    </StatusCard>
+  );
+}

@@ -1,0 +1,32 @@
+import { confirmAction } from '@/components/ui';
+import { useAppNavigation } from '@/lib/navigation';
+
+import { confirmDraftReplacement } from '../components/confirm-draft-replacement';
+import { discardJob, restoreJobDraft, retryJob } from '../queue/upload-queue';
+import type { UploadFailure, UploadJob } from '../store/upload-job';
+
+interface JobActions {
+  confirmDiscard: () => Promise<void>;
+  recoverJob: (failure: UploadFailure) => Promise<void>;
+}
+
+export function useJobActions(job: UploadJob): JobActions {
+  const navigation = useAppNavigation();
+  return {
+    async confirmDiscard() {
+      const isConfirmed = await confirmAction({
+        title: 'Discard this post?',
+        message: 'Its clip, caption, chords and tab will be deleted from Riffcue.',
+        confirmLabel: 'Discard',
+      });
+      if (isConfirmed) await discardJob(job);
+    },
+
+    async recoverJob({ recovery }) {
+      if (recovery === 'retry') return retryJob(job);
+      if (!(await confirmDraftReplacement())) return;
+      await restoreJobDraft(job);
+      navigation.navigate('Trim', { shouldPickVideo: recovery === 'replace_video' });
+    },
+  };
+}

@@ -1,0 +1,6 @@
+export { uploadDraftVideo } from './api/upload-draft-video';
+export { confirmDraftReplacement } from './components/confirm-draft-replacement';
+export { UnpublishedPostActions } from './components/UnpublishedPostActions';
+export { UploadStatusCards } from './components/UploadStatusCards';
+export { startUploadQueue } from './queue/start-upload-queue';
+export { publishDraft, replaceDraft } from './queue/upload-queue';
