@@ -1,3 +1,5 @@
+import { listTuningPresets } from '@riffcue/music';
+
 import type { Instrument } from './enums';
 import { MAX_TUNING_LENGTH } from './limits';
 import { createSingleLineSchema } from './text';
@@ -26,4 +28,9 @@ export function getTuningError(instrument: Instrument, tuning: string): string |
 /** Returns the value to store: empty for an instrument that has no tuning. */
 export function resolveStoredTuning(instrument: Instrument, tuning: string): string {
   return TUNING_REQUIREMENT_BY_INSTRUMENT[instrument] === 'none' ? '' : tuning;
+}
+
+export function getDefaultTuning(instrument: Instrument): string {
+  const isRequired = TUNING_REQUIREMENT_BY_INSTRUMENT[instrument] === 'required';
+  return isRequired ? (listTuningPresets(instrument)[0] ?? '') : '';
 }

@@ -1,4 +1,4 @@
-export { createDraft, getDefaultTuning, replaceDraftVideo } from './model/create-draft';
+export { createDraft, replaceDraftVideo } from './model/create-draft';
 export {
   getSyncPointsForTab,
   getTrimmedTimeline,

@@ -2,19 +2,13 @@ import {
   MAX_DURATION_MS,
   type OwnProfile,
   type PostDetails,
-  TUNING_REQUIREMENT_BY_INSTRUMENT,
+  getDefaultTuning,
 } from '@riffcue/contracts';
-import { listTuningPresets } from '@riffcue/music';
 
 import { getTrimmedTimeline } from './draft-timeline';
 import type { LocalVideo, PostDraft } from './post-draft';
 
 export type RememberedDetails = Pick<PostDetails, 'instrument' | 'tuning' | 'gearIds'>;
-
-export function getDefaultTuning(instrument: PostDetails['instrument']): string {
-  const isRequired = TUNING_REQUIREMENT_BY_INSTRUMENT[instrument] === 'required';
-  return isRequired ? (listTuningPresets(instrument)[0] ?? '') : '';
-}
 
 function getVideoFields(video: LocalVideo): Omit<PostDraft, 'details' | 'sourceTimeline'> {
   return {
