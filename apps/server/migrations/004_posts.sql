@@ -4,10 +4,14 @@ CREATE TABLE uploads (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   file_size_bytes integer NOT NULL CHECK (file_size_bytes BETWEEN 1 AND 200 * 1024 * 1024),
-  completed_at timestamptz,
+  -- The tus offset. It advances only after the bytes below it are in storage.
+  received_bytes integer NOT NULL DEFAULT 0 CHECK (received_bytes BETWEEN 0 AND file_size_bytes),
+  -- NULL once the file is deleted. The row lasts as long as its post, to report the final offset.
+  expires_at timestamptz,
   created_at timestamptz NOT NULL DEFAULT now()
 );
-CREATE INDEX uploads_owner_id_idx ON uploads (owner_id);
+CREATE INDEX uploads_owner_id_idx ON uploads (owner_id, expires_at);
+CREATE INDEX uploads_expires_at_idx ON uploads (expires_at) WHERE expires_at IS NOT NULL;
 
 CREATE TABLE posts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -9,7 +9,15 @@ export { getErrorCode } from './infra/error-code';
 export type { RawRoute } from './infra/http/route';
 export { createLogger } from './infra/logger';
 export type { Mailer, MailMessage } from './infra/mailer';
+export type { MediaProcessor } from './infra/media-processor';
 export type { ServerServices } from './infra/services';
 export { stopOnSignals } from './infra/shutdown';
 export { exitWithError, StartupError } from './infra/startup-error';
+export { createS3Client } from './infra/storage';
+export {
+  createFfmpegProcessor,
+  type FfmpegRunner,
+  withFfmpegRunner,
+  withWorkDirectory,
+} from './modules/media';
 export { createProductionServices } from './production-services';

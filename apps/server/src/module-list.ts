@@ -5,8 +5,11 @@ import { createBlocksModule } from './modules/blocks';
 import { createFollowsModule } from './modules/follows';
 import { createGearModule } from './modules/gear';
 import { createLiveModule } from './modules/live';
+import { createMediaModule } from './modules/media';
 import { createNotificationsModule } from './modules/notifications';
+import { createPostsModule, postUploadListener } from './modules/posts';
 import { createShareModule } from './modules/share';
+import { createUploadsModule } from './modules/uploads';
 import { createUsersModule } from './modules/users';
 
 export const MODULE_FACTORIES: ((context: ServerContext) => ServerModule)[] = [
@@ -16,6 +19,9 @@ export const MODULE_FACTORIES: ((context: ServerContext) => ServerModule)[] = [
   createNotificationsModule,
   createUsersModule,
   createGearModule,
+  createMediaModule,
+  (context: ServerContext): ServerModule => createUploadsModule(context, postUploadListener),
+  createPostsModule,
   createShareModule,
   createFollowsModule,
   createLiveModule,

@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { RawRoute } from './http/route';
 import type { Logger } from './logger';
 import type { Mailer } from './mailer';
+import type { MediaProcessor } from './media-processor';
 import type { RateLimitRules } from './rate-limit/rules';
 import type { ObjectStorage } from './storage';
 
@@ -12,6 +13,7 @@ export interface ServerServices {
   clock: Clock;
   logger: Logger;
   storage: ObjectStorage;
+  mediaProcessor: MediaProcessor;
   /** Null when no mail server is configured. */
   mailer: Mailer | null;
   /** Resolves the public key of a Google ID token. */

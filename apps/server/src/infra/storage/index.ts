@@ -1,4 +1,7 @@
-export { createMediaUrlSigner, type MediaUrlSigner } from './media-url-signer';
-export { type ObjectStorage, StorageUnavailableError } from './object-storage';
+export { downloadObject } from './download-object';
+export { createMediaUrlSigner, MEDIA_PATH, type MediaUrlSigner } from './media-url-signer';
+export { type ByteRange, type ObjectStorage, StorageUnavailableError } from './object-storage';
+export { createS3Client } from './s3-storage';
+export { createStorageDeletionHandler, enqueueStorageDeletion } from './storage-deletion';
 export { getAvatarPrefix, getPostPrefix, getUploadPrefix, getUserPrefix } from './storage-keys';
 export { createObjectStorage, storageUrlSchema } from './storage-url';

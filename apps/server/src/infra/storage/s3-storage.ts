@@ -11,7 +11,7 @@ const SOCKET_IDLE_TIMEOUT_MS = 60_000;
 /** Bounds a request without a body, retries included, to less than the app's request timeout. */
 const METADATA_TIMEOUT_MS = 8_000;
 
-function createClient({ username, password, searchParams }: URL): S3 {
+export function createS3Client({ username, password, searchParams }: URL): S3 {
   const endpoint = searchParams.get('endpoint') ?? undefined;
   return new S3({
     endpoint,
@@ -44,7 +44,7 @@ function createMetadataRequestOptions(): { abortSignal: AbortSignal } {
 
 /** storageUrl has the form `s3://[key:secret@]bucket[/prefix][?endpoint=URL&region=NAME]`. */
 export function createS3Storage(storageUrl: URL): ObjectStorage {
-  const client = createClient(storageUrl);
+  const client = createS3Client(storageUrl);
   const Bucket = storageUrl.hostname;
   const rootSegments = decodeURIComponent(storageUrl.pathname).split('/').filter(Boolean);
   const resolveKey = (key: string): string => [...rootSegments, key].join('/');

@@ -1,0 +1,90 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { type FfmpegRunner, formatSeconds } from './ffmpeg-runner';
+import { countSamples, PCM_FILE_NAME, type PcmFormat } from './pcm-decoder';
+
+export const OUTPUT_PCM_FORMAT: PcmFormat = { sampleRateHz: 48_000, channelCount: 2 };
+const AAC_FILE_NAME = 'audio.aac';
+
+const { sampleRateHz, channelCount } = OUTPUT_PCM_FORMAT;
+const SAMPLES_PER_FRAME = 1024;
+const PCM_BYTES_PER_FRAME = SAMPLES_PER_FRAME * channelCount * Float32Array.BYTES_PER_ELEMENT;
+const MAX_SEGMENT_COUNT = 4;
+const MIN_SEGMENT_FRAME_COUNT = 200;
+/** Frames encoded and dropped on each side of a segment, so that adjacent encoders' windows agree. */
+const OVERLAP_FRAME_COUNT = 16;
+
+/** Noise substitution and intensity stereo save bits that 320 kbps does not need, and cost 20 dB SNR. */
+const AAC_ARGS = [
+  '-c:a',
+  'aac',
+  '-b:a',
+  '320k',
+  '-aac_coder',
+  'fast',
+  '-aac_pns',
+  '0',
+  '-aac_is',
+  '0',
+];
+
+/** Resolves to frameCount ADTS frames, from startFrame of the stream that one encoder would write. */
+async function encodeSegment(
+  runner: FfmpegRunner,
+  gainDb: number,
+  startFrame: number,
+  frameCount: number,
+): Promise<Buffer> {
+  const leadFrameCount = Math.min(startFrame, OVERLAP_FRAME_COUNT);
+  const { stdout } = await runner.runFfmpeg([
+    ...['-skip_initial_bytes', `${(startFrame - leadFrameCount) * PCM_BYTES_PER_FRAME}`],
+    ...['-f', 'f32le', '-ar', `${sampleRateHz}`, '-ac', `${channelCount}`, '-i', PCM_FILE_NAME],
+    '-af',
+    `atrim=end_sample=${(leadFrameCount + frameCount + OVERLAP_FRAME_COUNT) * SAMPLES_PER_FRAME},volume=${gainDb.toFixed(2)}dB`,
+    ...AAC_ARGS,
+    // With amount=0 this filter changes no byte. It only drops packets.
+    '-bsf:a',
+    `noise=amount=0:drop=not(between(n\\,${leadFrameCount}\\,${leadFrameCount + frameCount - 1}))`,
+    ...['-fflags', '+bitexact', '-flags', '+bitexact', '-f', 'adts', 'pipe:1'],
+  ]);
+  return stdout;
+}
+
+/**
+ * Encodes the PCM file with gainDb applied. ffmpeg's AAC encoder uses one thread and is the slowest
+ * step of a stream copy, so segments are encoded in parallel and joined at frame boundaries.
+ */
+export async function encodeAac(
+  runner: FfmpegRunner,
+  durationMs: number,
+  gainDb: number,
+): Promise<void> {
+  // The encoder writes one priming frame before the first sample.
+  const totalFrameCount = 1 + Math.ceil(countSamples(durationMs, sampleRateHz) / SAMPLES_PER_FRAME);
+  const segmentFrameCount = Math.max(
+    MIN_SEGMENT_FRAME_COUNT,
+    Math.ceil(totalFrameCount / MAX_SEGMENT_COUNT),
+  );
+  const segments = await Promise.all(
+    Array.from({ length: Math.ceil(totalFrameCount / segmentFrameCount) }, (_, index) =>
+      encodeSegment(runner, gainDb, index * segmentFrameCount, segmentFrameCount),
+    ),
+  );
+  await writeFile(path.join(runner.workDirectory, AAC_FILE_NAME), segments);
+}
+
+/**
+ * Returns the last input and its output options for a command that muxes encodeAac's result. The
+ * priming frame gets a negative time and the last frame is shortened, so an edit list hides both.
+ */
+export function buildAacMuxArgs(durationMs: number): string[] {
+  const frameTime = `(N-1)*${SAMPLES_PER_FRAME}/${sampleRateHz}`;
+  const frameDuration = `min(DURATION\\,(${formatSeconds(durationMs)}-${frameTime})/TB)`;
+  return [
+    ...['-f', 'aac', '-i', AAC_FILE_NAME],
+    // In ffmpeg 5.1, TB is correct only when the stream already has the muxer's time base.
+    ...['-time_base:a', `1/${sampleRateHz}`],
+    ...['-bsf:a', `setts=ts=${frameTime}/TB:duration=${frameDuration}`],
+  ];
+}
