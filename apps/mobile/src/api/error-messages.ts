@@ -1,4 +1,5 @@
-import { CHAT_INTERVAL_MS } from '@riffcue/contracts';
+import { HANDLE_TAKEN_MESSAGE , CHAT_INTERVAL_MS } from '@riffcue/contracts';
+
 
 import { ApiError, type ApiErrorCode } from './api-error';
 
@@ -16,7 +17,7 @@ const MESSAGE_BY_ERROR_CODE: Record<ApiErrorCode, string> = {
   account_suspended: 'This account is suspended.',
   not_found: 'This is no longer available.',
   email_in_use: 'E-mail already in use',
-  handle_taken: 'Handle taken',
+  handle_taken: HANDLE_TAKEN_MESSAGE,
   invalid_state: 'That can’t be done right now.',
   too_many_uploads: 'You have too many unfinished uploads. Finish or discard one first.',
   payload_too_large: 'That’s too large to send.',

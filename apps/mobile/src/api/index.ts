@@ -10,6 +10,7 @@ export {
 } from './connectivity';
 export { getErrorMessage } from './error-messages';
 export { setFormErrors } from './form-errors';
+export { prependPagedItem, updatePagedItems } from './paged-cache';
 export { getQueryKey, invalidateEndpoints, queryClient } from './query-client';
 export { type AppSocket, connectSocket, disconnectSocket, getSocket } from './socket';
 export { createSocketPushGateway } from './socket-push-gateway';

@@ -42,7 +42,7 @@ function ChipList<Value>({
     >
       {options.map(({ value, ...option }) => (
         <Chip
-          key={option.label}
+          key={String(value)}
           role={chipRole}
           isSelected={selectedValues.includes(value)}
           onPress={() => onPress(value)}

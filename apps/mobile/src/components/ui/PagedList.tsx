@@ -1,4 +1,4 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
 import { type ReactElement, type Ref, use, useState } from 'react';
 import { FlatList, type FlatListProps, RefreshControl, View } from 'react-native';
 
@@ -89,7 +89,9 @@ export function PagedList<Item extends { id: string }>({
     ...props,
   } satisfies FlatListProps<Item>;
 
-  if (isInSheet) return <BottomSheetFlatList {...listProps} />;
+  // BottomSheetFlatList forwards ref to its FlatList, but declares a type of its own for it.
+  const sheetListRef = ref as Ref<BottomSheetFlatListMethods>;
+  if (isInSheet) return <BottomSheetFlatList ref={sheetListRef} {...listProps} />;
   return (
     <FlatList
       ref={ref}

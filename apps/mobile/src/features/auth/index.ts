@@ -1,4 +1,3 @@
-export { useSignOut } from './hooks/useSignOut';
 export { SignInScreen } from './screens/SignInScreen';
 export { SignUpScreen } from './screens/SignUpScreen';
 export { WelcomeScreen } from './screens/WelcomeScreen';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton, Screen, Text } from '@/components/ui';
-import { useSignOut } from '@/features/auth';
+import { useSignOut } from '@/features/session';
 
 import { ProfileForm } from '../components/ProfileForm';
 import { useProfileForm } from '../hooks/useProfileForm';

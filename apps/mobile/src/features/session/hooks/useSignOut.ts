@@ -2,7 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 
 import { callApi } from '@/api';
 import { confirmAction } from '@/components/ui';
-import { endSession, listUnsavedData } from '@/features/session';
+
+import { listUnsavedData } from '../store/account-data';
+import { endSession } from '../store/session-store';
 
 function confirmDiscard(descriptions: string[]): Promise<boolean> {
   // Hermes lacks Intl.ListFormat.
