@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { SignInScreen, SignUpScreen, WelcomeScreen } from '@/features/auth';
 import { GearPostsScreen } from '@/features/gear';
+import { PlayerScreen } from '@/features/player';
+import { PlayerPreferencesScreen } from '@/features/preferences';
 import { EditProfileScreen, ProfileSetupScreen, UserProfileScreen } from '@/features/profile';
 import { useCurrentUser } from '@/features/session';
 import type { RootStackParamList } from '@/lib/navigation';
@@ -28,6 +30,13 @@ export function RootNavigator(): ReactElement {
       {user?.hasProfile && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          {/* A full-screen back swipe would take the horizontal drags of the scrubber. */}
+          <Stack.Screen
+            name="Player"
+            component={PlayerScreen}
+            options={{ fullScreenGestureEnabled: false }}
+          />
+          <Stack.Screen name="PlayerPreferences" component={PlayerPreferencesScreen} />
           <Stack.Screen name="UserProfile" component={UserProfileScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="GearPosts" component={GearPostsScreen} />

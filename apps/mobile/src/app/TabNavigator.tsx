@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { ExploreScreen } from '@/features/explore';
+import { FeedScreen } from '@/features/feed';
 import { NotificationsScreen } from '@/features/notifications';
 import { ProfileScreen } from '@/features/profile';
 import type { TabParamList } from '@/lib/navigation';
@@ -18,6 +19,7 @@ export function TabNavigator(): ReactElement {
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} />}
       >
+        <Tab.Screen name="Feed" component={FeedScreen} />
         <Tab.Screen name="Explore" component={ExploreScreen} />
         <Tab.Screen name="Notifications" component={NotificationsScreen} />
         <Tab.Screen name="Profile" component={ProfileScreen} />

@@ -1,0 +1,84 @@
+import type { ChordMark } from '@riffcue/contracts';
+import { type DiagramSetup, formatChordSymbol } from '@riffcue/music';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { PressableScale, Text } from '@/components/ui';
+import { ChordDiagram } from '@/features/notation';
+import { fitChordFontSize } from '@/features/playback';
+import { usePlayerPreferences } from '@/features/preferences';
+import { cn } from '@/lib/class-names';
+import { formatClockTime } from '@/lib/format';
+
+export const CHORD_CARD_GAP_PX = 8;
+export const CHORD_CARD_SIZES = {
+  small: { width: 112, nameWidth: 54, fontSize: 18, diagramWidth: 38 },
+  regular: { width: 102, nameWidth: 56, fontSize: 19, diagramWidth: 72 },
+  large: { width: 148, nameWidth: 98, fontSize: 26, diagramWidth: 108 },
+};
+export type ChordCardSize = keyof typeof CHORD_CARD_SIZES;
+
+const MIN_FONT_SIZE = 12;
+
+interface ChordCardProps {
+  mark: ChordMark;
+  setup: DiagramSetup;
+  size: ChordCardSize;
+  isActive: boolean;
+  onSeek: (positionMs: number) => void;
+}
+
+export const ChordCard = memo(function ChordCard({
+  mark,
+  setup,
+  size,
+  isActive,
+  onSeek,
+}: ChordCardProps): ReactElement {
+  const isLeftHanded = usePlayerPreferences((preferences) => preferences.isLeftHanded);
+  const { width, nameWidth, fontSize, diagramWidth } = CHORD_CARD_SIZES[size];
+  const name = formatChordSymbol(mark.chord);
+  const nameFontSize = Math.max(MIN_FONT_SIZE, fitChordFontSize(name, nameWidth, fontSize));
+  const time = formatClockTime(mark.atMs);
+  const isSmall = size === 'small';
+
+  return (
+    <PressableScale
+      aria-label={`${name} at ${time}`}
+      isSelected={isActive}
+      haptic="selection"
+      className={cn(
+        'items-center rounded-card border px-2.5',
+        isSmall ? 'flex-row justify-between py-1 pr-1.5' : 'py-2',
+        isActive ? 'border-primary bg-primary/10' : 'border-border bg-card',
+      )}
+      style={{ width, marginRight: CHORD_CARD_GAP_PX }}
+      onPress={() => onSeek(mark.atMs)}
+    >
+      <View className={isSmall ? 'shrink' : 'flex-row items-center justify-between self-stretch'}>
+        <View className="shrink justify-center" style={{ minHeight: fontSize * 1.4 }}>
+          <Text
+            variant="heading"
+            allowFontScaling={false}
+            className={cn(isActive && 'text-primary')}
+            style={{ fontSize: nameFontSize, lineHeight: Math.round(nameFontSize * 1.2) }}
+          >
+            {name}
+          </Text>
+        </View>
+        <Text variant="micro" allowFontScaling={false} className="font-sans text-muted-foreground">
+          {time}
+        </Text>
+      </View>
+      <View aria-hidden className={cn(!isSmall && 'grow justify-center')}>
+        <ChordDiagram
+          symbol={mark.chord}
+          setup={setup}
+          width={diagramWidth}
+          isActive={isActive}
+          isLeftHanded={isLeftHanded}
+        />
+      </View>
+    </PressableScale>
+  );
+});

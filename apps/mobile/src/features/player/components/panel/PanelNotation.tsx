@@ -1,0 +1,122 @@
+import type { Post } from '@riffcue/contracts';
+import { formatChordSymbol, hasDiagrams } from '@riffcue/music';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ChipGroup, Text } from '@/components/ui';
+import { TabPanel, TabTextButton } from '@/features/notation';
+import type { Playback } from '@/features/playback';
+import {
+  DiagramInstrumentPicker,
+  type PanelView,
+  updatePlayerPreferences,
+  usePlayerPreferences,
+} from '@/features/preferences';
+
+import { ChordCardList } from './ChordCardList';
+import { VoicingsButton } from './VoicingsButton';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { formatCapo, type PracticeChords } from '../../practice/practice-chords';
+
+const VIEW_OPTIONS: { value: PanelView; label: string }[] = [
+  { value: 'both', label: 'Both' },
+  { value: 'chords', label: 'Chords' },
+  { value: 'tab', label: 'Tab' },
+];
+const CONTENT_HEIGHTS_PX = { regular: 276, compact: 180 };
+
+/** The tuning and capo that the diagrams are drawn for. */
+function SetupLabel({ chords }: { chords: PracticeChords }): ReactElement {
+  const stringNames = chords.setup.tuning?.stringNames.map(formatChordSymbol).join('\u2009');
+  return (
+    <View className="flex-1 items-end">
+      {[stringNames, chords.capoFret > 0 && formatCapo(chords.capoFret)].map(
+        (line) =>
+          line && (
+            <Text key={line} variant="micro" numberOfLines={1} className="text-muted-foreground">
+              {line}
+            </Text>
+          ),
+      )}
+    </View>
+  );
+}
+
+interface PanelNotationProps {
+  post: Post;
+  playback: Playback;
+  chords: PracticeChords;
+}
+
+export const PanelNotation = memo(function PanelNotation({
+  post: { tabText, tabSyncPoints },
+  playback,
+  chords,
+}: PanelNotationProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const preferredView = usePlayerPreferences((preferences) => preferences.panelView);
+  const hasChords = chords.marks.length > 0;
+  if (!hasChords && !tabText) {
+    return (
+      <View className="gap-0.5 px-4 py-1">
+        <Text variant="subheading">No chords or tab on this one</Text>
+        <Text variant="caption">Slow it down and loop a part to learn it by ear.</Text>
+      </View>
+    );
+  }
+
+  const onlyView = hasChords ? 'chords' : 'tab';
+  const view = hasChords && tabText ? preferredView : onlyView;
+  const sharedCardSize = isCompact ? 'small' : 'regular';
+
+  return (
+    <>
+      <View className="-mt-1 mb-1.5 min-h-11 flex-row items-center pl-4 pr-1.5">
+        {hasChords && tabText ? (
+          <ChipGroup
+            label="Notation"
+            options={VIEW_OPTIONS}
+            size={isCompact ? 'small' : 'medium'}
+            className="flex-nowrap gap-1.5"
+            value={view}
+            onChange={(panelView) => updatePlayerPreferences({ panelView })}
+          />
+        ) : (
+          <Text variant="heading">{hasChords ? 'Chords' : 'Tab'}</Text>
+        )}
+        {hasChords ? <SetupLabel chords={chords} /> : <View className="flex-1" />}
+        {hasChords && hasDiagrams(chords.setup) && (
+          <VoicingsButton playback={playback} chords={chords} />
+        )}
+        {tabText ? <TabTextButton tabText={tabText} /> : null}
+      </View>
+      <View
+        className={isCompact ? 'gap-1.5' : 'gap-2.5'}
+        style={{ height: CONTENT_HEIGHTS_PX[isCompact ? 'compact' : 'regular'] }}
+      >
+        {view !== 'tab' && (
+          <ChordCardList
+            playback={playback}
+            chords={chords}
+            size={view === 'chords' ? 'large' : sharedCardSize}
+          />
+        )}
+        {view === 'chords' && !isCompact && (
+          <View className="px-4 py-1">
+            <DiagramInstrumentPicker />
+          </View>
+        )}
+        {view !== 'chords' && tabText ? (
+          <View className="flex-1 px-4">
+            <TabPanel
+              tabText={tabText}
+              syncPoints={tabSyncPoints}
+              positionMs={playback.positionMs}
+              onSeek={playback.seekTo}
+            />
+          </View>
+        ) : null}
+      </View>
+    </>
+  );
+});

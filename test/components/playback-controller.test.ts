@@ -1,0 +1,137 @@
+import { createPlaybackController } from '@/features/playback/engine/playback-controller';
+
+import { FakeVideoPlayer, fakeVideoPlayers } from './support/fake-expo-video';
+
+const SETTINGS = {
+  startMs: 0,
+  durationMs: 20_000,
+  isLoopEnabled: false,
+  hasCountIn: false,
+  isSuspended: false,
+};
+const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
+
+function createFixture(settings = {}) {
+  const controller = createPlaybackController({ ...SETTINGS, ...settings });
+  const player = new FakeVideoPlayer({ uri: 'file:///video.mp4' });
+  controller.attachPlayer(player);
+  return { controller, player, getState: controller.stateStore.getState };
+}
+
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  fakeVideoPlayers.length = 0;
+});
+
+it('stops at durationMs, and restarts from 0 on the next play', async () => {
+  const { controller, player, getState } = createFixture();
+  controller.play();
+  await advanceTime(21_000);
+  expect(getState()).toMatchObject({ isPlaying: false, hasEnded: true });
+  controller.play();
+  await advanceTime(1000);
+  expect(player.currentTime).toBeCloseTo(1);
+});
+
+it('loops a whole file natively and wraps the clock with it', async () => {
+  const { controller, player } = createFixture({ isLoopEnabled: true });
+  controller.play();
+  await advanceTime(40_200);
+  expect(player.loop).toBe(true);
+  expect(controller.getPositionMs()).toBeCloseTo(200);
+});
+
+it('plays only the trim range, with positions relative to startMs', async () => {
+  const trim = { startMs: 5000, durationMs: 4000, isLoopEnabled: true };
+  const { controller, player } = createFixture(trim);
+  expect(player.currentTime).toBe(5);
+  controller.play();
+  await advanceTime(5000);
+  expect(player.currentTime).toBeCloseTo(6);
+  expect(controller.getPositionMs()).toBeCloseTo(1000, -1);
+
+  controller.pause();
+  controller.updateSettings({ ...SETTINGS, ...trim, startMs: 4000 });
+  expect(controller.getPositionMs()).toBeCloseTo(2000, -1);
+  controller.updateSettings({ ...SETTINGS, ...trim, startMs: 10_000 });
+  expect([controller.getPositionMs(), player.currentTime]).toEqual([0, 10]);
+});
+
+it('does not start a paused player when the rate changes', async () => {
+  const { controller, player } = createFixture();
+  controller.setPlaybackRate(0.5);
+  expect(player.playing).toBe(false);
+  controller.play();
+  await advanceTime(2000);
+  expect(controller.getPositionMs()).toBeCloseTo(1000);
+});
+
+it('holds the clock and reports buffering during a stall', async () => {
+  const { controller, player, getState } = createFixture();
+  controller.play();
+  await advanceTime(1000);
+  player.setStatus('loading');
+  await advanceTime(3000);
+  expect(controller.getPositionMs()).toBeCloseTo(1000);
+  expect(getState()).toMatchObject({ isPlaying: true, isBuffering: true });
+  player.setStatus('readyToPlay');
+  await advanceTime(100);
+  expect(controller.getPositionMs()).toBeCloseTo(1100);
+  expect(getState().isBuffering).toBe(false);
+});
+
+it('becomes paused when the system interrupts the player', async () => {
+  const { controller, player, getState } = createFixture();
+  controller.play();
+  await advanceTime(1000);
+  player.pause();
+  await advanceTime(1000);
+  expect(getState()).toMatchObject({ isPlaying: false, isBuffering: false });
+});
+
+it('waits for a count-in before each pass of a loop range', async () => {
+  const { controller, player, getState } = createFixture({ hasCountIn: true });
+  controller.play();
+  controller.setLoopRange({ startMs: 4000, endMs: 6000 });
+  for (let passCount = 0; passCount < 2; passCount += 1) {
+    await advanceTime(3000);
+    expect([getState().isCountingIn, player.playing, player.currentTime]).toEqual([true, false, 4]);
+    controller.finishCountIn();
+    await advanceTime(1900);
+    expect(player.currentTime).toBeCloseTo(5.9);
+  }
+});
+
+it('keeps the loop range for a seek inside it and clears it for one outside', () => {
+  const { controller, getState } = createFixture();
+  controller.setLoopRange({ startMs: 4000, endMs: 6000 });
+  controller.seekTo(5000);
+  expect(getState().loopRange).not.toBeNull();
+  controller.seekTo(6000);
+  expect(getState().loopRange).toBeNull();
+});
+
+it('is silent during a scrub and resumes from its last position', async () => {
+  const { controller, player } = createFixture();
+  controller.play();
+  controller.scrubTo(3000);
+  controller.scrubTo(8000);
+  expect([player.playing, controller.getPositionMs()]).toEqual([false, 8000]);
+  controller.endScrub();
+  await advanceTime(1000);
+  expect(player.currentTime).toBeCloseTo(9);
+});
+
+it('resumes at the same position and rate on a replacement player', async () => {
+  const { controller, player } = createFixture();
+  controller.setPlaybackRate(0.5);
+  controller.play();
+  await advanceTime(4000);
+  controller.detachPlayer();
+  const replacement = new FakeVideoPlayer({ uri: 'file:///video.mp4' });
+  controller.attachPlayer(replacement);
+  await advanceTime(2000);
+  expect(player.playing).toBe(false);
+  expect(replacement.currentTime).toBeCloseTo(3);
+});
