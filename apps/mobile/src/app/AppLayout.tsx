@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { NotificationBanner } from '@/features/notifications';
 import { OfflineBanner, useOfflineSync } from '@/features/offline';
 import { useCurrentUser, useSessionSync } from '@/features/session';
 import { UploadStatusCards } from '@/features/uploads';
@@ -38,6 +39,7 @@ export function AppLayout({ children }: { children: ReactNode }): ReactElement {
         )}
       </View>
       <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      {hasProfile && <NotificationBanner />}
     </View>
   );
 }

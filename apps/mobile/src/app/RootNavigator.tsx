@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { SignInScreen, SignUpScreen, WelcomeScreen } from '@/features/auth';
 import { GearPostsScreen } from '@/features/gear';
+import { NotificationSettingsScreen } from '@/features/notifications';
 import { PlayerScreen } from '@/features/player';
 import { PlayerPreferencesScreen } from '@/features/preferences';
 import { EditProfileScreen, ProfileSetupScreen, UserProfileScreen } from '@/features/profile';
@@ -40,6 +41,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="UserProfile" component={UserProfileScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="GearPosts" component={GearPostsScreen} />
+          <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         </>
       )}
     </Stack.Navigator>

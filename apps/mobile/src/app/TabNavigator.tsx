@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ExploreScreen } from '@/features/explore';
 import { FeedScreen } from '@/features/feed';
-import { NotificationsScreen } from '@/features/notifications';
+import { NotificationsScreen, useUnreadBadge } from '@/features/notifications';
 import { ProfileScreen } from '@/features/profile';
 import type { TabParamList } from '@/lib/navigation';
 import { TabBarHeightContext } from '@/lib/useBottomInset';
@@ -13,6 +13,7 @@ import { TAB_BAR_HEIGHT_PX, TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  const unreadBadge = useUnreadBadge();
   return (
     <TabBarHeightContext value={TAB_BAR_HEIGHT_PX}>
       <Tab.Navigator
@@ -21,7 +22,11 @@ export function TabNavigator(): ReactElement {
       >
         <Tab.Screen name="Feed" component={FeedScreen} />
         <Tab.Screen name="Explore" component={ExploreScreen} />
-        <Tab.Screen name="Notifications" component={NotificationsScreen} />
+        <Tab.Screen
+          name="Notifications"
+          component={NotificationsScreen}
+          options={{ tabBarBadge: unreadBadge }}
+        />
         <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>
     </TabBarHeightContext>

@@ -1,17 +1,11 @@
 import { idSchema } from '@riffcue/contracts';
 
-import type { RootStackParamList } from '@/lib/navigation';
-
-type Route<Name extends keyof RootStackParamList> = {
-  name: Name;
-  params: RootStackParamList[Name];
-};
-export type DeepLinkRoute = Route<'Player'> | Route<'UserProfile'> | Route<'LiveViewer'>;
+import type { StackRoute } from '@/lib/navigation';
 
 const LINK_PATTERN = /^(?:riffcue:\/\/\/?|https?:\/\/[^/]+\/)(\w+)\/([\w-]+)\/?(?:[?#]|$)/;
 
 /** Returns the route of `riffcue://posts/:id`, `users/:id` or `live/:id`, or null. */
-export function parseDeepLink(url: string): DeepLinkRoute | null {
+export function parseDeepLink(url: string): StackRoute | null {
   const [, collection, idText] = LINK_PATTERN.exec(url.toLowerCase()) ?? [];
   const id = idSchema.safeParse(idText).data;
   if (!id) return null;

@@ -1,15 +1,14 @@
-import { StackActions } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
-import { useAppNavigation } from '@/lib/navigation';
+import { pushRoute, type StackRoute, useAppNavigation } from '@/lib/navigation';
 
-import { type DeepLinkRoute, parseDeepLink } from './deep-links';
+import { parseDeepLink } from './deep-links';
 
 /** Opens the target of an incoming link, and holds it back until canNavigate. */
 export function useDeepLinks(canNavigate: boolean): void {
   const navigation = useAppNavigation();
-  const [pendingRoute, setPendingRoute] = useState<DeepLinkRoute | null>(null);
+  const [pendingRoute, setPendingRoute] = useState<StackRoute | null>(null);
 
   useEffect(() => {
     function handleUrl(url: string | null): void {
@@ -25,7 +24,7 @@ export function useDeepLinks(canNavigate: boolean): void {
     if (!canNavigate || !pendingRoute) return;
     // The navigator commits the state for its new screens after this effect.
     const timer = setTimeout(() => {
-      navigation.dispatch(StackActions.push(pendingRoute.name, pendingRoute.params));
+      pushRoute(navigation, pendingRoute);
       setPendingRoute(null);
     });
     return () => clearTimeout(timer);

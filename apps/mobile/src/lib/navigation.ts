@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import {
   type CompositeScreenProps,
   type NavigatorScreenParams,
+  StackActions,
   useNavigation,
 } from '@react-navigation/native';
 import type {
@@ -51,6 +52,11 @@ export type RootStackParamList = {
   DeleteAccount: undefined;
 };
 
+/** A screen of the root stack with its parameters. */
+export type StackRoute = {
+  [Name in keyof RootStackParamList]: { name: Name; params: RootStackParamList[Name] };
+}[keyof RootStackParamList];
+
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,
   Name
@@ -65,4 +71,9 @@ export type AppNavigation = NativeStackNavigationProp<RootStackParamList>;
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
+}
+
+/** Also works outside a screen, where navigation has no `push`. */
+export function pushRoute(navigation: AppNavigation, { name, params }: StackRoute): void {
+  navigation.dispatch(StackActions.push(name, params));
 }

@@ -22,7 +22,8 @@ const CHIP_VARIANTS = {
 export interface ChipProps extends Omit<PressableScaleProps, 'children'> {
   label: string;
   icon?: LucideIcon;
-  variant?: keyof typeof CHIP_VARIANTS;
+  /** `accent` is an action with the look of a selected `outline` chip. */
+  variant?: keyof typeof CHIP_VARIANTS | 'accent';
   size?: 'medium' | 'small';
 }
 
@@ -35,14 +36,16 @@ export function Chip({
   className,
   ...props
 }: ChipProps): ReactElement {
-  const { base, selected, selectedColor } = CHIP_VARIANTS[variant];
-  const color = props.isSelected ? selectedColor : 'foreground';
+  const baseVariant = variant === 'accent' ? 'outline' : variant;
+  const isHighlighted = variant === 'accent' || props.isSelected;
+  const { base, selected, selectedColor } = CHIP_VARIANTS[baseVariant];
+  const color = isHighlighted ? selectedColor : 'foreground';
   const isSmall = size === 'small';
   const containerClassName = cn(
     'max-w-full flex-row items-center justify-center gap-1.5 rounded-full',
     isSmall ? 'min-h-[30px] px-2.5' : 'min-h-9 min-w-11 px-3.5',
     base,
-    props.isSelected && selected,
+    isHighlighted && selected,
     className,
   );
   const content = (
@@ -54,7 +57,7 @@ export function Chip({
         className={cn(
           'shrink',
           isSmall ? 'text-[12px]' : 'text-[13px]',
-          variant === 'outline' && 'font-medium',
+          baseVariant === 'outline' && 'font-medium',
         )}
         style={{ color: colors[color] }}
       >

@@ -1,11 +1,13 @@
 import { type ReactElement, useEffect } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Screen, Text } from '@/components/ui';
 import { useSessionStore } from '@/features/session';
 import type { ScreenProps } from '@/lib/navigation';
 
 import { AuthLink } from '../components/AuthLink';
+import { ChordCards } from '../components/ChordCards';
 import { StageBackdrop } from '../components/StageBackdrop';
 import { Wordmark } from '../components/Wordmark';
 
@@ -13,6 +15,7 @@ const MAX_COMPACT_HEIGHT_PX = 700;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const isCompact = useWindowDimensions().height <= MAX_COMPACT_HEIGHT_PX;
+  const topInset = useSafeAreaInsets().top;
   const hasSessionExpired = useSessionStore((state) => state.expiredEmail !== null);
   useEffect(() => {
     if (hasSessionExpired) navigation.navigate('SignIn');
@@ -21,10 +24,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   return (
     <Screen edges={['bottom']}>
       <ScrollView bounces={false} contentContainerClassName="grow">
-        <View className="grow items-center justify-center">
+        <View className="grow items-center justify-center" style={{ paddingTop: topInset }}>
           <View className="absolute inset-x-0 -bottom-12 top-0">
             <StageBackdrop />
           </View>
+          <ChordCards diagramWidth={isCompact ? 54 : 72} />
         </View>
         <View className="gap-2.5 px-6 pb-4">
           <Wordmark />
