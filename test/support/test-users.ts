@@ -45,3 +45,7 @@ export async function signInAgain(
   const { token } = await createApiClient(server.url).signIn({ body: { email, password } });
   return { token, api: createApiClient(server.url, token) };
 }
+
+export function createTestUsers(server: { url: string }, userCount: number) {
+  return Promise.all(Array.from({ length: userCount }, () => createTestUser(server)));
+}

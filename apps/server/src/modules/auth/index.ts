@@ -5,7 +5,8 @@ import { MINUTE_MS } from '../../infra/clock';
 import type { ServerContext } from '../../infra/context';
 import type { ServerModule } from '../../infra/server-module';
 
-export { authenticateSession } from './sessions.service';
+export { deleteUserSessions } from './sessions.queries';
+export { authenticateSession, disconnectSessions } from './sessions.service';
 
 export function createAuthModule(context: ServerContext): ServerModule {
   return {

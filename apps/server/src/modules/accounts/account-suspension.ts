@@ -1,0 +1,28 @@
+import { findUserIdByHandle, updateSuspension } from './accounts.queries';
+import { ApiError } from '../../infra/api-error';
+import type { ServerContext } from '../../infra/context';
+import { deleteUserSessions, disconnectSessions } from '../auth';
+import { endHostSession } from '../live';
+
+export async function loadUserIdByHandle(
+  { database }: ServerContext,
+  handle: string,
+): Promise<string> {
+  const userId = await findUserIdByHandle(database.read, handle);
+  if (!userId) throw new ApiError('not_found', `user @${handle} does not exist`);
+  return userId;
+}
+
+/** Hides the user and their content, signs them out everywhere and ends their live session. */
+export async function suspendAccount(context: ServerContext, userId: string): Promise<void> {
+  const sessionIds = await context.database.runTransaction(async (transaction) => {
+    await updateSuspension(transaction, userId, true);
+    return deleteUserSessions(transaction, userId);
+  });
+  disconnectSessions(context, sessionIds);
+  await endHostSession(context, userId);
+}
+
+export function unsuspendAccount({ database }: ServerContext, userId: string): Promise<void> {
+  return updateSuspension(database.write, userId, false);
+}

@@ -1,0 +1,23 @@
+import { isPostVisible, selectPostAuthorForKeyShare } from './reactions.queries';
+import type { Queryable } from '../../infra/database/database';
+import { createPostNotFoundError } from '../posts';
+
+/** Throws `not_found` unless postId is published and viewerId may see its author. */
+export async function assertPostVisible(
+  queryable: Queryable,
+  viewerId: string,
+  postId: string,
+): Promise<void> {
+  if (!(await isPostVisible(queryable, viewerId, postId))) throw createPostNotFoundError(postId);
+}
+
+/** Checks as assertPostVisible does, defers the post's deletion, and returns its author's id. */
+export async function lockVisiblePost(
+  transaction: Queryable,
+  viewerId: string,
+  postId: string,
+): Promise<string> {
+  const authorId = await selectPostAuthorForKeyShare(transaction, viewerId, postId);
+  if (!authorId) throw createPostNotFoundError(postId);
+  return authorId;
+}

@@ -1,0 +1,32 @@
+import type { ReportInput } from '@riffcue/contracts';
+
+import {
+  findReportTarget,
+  type ReportTarget,
+  type ReportTargetType,
+  upsertReport,
+} from './reports.queries';
+import { ApiError, createValidationError } from '../../infra/api-error';
+import type { ServerContext } from '../../infra/context';
+
+export async function loadReportTarget(
+  { database }: ServerContext,
+  targetType: ReportTargetType,
+  targetId: string,
+): Promise<ReportTarget> {
+  const target = await findReportTarget(database.read, targetType, targetId);
+  if (!target) throw new ApiError('not_found', `${targetType} ${targetId} does not exist`);
+  return target;
+}
+
+export async function createReport(
+  context: ServerContext,
+  reporterId: string,
+  input: ReportInput,
+): Promise<void> {
+  const target = await loadReportTarget(context, input.targetType, input.targetId);
+  if (target.ownerId === reporterId) {
+    throw createValidationError({ targetId: 'You can’t report yourself' });
+  }
+  await upsertReport(context.database.write, reporterId, input, target);
+}
