@@ -4,6 +4,8 @@ import { createAccountsModule } from './modules/accounts';
 import { createAuthModule } from './modules/auth';
 import { createBlocksModule } from './modules/blocks';
 import { createCommentsModule } from './modules/comments';
+import { createExploreModule } from './modules/explore';
+import { createFeedModule } from './modules/feed';
 import { createFollowsModule } from './modules/follows';
 import { createGearModule } from './modules/gear';
 import { createLiveModule } from './modules/live';
@@ -33,4 +35,6 @@ export const MODULE_FACTORIES: ((context: ServerContext) => ServerModule)[] = [
   createShareModule,
   createFollowsModule,
   createLiveModule,
+  createFeedModule,
+  createExploreModule,
 ];

@@ -9,7 +9,7 @@ import { loadOwnProfile } from './users.service';
 import { ApiError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import { isUniqueViolation } from '../../infra/database/errors';
-import { getAvatarPrefix } from '../../infra/storage';
+import { enqueueStorageDeletion, getAvatarPrefix } from '../../infra/storage';
 import { replaceProfileGear } from '../gear';
 
 export async function updateProfile(
@@ -39,7 +39,7 @@ async function setAvatarKey(
 ): Promise<OwnProfile> {
   await context.database.runTransaction(async (transaction) => {
     const unreferencedKey = await swapAvatarKey(transaction, userId, avatarKey);
-    if (unreferencedKey) await context.storage.deletePrefix(path.posix.dirname(unreferencedKey));
+    if (unreferencedKey) await enqueueStorageDeletion(transaction, path.posix.dirname(unreferencedKey));
   });
   return loadOwnProfile(context, userId);
 }

@@ -1,0 +1,55 @@
+import type { Page, Post } from '@riffcue/contracts';
+
+import {
+  isGearVisible,
+  mergeFollowedPosts,
+  scanFollowedPosts,
+  selectAuthorPosts,
+  selectGearPosts,
+} from './feed.queries';
+import { ApiError } from '../../infra/api-error';
+import type { ServerContext } from '../../infra/context';
+import { buildIdPage, decodeTimeCursor, PAGE_QUERY_LIMIT } from '../../infra/paging';
+import { loadPostPage } from '../posts';
+import { assertUserVisible } from '../users';
+
+export async function listFollowingFeed(
+  context: ServerContext,
+  viewerId: string,
+  cursor: string | undefined,
+): Promise<Page<Post>> {
+  const { read } = context.database;
+  const timeCursor = decodeTimeCursor(cursor);
+  const recentRows = await scanFollowedPosts(read, viewerId, timeCursor);
+  const rows =
+    recentRows.length === PAGE_QUERY_LIMIT
+      ? recentRows
+      : await mergeFollowedPosts(read, viewerId, timeCursor);
+  return loadPostPage(context, viewerId, buildIdPage(rows));
+}
+
+export async function listUserPosts(
+  context: ServerContext,
+  viewerId: string,
+  authorId: string,
+  cursor: string | undefined,
+): Promise<Page<Post>> {
+  const { read } = context.database;
+  await assertUserVisible(read, viewerId, authorId);
+  const rows = await selectAuthorPosts(read, viewerId, authorId, decodeTimeCursor(cursor));
+  return loadPostPage(context, viewerId, buildIdPage(rows));
+}
+
+export async function listGearPosts(
+  context: ServerContext,
+  viewerId: string,
+  gearId: string,
+  cursor: string | undefined,
+): Promise<Page<Post>> {
+  const { read } = context.database;
+  if (!(await isGearVisible(read, viewerId, gearId))) {
+    throw new ApiError('not_found', `gear item ${gearId} does not exist`);
+  }
+  const rows = await selectGearPosts(read, gearId, decodeTimeCursor(cursor));
+  return loadPostPage(context, viewerId, buildIdPage(rows));
+}
