@@ -1,0 +1,139 @@
+import Check from 'lucide-react-native/icons/check';
+import Magnet from 'lucide-react-native/icons/magnet';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Chip, confirmAction, InlineError, ProgressBar, Text } from '@/components/ui';
+import type { EditorAnalysis } from '@/features/analysis';
+
+import { useAnalysisRequest } from '../hooks/useAnalysisRequest';
+import type { Editor } from '../hooks/useEditor';
+import { selectSelectedMark, selectTrackItems } from '../store/editor-store';
+
+const TRACK_TEXTS = {
+  chords: { analyzeLabel: 'Suggest chords', clearTitle: 'Clear all chords?' },
+  tab: { analyzeLabel: 'Sync tab', clearTitle: 'Clear all sync points?' },
+};
+
+/** Deletes the selected item or, after a confirmation, the whole track. */
+function DeleteChip({ editor: { store, actions } }: { editor: Editor }): ReactElement {
+  const selectedAtMs = useStore(store, (state) => state.selectedAtMs);
+  const isEmpty = useStore(store, (state) => selectTrackItems(state).length === 0);
+
+  async function clearTrack(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: TRACK_TEXTS[store.getState().track].clearTitle,
+      message: 'Undo brings them back.',
+      confirmLabel: 'Clear all',
+    });
+    if (isConfirmed) actions.deleteItems(() => true);
+  }
+
+  return (
+    <Chip
+      label={selectedAtMs === null ? 'Clear' : 'Delete'}
+      icon={Trash}
+      variant="outline"
+      className="px-3"
+      disabled={isEmpty}
+      onPress={
+        selectedAtMs === null
+          ? clearTrack
+          : () => actions.deleteItems(({ atMs }) => atMs === selectedAtMs)
+      }
+    />
+  );
+}
+
+/** Accepts or dismisses the selected suggestion, or else all of them. */
+function SuggestionChips({ editor: { store, actions } }: { editor: Editor }): ReactElement {
+  const selectedMark = useStore(store, selectSelectedMark);
+  const suffix = selectedMark ? '' : ' all';
+  const isTarget = (mark: { isSuggested?: boolean }): boolean =>
+    selectedMark ? mark === selectedMark : mark.isSuggested === true;
+  return (
+    <>
+      <Chip
+        label={`Accept${suffix}`}
+        icon={Check}
+        variant="accent"
+        className="shrink px-3"
+        onPress={() => actions.acceptSuggestions(isTarget)}
+      />
+      <Chip
+        label={`Dismiss${suffix}`}
+        icon={X}
+        variant="outline"
+        className="mr-auto shrink px-3"
+        onPress={() => actions.deleteItems(isTarget)}
+      />
+    </>
+  );
+}
+
+interface EditorToolbarProps {
+  editor: Editor;
+  analysis: EditorAnalysis | undefined;
+}
+
+export function EditorToolbar({ editor, analysis }: EditorToolbarProps): ReactElement {
+  const { store, actions } = editor;
+  const track = useStore(store, (state) => state.track);
+  const isSnapEnabled = useStore(store, (state) => state.isSnapEnabled);
+  const isReviewing = useStore(store, (state) => {
+    const selectedMark = selectSelectedMark(state);
+    return (
+      state.track === 'chords' &&
+      (selectedMark ? [selectedMark] : state.marks).some((mark) => mark.isSuggested)
+    );
+  });
+  const { failure, analyzeTrack } = useAnalysisRequest(editor);
+
+  if (analysis?.progress) {
+    const { label, fraction } = analysis.progress;
+    return (
+      <View className="flex-row items-center gap-4">
+        <View className="flex-1 gap-1.5">
+          <Text variant="caption" numberOfLines={1}>
+            {label}
+          </Text>
+          <ProgressBar label={label} progress={fraction} />
+        </View>
+        <Chip label="Cancel" variant="outline" onPress={() => analysis.cancel()} />
+      </View>
+    );
+  }
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center justify-end gap-1.5">
+        {isReviewing && <SuggestionChips editor={editor} />}
+        {!isReviewing && analysis && (
+          <Chip
+            label={TRACK_TEXTS[track].analyzeLabel}
+            icon={Sparkles}
+            variant="accent"
+            className="mr-auto shrink px-3"
+            onPress={() => analyzeTrack(analysis, track)}
+          />
+        )}
+        {analysis?.onsetTimesMs && (
+          <Chip
+            label="Snap"
+            icon={Magnet}
+            variant="outline"
+            className="px-3"
+            isSelected={isSnapEnabled}
+            onPress={actions.toggleSnap}
+          />
+        )}
+        {!isReviewing && <DeleteChip editor={editor} />}
+      </View>
+      <InlineError message={failure?.track === track ? failure.message : null} />
+    </View>
+  );
+}

@@ -1,0 +1,133 @@
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { type ReactElement, type ReactNode, useReducer } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button, IconButton, Screen, ScreenHeader } from '@/components/ui';
+import type { EditorAnalysis } from '@/features/analysis';
+import { clamp } from '@/lib/clamp';
+import { cn } from '@/lib/class-names';
+
+import { ChordControls } from './ChordControls';
+import { EditorPreview, type PreviewOptions } from './EditorPreview';
+import { EditorToolbar } from './EditorToolbar';
+import { TabControls } from './TabControls';
+import { Timeline } from './Timeline';
+import type { TimelineMedia } from './TimelineBackground';
+import { type EditorOptions, useEditor } from '../hooks/useEditor';
+import { useIsCompact } from '../hooks/useIsCompact';
+import { type EditorTimeline, selectTimeline } from '../store/editor-store';
+
+const MIN_PIXELS_PER_MS = 0.01;
+const DEFAULT_PIXELS_PER_MS = 0.04;
+const MAX_PIXELS_PER_MS = 0.32;
+const ZOOM_BUTTON_PROPS = {
+  iconSize: 15,
+  hitSlop: { top: 7, bottom: 7, left: 4, right: 4 },
+  className: 'h-[30px] w-9 rounded-full border-white/15 bg-background/80',
+};
+
+interface TimelineEditorProps extends EditorOptions, PreviewOptions, TimelineMedia {
+  /** Enables Suggest chords, Sync tab and Snap. */
+  analysis?: EditorAnalysis;
+  stepIndicator?: ReactNode;
+  submitLabel: string;
+  isSubmitting?: boolean;
+  onSubmit: (timeline: EditorTimeline) => void;
+  onBack: () => void;
+}
+
+function applyZoom(pixelsPerMs: number, factor: number): number {
+  return clamp(pixelsPerMs * factor, MIN_PIXELS_PER_MS, MAX_PIXELS_PER_MS);
+}
+
+/** The full-screen editor of a post's chord marks and tab sync points. */
+export function TimelineEditor({
+  instrument,
+  tuning,
+  media,
+  filmstripFrames,
+  waveformPeaks,
+  analysis,
+  stepIndicator,
+  submitLabel,
+  isSubmitting,
+  onSubmit,
+  onBack,
+  ...options
+}: TimelineEditorProps): ReactElement {
+  const editor = useEditor(options, analysis?.onsetTimesMs ?? null);
+  const { store } = editor;
+  const track = useStore(store, (state) => state.track);
+  const canUndo = useStore(store.temporal, (history) => history.pastStates.length > 0);
+  const canRedo = useStore(store.temporal, (history) => history.futureStates.length > 0);
+  const [pixelsPerMs, zoomBy] = useReducer(applyZoom, DEFAULT_PIXELS_PER_MS);
+  const isCompact = useIsCompact();
+
+  return (
+    <Screen edges={['top', 'bottom']}>
+      <ScreenHeader title={track === 'chords' ? 'Add chords' : 'Time the tab'} onBack={onBack}>
+        <IconButton
+          icon={Undo2}
+          label="Undo"
+          disabled={!canUndo}
+          onPress={() => store.temporal.getState().undo()}
+        />
+        <IconButton
+          icon={Redo2}
+          label="Redo"
+          disabled={!canRedo}
+          onPress={() => store.temporal.getState().redo()}
+        />
+      </ScreenHeader>
+      {stepIndicator}
+      <View className={cn('flex-1', isCompact ? 'pb-2' : 'pb-4')}>
+        <EditorPreview editor={editor} instrument={instrument} tuning={tuning} media={media}>
+          <IconButton
+            {...ZOOM_BUTTON_PROPS}
+            icon={ZoomOut}
+            label="Zoom out"
+            disabled={pixelsPerMs <= MIN_PIXELS_PER_MS}
+            onPress={() => zoomBy(0.5)}
+          />
+          <IconButton
+            {...ZOOM_BUTTON_PROPS}
+            icon={ZoomIn}
+            label="Zoom in"
+            disabled={pixelsPerMs >= MAX_PIXELS_PER_MS}
+            onPress={() => zoomBy(2)}
+          />
+        </EditorPreview>
+        <View className={isCompact ? 'mt-2' : 'mt-3.5'}>
+          <Timeline
+            editor={editor}
+            pixelsPerMs={pixelsPerMs}
+            filmstripFrames={filmstripFrames}
+            waveformPeaks={analysis?.waveformPeaks ?? waveformPeaks}
+            onZoom={zoomBy}
+          />
+        </View>
+        <ScrollView alwaysBounceVertical={false} style={{ flexGrow: 0 }}>
+          <View className={cn('px-4', isCompact ? 'gap-1 py-2' : 'gap-2.5 py-3')}>
+            <EditorToolbar editor={editor} analysis={analysis} />
+            {track === 'chords' ? (
+              <ChordControls editor={editor} />
+            ) : (
+              <TabControls editor={editor} />
+            )}
+          </View>
+        </ScrollView>
+        <Button
+          label={submitLabel}
+          size={isCompact ? 'medium' : 'large'}
+          className="mx-4"
+          isLoading={isSubmitting}
+          onPress={() => onSubmit(selectTimeline(store.getState()))}
+        />
+      </View>
+    </Screen>
+  );
+}

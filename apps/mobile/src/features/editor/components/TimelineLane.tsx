@@ -1,0 +1,124 @@
+import { formatChordSymbol } from '@riffcue/music';
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Text } from '@/components/ui';
+import { useActiveMarkIndex } from '@/features/playback';
+import { cn } from '@/lib/class-names';
+import { formatClockTime } from '@/lib/format';
+
+import type { Editor } from '../hooks/useEditor';
+import type { ItemDrag } from '../hooks/useTimelineGestures';
+import { describeEvent } from '../model/tab-taps';
+import { selectTrackItems } from '../store/editor-store';
+
+export const LANE_HEIGHT = 34;
+const BLOCK_GAP = 2;
+const MIN_BLOCK_WIDTH = 2;
+const MIN_LABELLED_WIDTH = 16;
+const MIN_PADDED_WIDTH = 48;
+
+interface TimelineBlockProps {
+  atMs: number;
+  label: string;
+  left: number;
+  width: number;
+  isSuggested: boolean;
+  isSelected: boolean;
+  isActive: boolean;
+  onPress: (atMs: number) => void;
+}
+
+const TimelineBlock = memo(function TimelineBlock({
+  atMs,
+  label,
+  left,
+  width,
+  isSuggested,
+  isSelected,
+  isActive,
+  onPress,
+}: TimelineBlockProps): ReactElement {
+  const isShortened = width < MIN_PADDED_WIDTH || label.includes(',');
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${isSuggested ? 'Suggested ' : ''}${label} at ${formatClockTime(atMs, 1)}`}
+      hitSlop={{ top: 5, bottom: 5 }}
+      className={cn(
+        'absolute h-full justify-center overflow-hidden rounded-lg border',
+        isSelected ? 'border-primary bg-primary' : 'border-transparent bg-white/15',
+        isSuggested && !isSelected && 'border-dashed border-primary/70 bg-primary/10',
+        width < MIN_PADDED_WIDTH ? 'pl-0.5' : 'pl-2',
+      )}
+      style={{ left, width }}
+      onPress={() => onPress(atMs)}
+    >
+      {width >= MIN_LABELLED_WIDTH && (
+        <Text
+          variant="subheading"
+          allowFontScaling={false}
+          className={cn(
+            'w-32 text-[13px]',
+            isActive && 'text-primary',
+            isSelected && 'text-primary-foreground',
+          )}
+        >
+          {isShortened ? label.replace('Bar ', '').replace(', note ', '.') : label}
+        </Text>
+      )}
+    </Pressable>
+  );
+});
+
+interface TimelineLaneProps {
+  editor: Editor;
+  pixelsPerMs: number;
+  windowStartMs: number;
+  windowEndMs: number;
+  drag: ItemDrag | null;
+  onItemPress: (atMs: number) => void;
+}
+
+/** The chord marks or sync points in the window, each as a block that lasts until the next one. */
+export function TimelineLane({
+  editor: { store, playback, tab },
+  pixelsPerMs,
+  windowStartMs,
+  windowEndMs,
+  drag,
+  onItemPress,
+}: TimelineLaneProps): ReactElement {
+  const items = useStore(store, selectTrackItems);
+  const selectedAtMs = useStore(store, (state) => state.selectedAtMs);
+  const activeIndex = useActiveMarkIndex(playback, items);
+  const startTimesMs = items.map(({ atMs }) => (atMs === drag?.fromMs ? drag.toMs : atMs));
+
+  return (
+    <View role="radiogroup" aria-label="Marks" style={{ height: LANE_HEIGHT }}>
+      {items.map((item, index) => {
+        const startMs = startTimesMs[index] ?? 0;
+        const endMs =
+          startTimesMs[index + 1] ??
+          Math.max(playback.durationMs, startMs + MIN_PADDED_WIDTH / pixelsPerMs);
+        if (endMs < windowStartMs || startMs > windowEndMs) return null;
+        const isChord = 'chord' in item;
+        return (
+          <TimelineBlock
+            key={index}
+            atMs={item.atMs}
+            label={isChord ? formatChordSymbol(item.chord) : describeEvent(tab, item.eventIndex)}
+            left={startMs * pixelsPerMs}
+            width={Math.max(MIN_BLOCK_WIDTH, (endMs - startMs) * pixelsPerMs - BLOCK_GAP)}
+            isSuggested={isChord && item.isSuggested === true}
+            isSelected={item.atMs === selectedAtMs}
+            isActive={index === activeIndex}
+            onPress={onItemPress}
+          />
+        );
+      })}
+    </View>
+  );
+}

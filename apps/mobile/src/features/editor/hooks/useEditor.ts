@@ -1,0 +1,75 @@
+import type { Tab } from '@riffcue/music';
+import { useEffect, useMemo, useState } from 'react';
+
+import { showToast } from '@/components/ui';
+import { useParsedTab } from '@/features/notation';
+import { type Playback, usePlayback } from '@/features/playback';
+import { useLatestCallback } from '@/lib/useLatestCallback';
+
+import { createEditorActions, type EditorActions } from '../store/editor-actions';
+import {
+  createEditorStore,
+  type EditorStore,
+  type EditorTimeline,
+  hasSameTimeline,
+  selectTimeline,
+} from '../store/editor-store';
+
+export interface EditorOptions {
+  videoUri: string | null;
+  /** The offset in the video file that every atMs counts from. */
+  trimStartMs: number;
+  durationMs: number;
+  tabText: string | null;
+  /** Read once, when the editor mounts. */
+  initialTimeline: EditorTimeline;
+  onChange: (timeline: EditorTimeline) => void;
+}
+
+/** What the parts of the editor share. */
+export interface Editor {
+  store: EditorStore;
+  actions: EditorActions;
+  playback: Playback;
+  tab: Tab;
+}
+
+export function useEditor(
+  { videoUri, trimStartMs, durationMs, tabText, initialTimeline, onChange }: EditorOptions,
+  onsetTimesMs: readonly number[] | null,
+): Editor {
+  const [store] = useState(() => createEditorStore(initialTimeline));
+  const playback = usePlayback({ uri: videoUri, startMs: trimStartMs, durationMs });
+  const tab = useParsedTab(tabText);
+
+  const reportChange = useLatestCallback(onChange);
+  useEffect(
+    () =>
+      store.subscribe((state, previousState) => {
+        if (!hasSameTimeline(state, previousState)) reportChange(selectTimeline(state));
+      }),
+    [store, reportChange],
+  );
+
+  const editor = useMemo(() => {
+    const actions = createEditorActions({
+      store,
+      tab,
+      onsetTimesMs,
+      durationMs: playback.durationMs,
+      getPositionMs: playback.getPositionMs,
+      onLimitExceeded: (message) => showToast(message, 'error'),
+    });
+    return { store, actions, playback, tab };
+  }, [store, playback, tab, onsetTimesMs]);
+
+  // Playback leaves the selected item behind, so the next key must add a chord, not rename one.
+  useEffect(
+    () =>
+      editor.playback.stateStore.subscribe((state, previousState) => {
+        if (state.isPlaying !== previousState.isPlaying) editor.actions.selectItem(null);
+      }),
+    [editor],
+  );
+  return editor;
+}

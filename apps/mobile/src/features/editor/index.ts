@@ -1,0 +1,3 @@
+export { TabField } from './components/TabField';
+export { TimelineEditor } from './components/TimelineEditor';
+export type { EditorTimeline } from './store/editor-store';

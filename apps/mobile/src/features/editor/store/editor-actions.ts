@@ -1,0 +1,181 @@
+import {
+  type ChordMark,
+  MAX_CHORD_MARK_COUNT,
+  MAX_TAB_SYNC_POINT_COUNT,
+  type TabSyncPoint,
+} from '@riffcue/contracts';
+import type { Tab } from '@riffcue/music';
+
+import { clamp } from '@/lib/clamp';
+
+import { type EditorStore, type EditorTrack, selectTrackItems } from './editor-store';
+import { type EditorMark, insertMark, mergeSuggestions, toChordMark } from '../model/chord-marks';
+import { applyTabTap, findResumeEventIndex, type TapUnit } from '../model/tab-taps';
+import { limitMove, snapToOnset, type TimedItem } from '../model/timed-items';
+
+export interface EditorDependencies {
+  store: EditorStore;
+  tab: Tab;
+  durationMs: number;
+  onsetTimesMs: readonly number[] | null;
+  getPositionMs: () => number;
+  /** Receives user-facing text when an edit would exceed a limit. */
+  onLimitExceeded: (message: string) => void;
+}
+
+export interface EditorActions {
+  selectTrack: (track: EditorTrack) => void;
+  selectItem: (atMs: number | null) => void;
+  /** Ends the current pass of taps and the selection. Call it after moving the playhead. */
+  resetToPlayhead: () => void;
+  /** Returns where the item at fromMs lands when it is dragged to toMs. */
+  resolveDrag: (fromMs: number, toMs: number) => number;
+  /** Moves and selects the item at fromMs; returns its new time. */
+  moveItem: (fromMs: number, toMs: number) => number;
+  deleteItems: (isDeleted: (item: TimedItem & { isSuggested?: boolean }) => boolean) => void;
+  /** Places chord at the playhead and returns its time, or null when it was refused. */
+  placeChord: (chord: string) => number | null;
+  renameSelectedChord: (chord: string) => void;
+  startTapAlong: (progression: string[]) => void;
+  stopTapAlong: () => void;
+  tapNextChord: () => void;
+  /** Returns the number of suggestions on the timeline afterwards. */
+  addSuggestions: (suggestions: readonly ChordMark[]) => number;
+  acceptSuggestions: (isAccepted: (mark: EditorMark) => boolean) => void;
+  setTapUnit: (tapUnit: TapUnit) => void;
+  /** Assigns eventIndex to the selected point, or else makes it the next one to tap. */
+  chooseEvent: (eventIndex: number) => void;
+  /** Marks eventIndex at the playhead; null marks a pause. */
+  tapEvent: (eventIndex: number | null) => void;
+  replaceSyncPoints: (syncPoints: TabSyncPoint[]) => void;
+  toggleSnap: () => void;
+}
+
+export function createEditorActions({
+  store: { getState, setState },
+  tab,
+  durationMs,
+  onsetTimesMs,
+  getPositionMs,
+  onLimitExceeded,
+}: EditorDependencies): EditorActions {
+  /** Rounds timeMs and, with snapping on, moves it to a nearby onset later than afterMs. */
+  function snapTime(timeMs: number, afterMs = -1): number {
+    const onsets = getState().isSnapEnabled ? (onsetTimesMs ?? []) : [];
+    const snappedMs = snapToOnset(
+      timeMs,
+      onsets.filter((onsetMs) => onsetMs > afterMs),
+    );
+    return clamp(Math.round(snappedMs), 0, durationMs);
+  }
+
+  function resetToPlayhead(): void {
+    const { syncPoints, tapUnit } = getState();
+    const nextEventIndex = findResumeEventIndex(tab, syncPoints, getPositionMs(), tapUnit);
+    setState({ selectedAtMs: null, previousTap: null, nextEventIndex });
+  }
+
+  function updateMark(atMs: number | null, changes: Partial<ChordMark>): void {
+    const marks = getState().marks.map((mark) =>
+      mark.atMs === atMs ? { ...toChordMark(mark), ...changes } : mark,
+    );
+    setState({ marks });
+  }
+
+  function updateSyncPoint(atMs: number, changes: Partial<TabSyncPoint>): void {
+    const syncPoints = getState().syncPoints.map((point) =>
+      point.atMs === atMs ? { ...point, ...changes } : point,
+    );
+    setState({ syncPoints, previousTap: null });
+  }
+
+  function placeChord(chord: string): number | null {
+    const atMs = snapTime(getPositionMs());
+    const marks = insertMark(getState().marks, { atMs, chord });
+    if (marks.length > MAX_CHORD_MARK_COUNT) {
+      onLimitExceeded(`Max ${MAX_CHORD_MARK_COUNT} chords`);
+      return null;
+    }
+    setState({ marks, selectedAtMs: null });
+    return atMs;
+  }
+
+  return {
+    selectTrack(track) {
+      setState({ track });
+      resetToPlayhead();
+    },
+    selectItem: (selectedAtMs) => setState({ selectedAtMs }),
+    resetToPlayhead,
+    resolveDrag: (fromMs, toMs) =>
+      limitMove(selectTrackItems(getState()), fromMs, snapTime(toMs), durationMs),
+    moveItem(fromMs, toMs) {
+      const atMs = limitMove(selectTrackItems(getState()), fromMs, toMs, durationMs);
+      const updateItem = getState().track === 'chords' ? updateMark : updateSyncPoint;
+      if (atMs !== fromMs) updateItem(fromMs, { atMs });
+      setState({ selectedAtMs: atMs });
+      return atMs;
+    },
+    deleteItems(isDeleted) {
+      const { track, marks, syncPoints } = getState();
+      if (track === 'chords') setState({ marks: marks.filter((mark) => !isDeleted(mark)) });
+      else setState({ syncPoints: syncPoints.filter((point) => !isDeleted(point)) });
+      if (getState().marks.length === 0) setState({ tapCount: 0 });
+      resetToPlayhead();
+    },
+    placeChord,
+    renameSelectedChord: (chord) => updateMark(getState().selectedAtMs, { chord }),
+    startTapAlong: (progression) =>
+      setState({ progression, isTappingAlong: true, tapCount: 0, selectedAtMs: null }),
+    stopTapAlong: () => setState({ isTappingAlong: false }),
+    tapNextChord() {
+      const { progression, tapCount } = getState();
+      const chord = progression[tapCount % progression.length];
+      if (chord !== undefined && placeChord(chord) !== null) setState({ tapCount: tapCount + 1 });
+    },
+    addSuggestions(suggestions) {
+      const marks = mergeSuggestions(getState().marks, suggestions);
+      const suggestionCount = marks.filter((mark) => mark.isSuggested).length;
+      if (suggestionCount > 0) setState({ marks, track: 'chords', selectedAtMs: null });
+      return suggestionCount;
+    },
+    acceptSuggestions: (isAccepted) =>
+      setState({
+        marks: getState().marks.map((mark) => (isAccepted(mark) ? toChordMark(mark) : mark)),
+      }),
+    setTapUnit(tapUnit) {
+      setState({ tapUnit });
+      resetToPlayhead();
+    },
+    chooseEvent(eventIndex) {
+      const { selectedAtMs } = getState();
+      if (selectedAtMs === null) setState({ nextEventIndex: eventIndex });
+      else updateSyncPoint(selectedAtMs, { eventIndex });
+    },
+    tapEvent(eventIndex) {
+      const state = getState();
+      const previousMs = state.previousTap?.atMs ?? -1;
+      // The previous tap may have snapped to an onset ahead of the playhead.
+      const atMs = Math.max(
+        previousMs,
+        snapTime(getPositionMs(), eventIndex === null ? Infinity : previousMs),
+      );
+      const tapState = applyTabTap(
+        tab,
+        state,
+        { atMs, eventIndex, unit: state.tapUnit },
+        durationMs,
+      );
+      if (tapState.syncPoints.length > MAX_TAB_SYNC_POINT_COUNT) {
+        onLimitExceeded(`Max ${MAX_TAB_SYNC_POINT_COUNT} sync points`);
+      } else {
+        setState({ ...tapState, selectedAtMs: null });
+      }
+    },
+    replaceSyncPoints(syncPoints) {
+      setState({ syncPoints, track: 'tab' });
+      resetToPlayhead();
+    },
+    toggleSnap: () => setState({ isSnapEnabled: !getState().isSnapEnabled }),
+  };
+}
