@@ -84,12 +84,14 @@ export function formatChordSuffix(formula: ChordFormula): string {
 /** Returns the chord tones as ascending semitones above the root. */
 export function listChordIntervals(formula: ChordFormula): number[] {
   const { third, fifth, seventh, tensions } = formula;
-  // By convention a dominant eleventh omits its third, which is a semitone from the eleventh.
-  const hasThird = third !== null && !formatChordSuffix(formula).startsWith('11');
+  // By convention a dominant chord omits the note a semitone below its 11 or its b13.
+  const suffix = formatChordSuffix(formula);
+  const hasThird = third !== null && !suffix.startsWith('11');
+  const hasFifth = fifth !== null && suffix !== '7b13';
   return [
     0,
     ...(hasThird ? [SEMITONES_BY_THIRD[third]] : []),
-    ...(fifth === null ? [] : [SEMITONES_BY_FIFTH[fifth]]),
+    ...(hasFifth ? [SEMITONES_BY_FIFTH[fifth]] : []),
     ...(seventh === null ? [] : [SEMITONES_BY_SEVENTH[seventh]]),
     ...[...tensions].flatMap((degree) => SEMITONES_BY_TENSION.get(degree) ?? []),
   ].sort((left, right) => left - right);

@@ -4,7 +4,8 @@ import { type ChordFormula, isTension } from './chord-formula';
 const SYNONYMS: [RegExp, string][] = [
   [/[−–—]/g, '-'],
   [/^(?:minor|min|mi|-)/, 'm'],
-  [/^7\+$/, '7#5'],
+  // Elsewhere, as in `7+/9`, `7+` is the Brazilian spelling of a major seventh.
+  [/^([79])\+(?=$|\()/, '$1#5'],
   [/^\+/, 'aug'],
   [/^7?alt$/, '7#5#9'],
   [/7(?:M|maj(?!\d)|\+(?!\d))/, 'maj7'],
@@ -90,10 +91,10 @@ function applyToken(state: ParserState, token: Token): boolean {
   return true;
 }
 
-function addImpliedDegrees(state: ParserState, hasSixth: boolean): void {
+function addImpliedDegrees(state: ParserState, isSixNine: boolean): void {
   if (!state.isStacked) return;
   if (!state.tensions.has('b9') && !state.tensions.has('#9')) state.tensions.add('9');
-  if (state.seventh !== null || hasSixth) return;
+  if (state.seventh !== null || isSixNine) return;
   if (state.isDiminished) state.tensions.add('13');
   else state.seventh = 'minor';
 }
@@ -126,7 +127,7 @@ export function parseChordSuffix(suffix: string): ChordFormula | null {
     remainder = remainder.slice(tokenText.length);
   }
 
-  addImpliedDegrees(state, text.includes('6'));
+  addImpliedDegrees(state, /9\/?6/.test(text));
   if (text.includes('no3')) state.third = null;
   if (text.includes('no5')) state.fifth = null;
   return state.third === null && state.fifth === null ? null : state;

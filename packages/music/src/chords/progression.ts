@@ -8,6 +8,11 @@ const SECTION_LABEL_PATTERN = /^\s*(?:\[([^\]]*)\]|([A-Za-z][\w -]*):(?!\|))/;
 /** Commas separate chords, except inside a suffix such as `7(9,13)`. */
 const TOKEN_PATTERN = /(?:[^\s|,;>→]|,(?=[#b]?\d+[,)]))+/g;
 
+/** Tells a mistyped chord (`H7`, `Cmm`, `Fmja7`) from a word of the lyrics. */
+const MISTYPED_CHORD_PATTERN = /^[A-H](?:m*$|[a-z]{0,4}[#\d/])/;
+/** A line whose note names are not chords: a tuning, a key or an empty row of a staff. */
+const NOTE_LIST_PATTERN = /^\s*(?:tuning|key)\b|^\s*[A-G][#b]?[ |]*[–—-]{2}[ |–—-]*$/i;
+
 export interface ChordToken {
   column: number;
   text: string;
@@ -46,13 +51,10 @@ function isInvalidToken({ text, symbol }: ChordToken): boolean {
 
 /** Returns the tokens of a line of capitalized chord names, or null for any other line. */
 export function parseChordLine(line: string): ChordToken[] | null {
+  if (NOTE_LIST_PATTERN.test(line)) return null;
   const tokens = tokenizeLine(line);
   const hasCapitalizedChord = tokens.some(({ text, symbol }) => symbol && /^\W*[A-G]/.test(text));
-  return hasCapitalizedChord &&
-    !tokens.some(isInvalidToken) &&
-    !/--|[–—]{2}/.test(line.replace(/\s-+\s/g, ''))
-    ? tokens
-    : null;
+  return hasCapitalizedChord && !tokens.some(isInvalidToken) ? tokens : null;
 }
 
 /** Lists the chords of one line; `x2` repeats those since the previous repeat mark. */
@@ -79,7 +81,7 @@ export function parseProgression(text: string): Progression {
   });
   const chordLines = lines.filter((tokens) => {
     const wordCount = tokens.filter(
-      (token) => isInvalidToken(token) && !/^[A-H](?:m?$|m?[#\d/])/.test(token.text),
+      (token) => isInvalidToken(token) && !MISTYPED_CHORD_PATTERN.test(token.text),
     ).length;
     return wordCount * 2 < tokens.length;
   });
