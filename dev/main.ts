@@ -3,7 +3,9 @@ import { parseArgs } from 'node:util';
 
 import { exitWithError, readEnvironment, StartupError, stopOnSignals } from '@riffcue/server';
 
+import { loadDemoDataOnce, TEST_LOGIN } from './demo';
 import { assertPortIsFree, startMetro } from './metro';
+import { getDatabaseUrl } from './server/local-database';
 import { DEFAULT_PORT, startDevServer } from './server/start-dev-server';
 
 const DEFAULT_METRO_PORT = 8081;
@@ -42,11 +44,12 @@ async function startDevelopment(): Promise<void> {
   });
 
   console.log('Bundling the app. The first start takes a few minutes.');
-  await metro.waitForBundle();
+  await Promise.all([metro.waitForBundle(), loadDemoDataOnce(apiUrl, getDatabaseUrl(environment))]);
 
   console.log(
     `\nRiffcue is running. Press Ctrl-C to stop.\n\n  Preview  ${metro.url}\n  API      ${apiUrl}`,
   );
+  console.log(`  Sign in  ${TEST_LOGIN.email} / ${TEST_LOGIN.password}`);
   if (isLan) console.log(`  Phone    http://${host}:${metroPort} (open it in a development build)`);
 }
 

@@ -18,41 +18,38 @@ function assertSuccessStatus(status: number, method: string): void {
   throw new ApiError(status === 413 ? 'payload_too_large' : 'service_unavailable', message);
 }
 
+function buildHeaders(): Record<string, string> {
+  return { Authorization: `Bearer ${getAuthToken()}`, 'Tus-Resumable': '1.0.0' };
+}
+
+async function readOffsetBytes(uploadUrl: string, signal: AbortSignal): Promise<number> {
+  const response = await axios.head(uploadUrl, { headers: buildHeaders(), signal, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
+  assertSuccessStatus(response.status, 'HEAD');
+  return Number(response.headers['upload-offset']);
+}
+
 /**
  * Sends the bytes of video that the server lacks, by tus 1.0. Rejects with an ApiError, whose code
  * is `not_found` for an expired upload, unless `signal` aborted the transfer.
  */
-export async function transferVideo(
-  video: LocalVideo,
-  uploadUrl: string,
-  { signal, onProgress }: TransferOptions,
-): Promise<void> {
-  const headers = { Authorization: `Bearer ${getAuthToken()}`, 'Tus-Resumable': '1.0.0' };
+export async function transferVideo(video: LocalVideo, uploadUrl: string, { signal, onProgress }: TransferOptions): Promise<void> {
   try {
-    const response = await axios.head(uploadUrl, {
-      headers,
-      signal,
-      timeout: REQUEST_TIMEOUT_MS,
-      validateStatus: null,
-    });
-    assertSuccessStatus(response.status, 'HEAD');
-    const offsetBytes = Number(response.headers['upload-offset']);
-    onProgress(offsetBytes / video.fileSizeBytes);
-    if (offsetBytes === video.fileSizeBytes) return;
+    // A PATCH can succeed with only part of its body stored, so the offset decides completion.
+    for (;;) {
+      const offsetBytes = await readOffsetBytes(uploadUrl, signal);
+      onProgress(offsetBytes / video.fileSizeBytes);
+      if (offsetBytes === video.fileSizeBytes) return;
 
-    const status = await getServices().uploadTransport.sendVideo({
-      url: uploadUrl,
-      headers: {
-        ...headers,
-        'Content-Type': 'application/offset+octet-stream',
-        'Upload-Offset': String(offsetBytes),
-      },
-      videoId: video.id,
-      offsetBytes,
-      signal,
-      onProgress: (sentBytes) => onProgress((offsetBytes + sentBytes) / video.fileSizeBytes),
-    });
-    assertSuccessStatus(status, 'PATCH');
+      const status = await getServices().uploadTransport.sendVideo({
+        url: uploadUrl,
+        headers: { ...buildHeaders(), 'Content-Type': 'application/offset+octet-stream', 'Upload-Offset': String(offsetBytes) },
+        videoId: video.id,
+        offsetBytes,
+        signal,
+        onProgress: (sentBytes) => onProgress((offsetBytes + sentBytes) / video.fileSizeBytes),
+      });
+      assertSuccessStatus(status, 'PATCH');
+    }
   } catch (error) {
     if (error instanceof ApiError || signal.aborted) throw error;
     await probeServer();

@@ -1,0 +1,2 @@
+export { arrangePiece } from './arrange-piece';
+export type { PerformedNote } from './parts';
