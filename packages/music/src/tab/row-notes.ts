@@ -25,6 +25,7 @@ function readFretText(row: string, column: number, hasHighFrets: boolean): strin
 
 /** Reads the techniques in gap, the text between the previous note of the string and this one. */
 function readLeadingTechniques(gap: string, isAscending: boolean): Technique[] {
+  if (!/[^|-]/.test(gap)) return [];
   const techniques: Technique[] = [];
   const link = /([hp^/\\s])[-|]{0,2}[[(<]?$/i.exec(gap)?.[1] ?? /^[hp]/i.exec(gap)?.[0] ?? '';
   const techniqueByLink: Record<string, Technique> = {

@@ -10,12 +10,18 @@ function readColumn(rows: readonly string[], column: number): string {
 
 /** Returns one character for each column: `|` for a bar line, a space for a gap, or else `-`. */
 function classifyColumns(rows: readonly string[]): string {
-  return Array.from({ length: rows[0]?.length ?? 0 }, (_, column) => {
-    const countRows = (character: string): number =>
-      rows.filter((row) => row[column] === character).length;
-    if (countRows('|') * 2 > rows.length) return '|';
-    return countRows(' ') === rows.length ? ' ' : '-';
-  }).join('');
+  let classes = '';
+  for (let column = 0; column < (rows[0]?.length ?? 0); column += 1) {
+    let barCount = 0;
+    let spaceCount = 0;
+    for (const row of rows) {
+      if (row[column] === '|') barCount += 1;
+      else if (row[column] === ' ') spaceCount += 1;
+    }
+    if (barCount * 2 > rows.length) classes += '|';
+    else classes += spaceCount === rows.length ? ' ' : '-';
+  }
+  return classes;
 }
 
 export function findGridBars(rows: readonly string[], isDrums: boolean): GridBar[] {

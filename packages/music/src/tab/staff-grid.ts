@@ -31,13 +31,18 @@ function restoreHyphens(rows: string[]): string[] {
     : [PHONE_DASHES, BLOG_DASHES];
   // Smart punctuation leaves single hyphens but no pair; that evidence breaks a tie.
   const isCollapsed = content.includes('-') && !content.includes('--');
-  const candidates = (
-    isCollapsed ? [...collapsedWidths, TYPED_DASHES] : [TYPED_DASHES, ...collapsedWidths]
-  ).map((widths) => rows.map((row) => expandDashes(row, widths)));
-  return (
-    findMinimumBy(candidates, (candidate) => new Set(candidate.map((row) => row.length)).size) ??
-    rows
-  );
+  const candidates = isCollapsed
+    ? [...collapsedWidths, TYPED_DASHES]
+    : [TYPED_DASHES, ...collapsedWidths];
+  const counts = rows.map((row) => ({
+    length: row.length,
+    emCount: countMatches(row, /—/g),
+    enCount: countMatches(row, /–/g),
+  }));
+  const countDistinctLengths = ({ em, en }: DashWidths): number =>
+    new Set(counts.map((row) => row.length + row.emCount * (em - 1) + row.enCount * (en - 1))).size;
+  const widths = findMinimumBy(candidates, countDistinctLengths) ?? TYPED_DASHES;
+  return rows.map((row) => expandDashes(row, widths));
 }
 
 function padToLongest(texts: string[]): string[] {
@@ -47,6 +52,7 @@ function padToLongest(texts: string[]): string[] {
 
 /** Pads each bar separately, so that a missing dash does not shift the bars after it. */
 function alignBarLines(rows: string[]): string[] {
+  if (rows.every((row) => row.length === rows[0]?.length)) return rows;
   const segmentsByRow = rows.map((row) => row.split('|'));
   const [firstSegments = []] = segmentsByRow;
   if (segmentsByRow.some((segments) => segments.length !== firstSegments.length)) return rows;

@@ -20,7 +20,7 @@ export function ChordTapAlong({
   editor: Editor;
 }): ReactElement {
   const progression = useStore(store, (state) => state.progression);
-  const tapCount = useStore(store, (state) => state.tapCount);
+  const tapCount = useStore(store, (state) => state.tapTimesMs.length);
   const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
   const [nextChord = '', ...laterChords] = VISIBLE_CHORD_OFFSETS.map((offset) =>
     formatChordSymbol(progression[(tapCount + offset) % progression.length] ?? ''),

@@ -63,11 +63,15 @@ export function useEditor(
     return { store, actions, playback, tab };
   }, [store, playback, tab, onsetTimesMs]);
 
-  // Playback leaves the selected item behind, so the next key must add a chord, not rename one.
   useEffect(
     () =>
       editor.playback.stateStore.subscribe((state, previousState) => {
+        // Playback leaves the selected item behind: the next key adds a chord, not renames one.
         if (state.isPlaying !== previousState.isPlaying) editor.actions.selectItem(null);
+        // Playing again after the end rewinds. The clock moves just after hasEnded changes.
+        if (previousState.hasEnded && !state.hasEnded && state.isPlaying) {
+          queueMicrotask(editor.actions.resetToPlayhead);
+        }
       }),
     [editor],
   );

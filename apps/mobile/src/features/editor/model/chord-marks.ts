@@ -1,6 +1,6 @@
 import { type ChordMark, MAX_CHORD_MARK_COUNT } from '@riffcue/contracts';
 
-import { sortByTime } from './timed-items';
+import { CORRECTION_RADIUS_MS, sortByTime } from './timed-items';
 
 /** A chord that is placed this close to a mark replaces it. */
 const REPLACEMENT_RADIUS_MS = 100;
@@ -18,7 +18,9 @@ export function toChordMark({ atMs, chord }: EditorMark): ChordMark {
 
 export function insertMark(marks: readonly EditorMark[], mark: ChordMark): EditorMark[] {
   const otherMarks = marks.filter(
-    ({ atMs }) => Math.abs(atMs - mark.atMs) >= REPLACEMENT_RADIUS_MS,
+    ({ atMs, chord }) =>
+      Math.abs(atMs - mark.atMs) >=
+      (chord === mark.chord ? CORRECTION_RADIUS_MS : REPLACEMENT_RADIUS_MS),
   );
   return sortByTime([...otherMarks, mark]);
 }

@@ -1,12 +1,10 @@
 import type { TabSyncPoint } from '@riffcue/contracts';
 import { listTabCues, type Tab, type TabBar } from '@riffcue/music';
 
-import { MIN_ITEM_GAP_MS, sortByTime } from './timed-items';
+import { CORRECTION_RADIUS_MS, MIN_ITEM_GAP_MS, sortByTime } from './timed-items';
 
 /** One bar of 4/4 at 120 beats per minute, assumed until two bars have been tapped. */
 const DEFAULT_BAR_DURATION_MS = 2000;
-/** A tap this close to an existing point of the same event corrects that point. */
-const CORRECTION_RADIUS_MS = 400;
 
 export type TapUnit = 'bar' | 'note';
 

@@ -4,6 +4,8 @@ import { clamp } from '@/lib/clamp';
 
 /** The least distance that an edit leaves between two items. */
 export const MIN_ITEM_GAP_MS = 20;
+/** A tap this close to an item with the same chord or event corrects that item. */
+export const CORRECTION_RADIUS_MS = 400;
 const SNAP_RADIUS_MS = 120;
 
 export interface TimedItem {

@@ -26,7 +26,7 @@ export interface EditorDependencies {
 export interface EditorActions {
   selectTrack: (track: EditorTrack) => void;
   selectItem: (atMs: number | null) => void;
-  /** Ends the current pass of taps and the selection. Call it after moving the playhead. */
+  /** Clears the selection and makes tapping resume at the playhead. Call it after a seek. */
   resetToPlayhead: () => void;
   /** Returns where the item at fromMs lands when it is dragged to toMs. */
   resolveDrag: (fromMs: number, toMs: number) => number;
@@ -72,7 +72,8 @@ export function createEditorActions({
   function resetToPlayhead(): void {
     const { syncPoints, tapUnit } = getState();
     const nextEventIndex = findResumeEventIndex(tab, syncPoints, getPositionMs(), tapUnit);
-    setState({ selectedAtMs: null, previousTap: null, nextEventIndex });
+    const tapTimesMs = getState().tapTimesMs.filter((atMs) => atMs < getPositionMs());
+    setState({ selectedAtMs: null, previousTap: null, nextEventIndex, tapTimesMs });
   }
 
   function updateMark(atMs: number | null, changes: Partial<ChordMark>): void {
@@ -120,18 +121,19 @@ export function createEditorActions({
       const { track, marks, syncPoints } = getState();
       if (track === 'chords') setState({ marks: marks.filter((mark) => !isDeleted(mark)) });
       else setState({ syncPoints: syncPoints.filter((point) => !isDeleted(point)) });
-      if (getState().marks.length === 0) setState({ tapCount: 0 });
+      if (getState().marks.length === 0) setState({ tapTimesMs: [] });
       resetToPlayhead();
     },
     placeChord,
     renameSelectedChord: (chord) => updateMark(getState().selectedAtMs, { chord }),
     startTapAlong: (progression) =>
-      setState({ progression, isTappingAlong: true, tapCount: 0, selectedAtMs: null }),
+      setState({ progression, isTappingAlong: true, tapTimesMs: [], selectedAtMs: null }),
     stopTapAlong: () => setState({ isTappingAlong: false }),
     tapNextChord() {
-      const { progression, tapCount } = getState();
-      const chord = progression[tapCount % progression.length];
-      if (chord !== undefined && placeChord(chord) !== null) setState({ tapCount: tapCount + 1 });
+      const { progression, tapTimesMs } = getState();
+      const chord = progression[tapTimesMs.length % progression.length];
+      const atMs = chord === undefined ? null : placeChord(chord);
+      if (atMs !== null) setState({ tapTimesMs: [...tapTimesMs, atMs] });
     },
     addSuggestions(suggestions) {
       const marks = mergeSuggestions(getState().marks, suggestions);
@@ -155,11 +157,7 @@ export function createEditorActions({
     tapEvent(eventIndex) {
       const state = getState();
       const previousMs = state.previousTap?.atMs ?? -1;
-      // The previous tap may have snapped to an onset ahead of the playhead.
-      const atMs = Math.max(
-        previousMs,
-        snapTime(getPositionMs(), eventIndex === null ? Infinity : previousMs),
-      );
+      const atMs = snapTime(getPositionMs(), eventIndex === null ? Infinity : previousMs);
       const tapState = applyTabTap(
         tab,
         state,

@@ -20,8 +20,8 @@ interface EditorSnapshot extends TabTapState {
   track: EditorTrack;
   /** Identifies the selected item of the track. */
   selectedAtMs: number | null;
-  /** The taps made so far along progression. */
-  tapCount: number;
+  /** The time of each tap made so far along progression. */
+  tapTimesMs: number[];
 }
 
 export interface EditorState extends EditorSnapshot {
@@ -66,7 +66,7 @@ export function createEditorStore({ chordMarks, tabSyncPoints }: EditorTimeline)
     syncPoints: tabSyncPoints,
     track: 'chords',
     selectedAtMs: null,
-    tapCount: 0,
+    tapTimesMs: [],
     nextEventIndex: 0,
     previousTap: null,
     progression: [],
