@@ -1,4 +1,4 @@
-import { findMinimumBy } from '../collections';
+import { countMatches, findMinimumBy } from '../collections';
 import type { StaffRow } from './staff-row';
 
 /** The hyphens that one em dash and one en dash stand for. */
