@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { useTestServer } from '../support/test-server';
-import { createTestAccount, createTestUser } from '../support/test-users';
+import { createTestAccount, createTestUser, createTestUsers } from '../support/test-users';
 
 const server = useTestServer();
 
@@ -96,7 +96,7 @@ describe('profile', () => {
   });
 
   it('sends no account field to another user', async () => {
-    const [owner, viewer] = await Promise.all([createTestUser(server), createTestUser(server)]);
+    const [owner, viewer] = await createTestUsers(server, 2);
     const response = await fetch(`${server.url}/users/${owner.id}`, {
       headers: { Authorization: `Bearer ${viewer.token}` },
     });

@@ -54,8 +54,8 @@ END $$;
 CREATE VIEW post_search_source AS
 SELECT posts.id AS post_id, author_id, published_at,
   build_search_document(concat_ws(' ', caption, handle, display_name, (
-    SELECT string_agg(name, ' ') FROM post_gear JOIN gear_items ON gear_items.id = gear_id
-    WHERE post_id = posts.id
+    SELECT string_agg((SELECT name FROM gear_items WHERE gear_items.id = gear_id), ' ')
+    FROM post_gear WHERE post_id = posts.id
   )))
   || array_to_tsvector(
     build_filter_lexemes(instrument, category, difficulty, tuning, (tab_text ~ '\S') IS TRUE)

@@ -1,6 +1,6 @@
 import type { UserSummary } from '@riffcue/contracts';
 
-import { callApi, getQueryKey, invalidateEndpoints, type PagedData, queryClient } from '@/api';
+import { callApi, getQueryKey, invalidateEndpoints, queryClient, updatePagedItems } from '@/api';
 import { queueToggle, registerToggleHandler } from '@/features/offline';
 import { removeCachedUser, updateCachedUser } from '@/features/posts';
 
@@ -47,16 +47,10 @@ export async function removeFollower(currentUserId: string, followerId: string):
   updateCachedUser(queryClient, followerId, () => ({ isFollower: false }));
   adjustCount(followerId, 'followingCount', -1);
   adjustCount(currentUserId, 'followerCount', -1);
-  queryClient.setQueriesData<PagedData<UserSummary>>(
-    { queryKey: getQueryKey('listFollowers', { params: { id: currentUserId } }) },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({
-          ...page,
-          items: page.items.filter((user) => user.id !== followerId),
-        })),
-      },
-  );
+  // Each search text has a list of its own.
+  const queryKey = getQueryKey('listFollowers', { params: { id: currentUserId } });
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    updatePagedItems<UserSummary>(query.queryKey, (user) => (user.id === followerId ? null : user));
+  }
   void invalidateEndpoints('listFollowing');
 }
