@@ -3,12 +3,14 @@ import { diffArrays } from 'diff/lib/diff/array.js';
 import type { SyncPoint } from './tab-cues';
 import type { Tab } from '../tab/tab-types';
 
-/** A signature includes the start of a bar, so that repeated notes match within their own bar. */
-function listEventSignatures({ events, bars }: Tab): string[] {
-  return events.map(({ notes, barIndex }, eventIndex) => {
-    const prefix = bars[barIndex]?.firstEventIndex === eventIndex ? '|' : '';
-    return prefix + notes.map(({ stringIndex, text }) => `${stringIndex}:${text}`).join();
-  });
+const BAR_LINE = '|';
+
+/** Bar lines are compared too, so that repeated notes match within their own bar. */
+function listTokens({ events, bars }: Tab): string[] {
+  return events.flatMap(({ notes, barIndex }, eventIndex) => [
+    ...(bars[barIndex]?.firstEventIndex === eventIndex ? [BAR_LINE] : []),
+    notes.map(({ stringIndex, text }) => `${stringIndex}:${text}`).join(),
+  ]);
 }
 
 /** Maps unchanged events to their new index, and replaced events to their replacements in order. */
@@ -26,12 +28,13 @@ function mapEventIndexes(previousTab: Tab, nextTab: Tab): Map<number, number> {
     nextIndex += nextCount;
   };
 
-  for (const change of diffArrays(listEventSignatures(previousTab), listEventSignatures(nextTab))) {
-    if (change.removed) removedCount += change.count;
-    else if (change.added) addedCount += change.count;
+  for (const change of diffArrays(listTokens(previousTab), listTokens(nextTab))) {
+    const eventCount = change.value.filter((token) => token !== BAR_LINE).length;
+    if (change.removed) removedCount += eventCount;
+    else if (change.added) addedCount += eventCount;
     else {
       mapRun(removedCount, addedCount);
-      mapRun(change.count, change.count);
+      mapRun(eventCount, eventCount);
       removedCount = 0;
       addedCount = 0;
     }

@@ -67,6 +67,7 @@ it('listBarStartTimes includes interpolated and repeated bars', () => {
 it.each([
   ['respacing', '|-1--2--3-|-4--5-|', [0, 4, null, 0, 3]],
   ['an inserted bar', '|7-7-|1-2---3-|4---5---|', [2, 6, null, 2, 5]],
+  ['a note inserted at the start of a bar', '|9-1-2-3-|4---5---|', [1, 5, null, 1, 4]],
   ['a corrected fret', '|1-2---3-|9---5---|', [0, 4, null, 0, 3]],
   ['a deleted note', '|1-----3-|4---5---|', [0, 3, null, 0, 2]],
   ['a deleted bar', '|1-2---3-|', [0, null, 0]],
