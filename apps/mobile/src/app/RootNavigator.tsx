@@ -2,6 +2,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { SignInScreen, SignUpScreen, WelcomeScreen } from '@/features/auth';
+import {
+  CaptureScreen,
+  ChordEditorScreen,
+  DetailsScreen,
+  EditPostScreen,
+  PublishScreen,
+  TrimScreen,
+} from '@/features/create';
 import { GearPostsScreen } from '@/features/gear';
 import { NotificationSettingsScreen } from '@/features/notifications';
 import { PlayerScreen } from '@/features/player';
@@ -13,6 +21,9 @@ import type { RootStackParamList } from '@/lib/navigation';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** The iOS back swipe would take over a horizontal drag on a timeline. */
+const DRAG_SCREEN_OPTIONS = { gestureEnabled: false };
 
 export function RootNavigator(): ReactElement {
   const user = useCurrentUser();
@@ -38,6 +49,16 @@ export function RootNavigator(): ReactElement {
             options={{ fullScreenGestureEnabled: false }}
           />
           <Stack.Screen name="PlayerPreferences" component={PlayerPreferencesScreen} />
+          <Stack.Screen name="Capture" component={CaptureScreen} />
+          <Stack.Screen name="Trim" component={TrimScreen} options={DRAG_SCREEN_OPTIONS} />
+          <Stack.Screen name="Details" component={DetailsScreen} />
+          <Stack.Screen
+            name="ChordEditor"
+            component={ChordEditorScreen}
+            options={DRAG_SCREEN_OPTIONS}
+          />
+          <Stack.Screen name="Publish" component={PublishScreen} />
+          <Stack.Screen name="EditPost" component={EditPostScreen} options={DRAG_SCREEN_OPTIONS} />
           <Stack.Screen name="UserProfile" component={UserProfileScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="GearPosts" component={GearPostsScreen} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { CreateScreen } from '@/features/create';
 import { ExploreScreen } from '@/features/explore';
 import { FeedScreen } from '@/features/feed';
 import { NotificationsScreen, useUnreadBadge } from '@/features/notifications';

@@ -1,0 +1,151 @@
+import {
+  type GearItem,
+  getDefaultTuning,
+  type Instrument,
+  MAX_CAPO_FRET,
+  MAX_CAPTION_LENGTH,
+  TUNING_REQUIREMENT_BY_INSTRUMENT,
+} from '@riffcue/contracts';
+import type { ReactElement } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+
+import { TuningField } from '@/components/TuningField';
+import {
+  CATEGORY_OPTIONS,
+  ChipGroup,
+  Field,
+  FormTextField,
+  INSTRUMENT_OPTIONS,
+  SKILL_LEVEL_OPTIONS,
+} from '@/components/ui';
+import { TabField } from '@/features/editor';
+import { GearPicker } from '@/features/gear';
+
+import type { DetailsForm } from '../hooks/useDetailsForm';
+
+const CAPO_OPTIONS = Array.from({ length: MAX_CAPO_FRET + 1 }, (_, fret) => ({
+  value: fret,
+  label: fret === 0 ? 'No capo' : String(fret),
+}));
+const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+interface DetailsFieldsProps {
+  form: DetailsForm;
+  gearItems: GearItem[];
+}
+
+/** The fields that Create and Edit share. */
+export function DetailsFields({
+  form: { control, setValue },
+  gearItems,
+}: DetailsFieldsProps): ReactElement {
+  const [category, instrument, capoFret, difficulty, gearIds] = useWatch({
+    control,
+    name: ['category', 'instrument', 'capoFret', 'difficulty', 'gearIds'],
+  });
+  const tuningRequirement = TUNING_REQUIREMENT_BY_INSTRUMENT[instrument];
+
+  function selectInstrument(nextInstrument: Instrument): void {
+    if (nextInstrument === instrument) return;
+    setValue('instrument', nextInstrument, { shouldDirty: true });
+    setValue('tuning', getDefaultTuning(nextInstrument), SET_VALUE_OPTIONS);
+    setValue('capoFret', 0, SET_VALUE_OPTIONS);
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="caption"
+        label="Caption"
+        placeholder="What are you playing?"
+        multiline
+        characterLimit={MAX_CAPTION_LENGTH}
+      />
+      <Field label="Category">
+        <ChipGroup
+          label="Category"
+          options={CATEGORY_OPTIONS}
+          value={category}
+          onChange={(value) => setValue('category', value, SET_VALUE_OPTIONS)}
+        />
+      </Field>
+      <Field label="Instrument">
+        <ChipGroup
+          label="Instrument"
+          options={INSTRUMENT_OPTIONS}
+          value={instrument}
+          onChange={selectInstrument}
+        />
+      </Field>
+      {tuningRequirement !== 'none' && (
+        <>
+          <Controller
+            control={control}
+            name="tuning"
+            render={({ field, fieldState }) => (
+              <TuningField
+                key={instrument}
+                instrument={instrument}
+                value={field.value}
+                error={fieldState.error?.message}
+                onChange={field.onChange}
+              />
+            )}
+          />
+          <Field
+            label="Capo"
+            hint={capoFret > 0 ? 'Name chords by their shape, as on a chord sheet.' : undefined}
+          >
+            <ChipGroup
+              label="Capo"
+              options={CAPO_OPTIONS}
+              value={capoFret}
+              onChange={(value) => setValue('capoFret', value, SET_VALUE_OPTIONS)}
+            />
+          </Field>
+        </>
+      )}
+      <Field label="Difficulty" hint="Who could learn this? Beginners filter by it.">
+        <ChipGroup
+          label="Difficulty"
+          options={SKILL_LEVEL_OPTIONS}
+          value={difficulty}
+          onChange={(value) => setValue('difficulty', value, SET_VALUE_OPTIONS)}
+        />
+      </Field>
+      <TabTextField control={control} />
+      <Field
+        label="Gear"
+        hint={gearItems.length === 0 ? 'Add gear to your profile to show it on posts.' : undefined}
+      >
+        {gearItems.length > 0 && (
+          <GearPicker
+            gearItems={gearItems}
+            selectedIds={gearIds}
+            onChange={(ids) => setValue('gearIds', ids, SET_VALUE_OPTIONS)}
+          />
+        )}
+      </Field>
+    </>
+  );
+}
+
+function TabTextField({ control }: Pick<DetailsForm, 'control'>): ReactElement {
+  const [instrument, tuning] = useWatch({ control, name: ['instrument', 'tuning'] });
+  return (
+    <Controller
+      control={control}
+      name="tabText"
+      render={({ field, fieldState }) => (
+        <TabField
+          instrument={instrument}
+          tuning={tuning}
+          value={field.value ?? ''}
+          error={fieldState.error?.message}
+          onChangeText={(text) => field.onChange(text || null)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CapturePermissionGate } from '@/components/CapturePermissionGate';
+import { InlineError, Screen, ScreenHeader, Spinner } from '@/components/ui';
+import type { ScreenProps } from '@/lib/navigation';
+
+import { Recorder } from '../components/Recorder';
+import { useStartDraft } from '../hooks/useStartDraft';
+import { useVideoImport } from '../hooks/useVideoImport';
+
+export function CaptureScreen({ navigation }: ScreenProps<'Capture'>): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const startDraft = useStartDraft();
+  const { startImport, isImporting, errorMessage } = useVideoImport(async (video) => {
+    await startDraft(video);
+    navigation.replace('Trim');
+  });
+
+  return (
+    <Screen edges={[]}>
+      <CapturePermissionGate purpose="record you playing">
+        <Recorder
+          isDisabled={isImporting}
+          onRecorded={(recordingUri) => startImport({ recordingUri })}
+        />
+      </CapturePermissionGate>
+      <View pointerEvents="box-none" className="absolute inset-x-0" style={{ top }}>
+        <ScreenHeader variant="overlay">{isImporting && <Spinner color="white" />}</ScreenHeader>
+        <InlineError message={errorMessage} className="mx-4 rounded-control bg-card p-3" />
+      </View>
+    </Screen>
+  );
+}

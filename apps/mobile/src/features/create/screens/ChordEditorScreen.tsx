@@ -1,0 +1,53 @@
+import { useState } from 'react';
+
+import {
+  getTrimmedDurationMs,
+  getTrimmedTimeline,
+  mergeTrimmedTimeline,
+  type TimelineMarks,
+  updateDraft,
+} from '@/features/drafts';
+import { TimelineEditor } from '@/features/editor';
+import type { ScreenProps } from '@/lib/navigation';
+
+import { StepIndicator } from '../components/StepIndicator';
+import { withDraft } from '../components/withDraft';
+import { useLocalVideoUri, useVideoFrames } from '../hooks/useLocalVideo';
+
+const FILMSTRIP_FRAME_COUNT = 20;
+
+export const ChordEditorScreen = withDraft<ScreenProps<'ChordEditor'>>(function ChordEditorStep({
+  draft,
+  navigation,
+}) {
+  const { trimStartMs, trimEndMs } = draft;
+  const { instrument, tuning, capoFret, tabText } = draft.details;
+  const notation = { instrument, tuning, capoFret, tabText };
+  // Merging into the draft as it was on entry lets undo restore marks outside the trim range too.
+  const [entry] = useState(() => ({ draft, timeline: getTrimmedTimeline(draft) }));
+  const uri = useLocalVideoUri(draft.video.id);
+  const frames = useVideoFrames(uri, trimStartMs, trimEndMs, FILMSTRIP_FRAME_COUNT);
+
+  function saveTimeline(timeline: TimelineMarks): void {
+    updateDraft(() => ({ sourceTimeline: mergeTrimmedTimeline(entry.draft, timeline) }));
+  }
+
+  return (
+    <TimelineEditor
+      {...notation}
+      videoUri={uri}
+      trimStartMs={trimStartMs}
+      durationMs={getTrimmedDurationMs(draft)}
+      initialTimeline={entry.timeline}
+      filmstripFrames={frames}
+      stepIndicator={<StepIndicator step="chords" />}
+      submitLabel="Next"
+      onChange={saveTimeline}
+      onSubmit={(timeline) => {
+        saveTimeline(timeline);
+        navigation.navigate('Publish');
+      }}
+      onBack={navigation.goBack}
+    />
+  );
+});
