@@ -4,6 +4,7 @@ import type { PeerRole } from './media';
 import { Peer } from './peer';
 import { Room } from './room/room';
 import { parseOffer } from './sdp/parse-offer';
+import { TaskQueue } from './task-queue';
 import type { UdpPort } from './transport/udp-port';
 
 const TIMER_INTERVAL_MS = 10;
@@ -15,13 +16,14 @@ const MAX_CONNECTION_COUNT: Record<PeerRole, number> = { publisher: 1, viewer: 3
 /** The set of rooms. A room exists from its first peer until its last one has gone. */
 export class Relay {
   private readonly entries = new Map<string, { room: Room; peers: Set<Peer> }>();
+  private readonly fanOutQueue = new TaskQueue();
   private timer: NodeJS.Timeout | undefined;
 
   constructor(private readonly udpPort: UdpPort) {}
 
   connectPeer({ roomId, ownerId, role, offer: sdp }: ConnectRequest): ConnectResult {
     const offer = parseOffer(sdp, role);
-    const entry = this.entries.get(roomId) ?? { room: new Room(), peers: new Set<Peer>() };
+    const entry = this.entries.get(roomId) ?? { room: this.createRoom(), peers: new Set<Peer>() };
     const { room, peers } = entry;
     const replaceablePeers = [...peers].filter(
       (peer) => peer.role === role && (role === 'publisher' || peer.ownerId === ownerId),
@@ -57,6 +59,10 @@ export class Relay {
       silenceMs: room.lastMediaTimeMs === undefined ? null : nowMs - room.lastMediaTimeMs,
       ownerIds: [...new Set([...peers].map(({ ownerId }) => ownerId))],
     }));
+  }
+
+  private createRoom(): Room {
+    return new Room((task) => this.fanOutQueue.enqueue(() => task(performance.now())));
   }
 
   private countViewers(): number {

@@ -12,7 +12,7 @@ import {
 import type { Offer, OfferedCodec } from '../sdp/parse-offer';
 
 const FEEDBACK_INTERVAL_MS = 50;
-const MIN_KEYFRAME_INTERVAL_MS = 500;
+const MIN_KEYFRAME_INTERVAL_MS = 400;
 const RTX_HEADER_SIZE_BYTES = 2;
 
 interface PublisherSink {

@@ -21,6 +21,9 @@ export class Room {
   private publisher: Publisher | undefined;
   private nextSenderReportTimeMs = 0;
 
+  /** scheduleTask runs tasks in order, and passes each the time at which it runs. */
+  constructor(private readonly scheduleTask: (task: (nowMs: number) => void) => void) {}
+
   join(offer: Offer, sendPacket: SendPacket): RoomMember {
     return offer.role === 'publisher'
       ? this.replacePublisher(offer, sendPacket)
@@ -73,7 +76,9 @@ export class Room {
     const packet = this.tracks[kind].addPacket(source, nowMs);
     this.lastMediaTimeMs = nowMs;
     if (kind === 'video' && source.hasMarker) this.hasVideoFrame = true;
-    if (packet.isKeyframeStart) this.publisher?.cancelKeyframeRequest();
-    for (const viewer of this.viewers) viewer[kind].forwardPacket(packet, nowMs);
+    this.scheduleTask((sendTimeMs) => {
+      if (packet.isKeyframeStart) this.publisher?.cancelKeyframeRequest();
+      for (const viewer of this.viewers) viewer[kind].forwardPacket(packet, sendTimeMs);
+    });
   }
 }

@@ -1,4 +1,4 @@
-import type { MediaKind, SendPacket } from '../media';
+import type { CodecName, MediaKind, SendPacket } from '../media';
 import { BandwidthProbe, PROBE_PACKET_COUNT } from './bandwidth-probe';
 import { CongestionDetector } from './congestion-detector';
 import { RetransmissionBudget } from './retransmission-budget';
@@ -45,12 +45,12 @@ export class VideoSender {
   ) {}
 
   get isKeyframeNeeded(): boolean {
-    if (this.findPayloadType() === undefined) return false;
+    if (this.findPayloadType(this.tracks.video.codecName) === undefined) return false;
     return this.state.name === 'awaitingKeyframe' || this.hasPictureLoss;
   }
 
   forwardPacket(packet: RoomPacket, nowMs: number): void {
-    const payloadType = this.findPayloadType();
+    const payloadType = this.findPayloadType(packet.codecName);
     if (payloadType === undefined) return;
     if (packet.isKeyframeStart) this.handleKeyframe(packet, nowMs);
     const { state } = this;
@@ -131,7 +131,7 @@ export class VideoSender {
   }
 
   /** Returns undefined when the viewer cannot decode codecName; it then receives audio only. */
-  private findPayloadType(codecName = this.tracks.video.codecName): number | undefined {
+  private findPayloadType(codecName: CodecName | undefined): number | undefined {
     return this.section.codecs.find(({ name }) => name === codecName)?.payloadType;
   }
 
