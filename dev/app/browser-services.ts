@@ -7,6 +7,7 @@ import { createBrowserSecretStore } from './browser-secret-store';
 import { createBrowserBackgroundScheduler } from './media/browser-background-scheduler';
 import { createBrowserCapturePermissions } from './media/browser-capture-permissions';
 import { createBrowserLocalMediaStore } from './media/browser-local-media-store';
+import { createBrowserRtcPlatform } from './media/browser-rtc-platform';
 import { createBrowserUploadTransport } from './media/browser-upload-transport';
 import { BrowserRecorderPreview } from './media/BrowserRecorderPreview';
 
@@ -30,6 +31,7 @@ export function createBrowserServices(): Services {
     backgroundScheduler: createBrowserBackgroundScheduler(),
     capturePermissions: createBrowserCapturePermissions(),
     videoRecorder: { Preview: BrowserRecorderPreview },
+    rtcPlatform: createBrowserRtcPlatform(),
     pushGateway: createSocketPushGateway(),
     // Its two Expo modules also run in a browser.
     avatarPicker: createAvatarPicker(),

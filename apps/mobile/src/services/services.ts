@@ -3,6 +3,7 @@ import type { BackgroundScheduler } from './background-scheduler';
 import type { CapturePermissions } from './capture-permissions';
 import type { LocalMediaStore } from './local-media-store';
 import type { PushGateway } from './push-gateway';
+import type { RtcPlatform } from './rtc-platform';
 import type { SecretStore } from './secret-store';
 import type { UploadTransport } from './upload-transport';
 import type { VideoCache } from './video-cache';
@@ -21,4 +22,5 @@ export interface Services {
   backgroundScheduler: BackgroundScheduler;
   capturePermissions: CapturePermissions;
   videoRecorder: VideoRecorder;
+  rtcPlatform: RtcPlatform;
 }

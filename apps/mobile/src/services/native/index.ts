@@ -6,6 +6,7 @@ import { createNativeBackgroundScheduler } from './background-scheduler';
 import { createNativeCapturePermissions } from './capture-permissions';
 import { createNativeLocalMediaStore } from './local-media-store';
 import { NativeRecorderPreview } from './NativeRecorderPreview';
+import { createNativeRtcPlatform } from './rtc-platform';
 import { createNativeSecretStore } from './secret-store';
 import { createNativeUploadTransport } from './upload-transport';
 import { createNativeVideoCache } from './video-cache';
@@ -27,6 +28,7 @@ export function createNativeServices(): Services {
     backgroundScheduler: createNativeBackgroundScheduler(),
     capturePermissions: createNativeCapturePermissions(),
     videoRecorder: { Preview: NativeRecorderPreview },
+    rtcPlatform: createNativeRtcPlatform(),
     videoCache: createNativeVideoCache(),
   };
 }
