@@ -1,0 +1,43 @@
+import type { ChordSegment } from './qualities';
+import type { Onset } from '../features/onsets';
+import { PITCH_FRAME_MS } from '../features/resolutions';
+import type { Polyphony } from '../notes/polyphony';
+import { findMaximumIndex } from '../signal/vector';
+
+/** A frame counts as part of the chord when its evidence exceeds this. */
+const MIN_SOUNDING_EVIDENCE = 0.12;
+const PITCHED_WEIGHT = 0.3;
+/** About 2 s. A shorter gap after a chord change is a rest within the bar. */
+const MIN_PAUSE_FRAMES = 45;
+const SNAP_DEVIATION_MS = 90;
+const MAX_SNAP_DISTANCE_MS = 250;
+
+/** Returns the frame on which the chord begins to sound, after any silence or speech in its segment. */
+export function findSoundingStartFrame(
+  { startFrame, endFrame }: ChordSegment,
+  { pitched, harmonic }: Polyphony,
+): number {
+  let soundingFrame = startFrame;
+  let sum = 0;
+  let maxSum = 0;
+  for (let frame = endFrame - 1; frame >= startFrame; frame--) {
+    sum +=
+      (harmonic[frame] ?? 0) + PITCHED_WEIGHT * (pitched[frame] ?? 0) ** 2 - MIN_SOUNDING_EVIDENCE;
+    if (sum > maxSum) [maxSum, soundingFrame] = [sum, frame];
+  }
+  return startFrame === 0 || soundingFrame - startFrame >= MIN_PAUSE_FRAMES
+    ? soundingFrame
+    : startFrame;
+}
+
+/** Returns the time of the strongest onset near frame, or the frame's own time when there is none. */
+export function snapToOnset(frame: number, onsets: readonly Onset[]): number {
+  const frameMs = Math.round(frame * PITCH_FRAME_MS);
+  const nearbyOnsets = onsets.filter(
+    ({ atMs }) => Math.abs(atMs - frameMs) <= MAX_SNAP_DISTANCE_MS,
+  );
+  const scores = nearbyOnsets.map(
+    ({ atMs, strength }) => strength * Math.exp(-0.5 * ((atMs - frameMs) / SNAP_DEVIATION_MS) ** 2),
+  );
+  return nearbyOnsets[findMaximumIndex(scores)]?.atMs ?? frameMs;
+}

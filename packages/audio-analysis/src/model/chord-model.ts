@@ -1,0 +1,22 @@
+import trainedModel from './trained-model.json';
+import type { DecoderSettings } from '../chords/decode-triads';
+import { mapNetwork, type Network } from '../network/network';
+
+/** Everything that is fitted to recordings. */
+export interface ChordModel {
+  noteNetwork: Network;
+  triadNetwork: Network;
+  decoderSettings: DecoderSettings;
+  /** The harmony level that separates accompaniment from solo lines. */
+  harmonyThreshold: number;
+}
+
+/**
+ * Written by bench/analysis/train.ts from GuitarSet (Xi, Bittner, Pauwels, Ye and Bello,
+ * ISMIR 2018; CC BY 4.0).
+ */
+export const TRAINED_MODEL: ChordModel = {
+  ...trainedModel,
+  noteNetwork: mapNetwork(trainedModel.noteNetwork, (values) => new Float32Array(values)),
+  triadNetwork: mapNetwork(trainedModel.triadNetwork, (values) => new Float32Array(values)),
+};
