@@ -10,7 +10,11 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{apps,packages}/*/src/**/*.test.ts', 'dev/**/*.test.ts'],
+          include: [
+            '{apps,packages}/*/src/**/*.test.ts',
+            'dev/**/*.test.ts',
+            'test/audio/*.test.ts',
+          ],
           testTimeout: 30_000,
         },
       },

@@ -1,6 +1,7 @@
 import type { ServerContext } from './infra/context';
 import type { ServerModule } from './infra/server-module';
 import { createAccountsModule } from './modules/accounts';
+import { createAnalysisModule } from './modules/analysis';
 import { createAuthModule } from './modules/auth';
 import { createBlocksModule } from './modules/blocks';
 import { createCommentsModule } from './modules/comments';
@@ -32,6 +33,7 @@ export const MODULE_FACTORIES: ((context: ServerContext) => ServerModule)[] = [
   createMediaModule,
   (context: ServerContext): ServerModule => createUploadsModule(context, postUploadListener),
   createPostsModule,
+  createAnalysisModule,
   createShareModule,
   createFollowsModule,
   createLiveModule,

@@ -1,3 +1,4 @@
+import { analysisEndpoints } from './analyses';
 import { authEndpoints } from './auth';
 import { commentEndpoints } from './comments';
 import { feedEndpoints } from './feeds';
@@ -19,6 +20,7 @@ export const endpoints = {
   ...followEndpoints,
   ...uploadEndpoints,
   ...postEndpoints,
+  ...analysisEndpoints,
   ...feedEndpoints,
   ...reactionEndpoints,
   ...commentEndpoints,

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 /** The source file, relative to src/, of each bundle that the build writes to dist/<name>.js. */
 export const ENTRY_POINTS = {
   main: 'main.ts',
+  analysis: 'analysis-main.ts',
   operator: 'operator-main.ts',
   relay: 'relay-main.ts',
 };

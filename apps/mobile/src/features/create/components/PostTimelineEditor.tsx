@@ -1,6 +1,7 @@
 import type { Post, PostDetails } from '@riffcue/contracts';
 import type { ReactElement } from 'react';
 
+import { useEditorAnalysis } from '@/features/analysis';
 import type { TimelineMarks } from '@/features/drafts';
 import { TimelineEditor } from '@/features/editor';
 
@@ -21,6 +22,7 @@ export function PostTimelineEditor({
   onClose,
 }: PostTimelineEditorProps): ReactElement {
   const notation = { instrument, tuning, capoFret, tabText };
+  const analysis = useEditorAnalysis({ ...notation, source: { postId: post.id } });
   return (
     <TimelineEditor
       {...notation}
@@ -30,6 +32,7 @@ export function PostTimelineEditor({
       durationMs={post.durationMs}
       waveformPeaks={post.waveformPeaks}
       initialTimeline={initialTimeline}
+      analysis={analysis}
       submitLabel="Done"
       onChange={onChange}
       onSubmit={(timeline) => {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useEditorAnalysis } from '@/features/analysis';
 import {
   getTrimmedDurationMs,
   getTrimmedTimeline,
@@ -8,6 +9,7 @@ import {
   updateDraft,
 } from '@/features/drafts';
 import { TimelineEditor } from '@/features/editor';
+import { uploadDraftVideo } from '@/features/uploads';
 import type { ScreenProps } from '@/lib/navigation';
 
 import { StepIndicator } from '../components/StepIndicator';
@@ -27,6 +29,10 @@ export const ChordEditorScreen = withDraft<ScreenProps<'ChordEditor'>>(function 
   const [entry] = useState(() => ({ draft, timeline: getTrimmedTimeline(draft) }));
   const uri = useLocalVideoUri(draft.video.id);
   const frames = useVideoFrames(uri, trimStartMs, trimEndMs, FILMSTRIP_FRAME_COUNT);
+  const analysis = useEditorAnalysis({
+    ...notation,
+    source: { trimStartMs, trimEndMs, getUploadId: (options) => uploadDraftVideo(draft, options) },
+  });
 
   function saveTimeline(timeline: TimelineMarks): void {
     updateDraft(() => ({ sourceTimeline: mergeTrimmedTimeline(entry.draft, timeline) }));
@@ -40,6 +46,7 @@ export const ChordEditorScreen = withDraft<ScreenProps<'ChordEditor'>>(function 
       durationMs={getTrimmedDurationMs(draft)}
       initialTimeline={entry.timeline}
       filmstripFrames={frames}
+      analysis={analysis}
       stepIndicator={<StepIndicator step="chords" />}
       submitLabel="Next"
       onChange={saveTimeline}
