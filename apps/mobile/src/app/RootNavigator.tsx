@@ -11,6 +11,7 @@ import {
   TrimScreen,
 } from '@/features/create';
 import { GearPostsScreen } from '@/features/gear';
+import { GoLiveScreen, LiveViewerScreen } from '@/features/live';
 import { NotificationSettingsScreen } from '@/features/notifications';
 import { PlayerScreen } from '@/features/player';
 import { PlayerPreferencesScreen } from '@/features/preferences';
@@ -62,6 +63,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="UserProfile" component={UserProfileScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="GearPosts" component={GearPostsScreen} />
+          <Stack.Screen name="LiveSetup" component={GoLiveScreen} />
+          <Stack.Screen name="LiveViewer" component={LiveViewerScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         </>
       )}

@@ -5,6 +5,7 @@ import { type FlatList, Keyboard } from 'react-native';
 
 import { invalidateEndpoints, usePagedQuery } from '@/api';
 import { Screen, ScreenHeader, SearchField, SectionLabel } from '@/components/ui';
+import { LiveNowRow } from '@/features/live';
 import { PostGrid } from '@/features/posts';
 
 import { ExploreEmptyState } from '../components/ExploreEmptyState';
@@ -52,6 +53,7 @@ export function ExploreScreen(): ReactElement {
         onRefresh={() => invalidateEndpoints('searchUsers')}
         ListHeaderComponent={
           <>
+            {!isSearching && <LiveNowRow scope="all" className="pb-3 pt-1" />}
             {usersQuery.items.length > 0 && <UserResults query={usersQuery} />}
             {isSearching && <SectionLabel className="px-4 py-1.5">Posts</SectionLabel>}
             <FilterBar

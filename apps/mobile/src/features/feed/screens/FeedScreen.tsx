@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Chip } from '@/components/ui';
+import { LiveNowRow } from '@/features/live';
 import { CARD_HEADER_HEIGHT_PX } from '@/features/player';
 import type { TabScreenProps } from '@/lib/navigation';
 import { useLayoutSize } from '@/lib/useLayoutSize';
@@ -68,6 +69,9 @@ export function FeedScreen({ navigation, route }: TabScreenProps<'Feed'>): React
             ))}
           </View>
           <View pointerEvents="box-none" onLayout={onAccessoryLayout}>
+            {feedName === 'following' && (
+              <LiveNowRow scope="following" isCompact className="pb-2" />
+            )}
             {feedName === 'following' && <FirstPostPrompt onPress={openCreate} />}
           </View>
         </View>

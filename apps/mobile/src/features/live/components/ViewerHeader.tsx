@@ -1,0 +1,76 @@
+import type { LiveSession } from '@riffcue/contracts';
+import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Avatar, Chip, LiveBadge, PressableScale, Text } from '@/components/ui';
+import { INSTRUMENT_ICONS } from '@/lib/instrument-icons';
+import { INSTRUMENT_LABELS } from '@/lib/labels';
+import { useAppNavigation } from '@/lib/navigation';
+
+import { CloseButton } from './CloseButton';
+import { HostFollowButton } from './HostFollowButton';
+import { ViewerCount } from './ViewerCount';
+
+/** Below this width the badge and the count move down, to leave room for the host's name. */
+const MIN_SINGLE_ROW_WIDTH_PX = 370;
+
+interface ViewerHeaderProps {
+  session: LiveSession;
+  viewerCount: number;
+}
+
+export function ViewerHeader({ session, viewerCount }: ViewerHeaderProps): ReactElement {
+  const { host, title, instrument, tuning } = session;
+  const navigation = useAppNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH_PX;
+  const liveStatus = (
+    <>
+      <LiveBadge />
+      <ViewerCount count={viewerCount} />
+    </>
+  );
+
+  return (
+    <>
+      <View className="flex-row items-center gap-2">
+        <PressableScale
+          aria-label={`@${host.handle}, ${title}`}
+          pressedScale={0.98}
+          className="min-h-11 flex-1 flex-row items-center gap-2.5"
+          onPress={() => navigation.push('UserProfile', { userId: host.id })}
+        >
+          <Avatar user={host} size={40} />
+          <View className="flex-1">
+            <Text variant="subheading" numberOfLines={1}>
+              @{host.handle}
+            </Text>
+            <Text
+              variant="caption"
+              numberOfLines={2}
+              className="text-[12px] leading-4 text-foreground/90"
+            >
+              {title}
+            </Text>
+          </View>
+        </PressableScale>
+        {!isNarrow && liveStatus}
+        <CloseButton className="-mx-2" />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-2">
+        {isNarrow && liveStatus}
+        <HostFollowButton hostId={host.id} />
+        <Chip
+          variant="overlay"
+          size="small"
+          icon={INSTRUMENT_ICONS[instrument]}
+          label={INSTRUMENT_LABELS[instrument]}
+        />
+        {tuning ? (
+          <Chip variant="overlay" size="small" icon={SlidersVertical} label={tuning} />
+        ) : null}
+      </View>
+    </>
+  );
+}

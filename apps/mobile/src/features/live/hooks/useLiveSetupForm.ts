@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  getDefaultTuning,
+  type Instrument,
+  type LiveSession,
+  type LiveSessionInput,
+  liveSessionInputSchema,
+} from '@riffcue/contracts';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+
+import { setFormErrors } from '@/api';
+import { useOwnProfile } from '@/features/session';
+
+import { sendLiveEvent } from '../api/send-live-event';
+
+interface LiveSetupForm {
+  form: UseFormReturn<LiveSessionInput>;
+  instrument: Instrument;
+  selectInstrument(instrument: Instrument): void;
+  submit(): void;
+}
+
+export function useLiveSetupForm(onStarted: (session: LiveSession) => void): LiveSetupForm {
+  const [mainInstrument = 'guitar'] = useOwnProfile().instruments;
+  const form = useForm<LiveSessionInput>({
+    resolver: zodResolver(liveSessionInputSchema),
+    defaultValues: {
+      title: '',
+      instrument: mainInstrument,
+      tuning: getDefaultTuning(mainInstrument),
+    },
+  });
+  const instrument = useWatch({ control: form.control, name: 'instrument' });
+
+  return {
+    form,
+    instrument,
+    selectInstrument(nextInstrument) {
+      if (nextInstrument === instrument) return;
+      form.setValue('instrument', nextInstrument);
+      form.setValue('tuning', getDefaultTuning(nextInstrument), { shouldValidate: true });
+    },
+    submit: form.handleSubmit(async (input) => {
+      try {
+        onStarted((await sendLiveEvent('live:start', input)).session);
+      } catch (error) {
+        setFormErrors(form, error);
+      }
+    }),
+  };
+}

@@ -1,0 +1,3 @@
+export { LiveNowRow } from './components/LiveNowRow';
+export { GoLiveScreen } from './screens/GoLiveScreen';
+export { LiveViewerScreen } from './screens/LiveViewerScreen';
