@@ -14,6 +14,7 @@ import {
   type AuthenticatedSession,
   type TokenAuthenticator,
 } from '../access';
+import { getClientNetwork } from '../rate-limit/client-network';
 import type { RateLimiter } from '../rate-limit/rate-limiter';
 import { RATE_LIMIT_BY_ENDPOINT } from '../rate-limit/rules';
 import type { ServerModule } from '../server-module';
@@ -57,7 +58,7 @@ export function createRouter(
       const session =
         endpoint.access === 'public' ? undefined : await authorizeRequest(request, endpoint.access);
       if (rateLimitName)
-        await rateLimiter.consume(rateLimitName, session?.userId ?? request.ip ?? '');
+        await rateLimiter.consume(rateLimitName, session?.userId ?? getClientNetwork(request.ip));
       if (endpoint.body) await readJsonBody(request, response);
       const result = await route.handle(request, session);
       response.set('Cache-Control', 'no-store');

@@ -14,12 +14,13 @@ export async function insertJob(
   payload: unknown,
   { jobKey, delayMs = 0, priority = 0 }: EnqueueOptions,
 ): Promise<void> {
-  await queryable.query(
-    `SELECT FROM graphile_worker.add_job(
+  await queryable.query({
+    name: 'insert_job',
+    text: `SELECT FROM graphile_worker.add_job(
        $1, $2::json, job_key => $3, run_at => now() + $4 * interval '1 ms', priority => $5
      )`,
-    [name, JSON.stringify(payload), jobKey, delayMs, priority],
-  );
+    values: [name, JSON.stringify(payload), jobKey, delayMs, priority],
+  });
 }
 
 export async function upsertHeartbeats(queryable: Queryable, workerIds: string[]): Promise<void> {

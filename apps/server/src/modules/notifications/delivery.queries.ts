@@ -27,14 +27,15 @@ export async function insertNotification(
   transaction: Queryable,
   { type, userId, actorId, postId, commentId }: NewNotification,
 ): Promise<string | undefined> {
-  const { rows } = await transaction.query<{ id: string }>(
-    `INSERT INTO notifications (user_id, actor_id, type, post_id, comment_id)
+  const { rows } = await transaction.query<{ id: string }>({
+    name: 'insert_notification',
+    text: `INSERT INTO notifications (user_id, actor_id, type, post_id, comment_id)
      SELECT $1, $2, $3::text, $4, $5
      WHERE is_user_visible($1, $2) AND $1 <> $2
        AND NOT EXISTS (SELECT FROM disabled_notification_types WHERE user_id = $1 AND type = $3)
      ON CONFLICT DO NOTHING RETURNING id`,
-    [userId, actorId, type, postId, commentId],
-  );
+    values: [userId, actorId, type, postId, commentId],
+  });
   return rows[0]?.id;
 }
 

@@ -45,10 +45,11 @@ export async function findNotification(
   userId: string,
   notificationId: string,
 ): Promise<NotificationRow | undefined> {
-  const { rows } = await queryable.query<NotificationRow>(
-    `${SELECT_VISIBLE_NOTIFICATIONS} AND notifications.id = $2`,
-    [userId, notificationId],
-  );
+  const { rows } = await queryable.query<NotificationRow>({
+    name: 'find_notification',
+    text: `${SELECT_VISIBLE_NOTIFICATIONS} AND notifications.id = $2`,
+    values: [userId, notificationId],
+  });
   return rows[0];
 }
 
