@@ -23,6 +23,7 @@ export function TabNavigator(): ReactElement {
       >
         <Tab.Screen name="Feed" component={FeedScreen} />
         <Tab.Screen name="Explore" component={ExploreScreen} />
+        <Tab.Screen name="Create" component={CreateScreen} />
         <Tab.Screen
           name="Notifications"
           component={NotificationsScreen}
