@@ -1,4 +1,4 @@
-import trainedModel from './trained-model.json';
+import trainedModel from './trained-model.json' with { type: 'json' };
 import type { DecoderSettings } from '../chords/decode-triads';
 import { mapNetwork, type Network } from '../network/network';
 
