@@ -1,0 +1,173 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { ApiError, setIsOnline } from '@/api';
+import { createDraft, getDraft, type PostDraft } from '@/features/drafts';
+import { endSession, listUnsavedData } from '@/features/session';
+import { publishDraft, startUploadQueue, UploadStatusCards } from '@/features/uploads';
+
+import { setApiReachable } from './support/fake-api';
+import { createFakeUploadServer } from './support/fake-upload-server';
+import { renderScreen } from './support/render-screen';
+import { pressButton } from './support/user-actions';
+
+async function renderQueue() {
+  const server = createFakeUploadServer();
+  const { services, user, getCurrentRoute } = await renderScreen(UploadStatusCards, {
+    services: { uploadTransport: { sendVideo: server.sendVideo } },
+    routeNames: ['Trim'],
+  });
+  await act(async () => startUploadQueue());
+
+  async function publishVideo(overrides: Partial<PostDraft> = {}) {
+    const id = await services.localMediaStore.storeVideo();
+    const draft = createDraft(
+      { id, fileSizeBytes: 1000, durationMs: 20_000, isRecording: true },
+      user,
+      null,
+    );
+    draft.details.caption = 'Slow blues';
+    await act(() => publishDraft({ ...draft, ...overrides }));
+  }
+  return {
+    server,
+    services,
+    publishVideo,
+    getCurrentRoute,
+    videoIds: services.localMediaStore.videoIds,
+  };
+}
+
+function setConnected(isConnected: boolean) {
+  setApiReachable(isConnected);
+  return act(async () => setIsOnline(isConnected));
+}
+
+const waitForPublication = () => screen.findByText('Your riff is published');
+
+it('resumes from the server offset after a dropped connection, then deletes the local video', async () => {
+  const { server, publishVideo, videoIds } = await renderQueue();
+  server.sendVideo.mockImplementationOnce(async ({ onProgress }) => {
+    onProgress(640);
+    server.records[0].offsetBytes = 600;
+    throw new Error('connection reset');
+  });
+  await publishVideo();
+  await screen.findByText('Uploading your riff · 64%');
+  await waitForPublication();
+  expect(server.sendVideo).toHaveBeenLastCalledWith(
+    expect.objectContaining({
+      offsetBytes: 600,
+      headers: expect.objectContaining({ 'Upload-Offset': '600' }),
+    }),
+  );
+  await waitFor(() => expect(videoIds.size).toBe(0));
+});
+
+it('waits for the network, and publishes from the background task', async () => {
+  const { server, services, publishVideo } = await renderQueue();
+  await setConnected(false);
+  await publishVideo();
+  expect(screen.getByText('Waiting for the network · 0%')).toBeVisible();
+  expect(services.backgroundScheduler.setTaskEnabled).toHaveBeenLastCalledWith(true);
+
+  setApiReachable(true);
+  await act(services.backgroundScheduler.defineTask.mock.calls[0][0]);
+  expect(server.records[0].post.status).toBe('published');
+  expect(services.backgroundScheduler.setTaskEnabled).toHaveBeenLastCalledWith(false);
+});
+
+describe('when the response of createPost is lost', () => {
+  async function publishWithLostResponse() {
+    const queue = await renderQueue();
+    queue.server.createPost.mockImplementationOnce((request) => {
+      queue.server.storePost(request);
+      setApiReachable(false);
+      throw new ApiError('network_error', 'connection reset');
+    });
+    await queue.publishVideo();
+    await screen.findByText('Waiting for the network · 0%');
+    return queue;
+  }
+
+  it('creates one post', async () => {
+    const { server } = await publishWithLostResponse();
+    await setConnected(true);
+    await waitForPublication();
+    expect(server.records).toHaveLength(1);
+  });
+
+  it('deletes the post of a job that was discarded offline', async () => {
+    const { server, videoIds } = await publishWithLostResponse();
+    await pressButton('Discard upload');
+    await pressButton('Discard');
+    await waitFor(() => expect(videoIds.size).toBe(0));
+    await setConnected(true);
+    await waitFor(() => expect(server.records).toEqual([]));
+    expect(server.sendVideo).not.toHaveBeenCalled();
+  });
+});
+
+it('starts an expired upload again and deletes the expired post', async () => {
+  const { server, publishVideo } = await renderQueue();
+  server.sendVideo.mockResolvedValueOnce(410);
+  await publishVideo();
+  await waitForPublication();
+  await waitFor(() => expect(server.records.map(({ post }) => post.status)).toEqual(['published']));
+});
+
+it('uploads again when the private upload of the draft has expired', async () => {
+  const { server, publishVideo } = await renderQueue();
+  server.createPost.mockImplementation((request) => {
+    if (request.body.uploadId) throw new ApiError('not_found', 'upload expired');
+    return server.storePost(request);
+  });
+  await publishVideo({ upload: { uploadId: 'expired', uploadUrl: 'expired' } });
+  await waitForPublication();
+  expect(server.records).toHaveLength(1);
+});
+
+it('does not recreate a post that was deleted during its upload', async () => {
+  const { server, publishVideo, videoIds } = await renderQueue();
+  server.sendVideo.mockImplementationOnce(async () => {
+    server.records.pop();
+    return 404;
+  });
+  await publishVideo();
+  await waitFor(() => expect(videoIds.size).toBe(0));
+  expect(server.createPost).toHaveBeenCalledTimes(1);
+});
+
+it('retries failed processing without a second upload', async () => {
+  const { server, publishVideo } = await renderQueue();
+  server.processingResult = { status: 'failed', failureCode: 'processing_failed' };
+  await publishVideo();
+  await pressButton('Retry');
+  await waitForPublication();
+  expect(server.sendVideo).toHaveBeenCalledTimes(1);
+});
+
+it('names the fault of a bad file, and keeps the draft for another one', async () => {
+  const { server, publishVideo, getCurrentRoute, videoIds } = await renderQueue();
+  server.processingResult = { status: 'failed', failureCode: 'truncated' };
+  await publishVideo();
+  await screen.findByText('This video is damaged or cut off.');
+  await pressButton('Pick another video');
+  await waitFor(() =>
+    expect(getCurrentRoute()).toMatchObject({ name: 'Trim', params: { shouldPickVideo: true } }),
+  );
+  await waitFor(() => expect(server.records).toEqual([]));
+  expect(getDraft()?.details.caption).toBe('Slow blues');
+  expect(videoIds.size).toBe(1);
+});
+
+it('reports an unfinished upload before sign-out, and leaves nothing of it afterwards', async () => {
+  const { publishVideo, videoIds } = await renderQueue();
+  await setConnected(false);
+  await publishVideo();
+  expect(listUnsavedData()).toEqual(['an unfinished upload']);
+  await act(endSession);
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(entries)).not.toContain('Slow blues');
+  expect(videoIds.size).toBe(0);
+});
