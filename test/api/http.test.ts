@@ -26,6 +26,11 @@ test('answers an unknown route with a JSON 404 and security headers', async () =
   expect(await readError(response)).toEqual([404, 'not_found']);
 });
 
+test('reads a JSON body that is sent without its Content-Type', async () => {
+  const body = JSON.stringify({ email: 'cat@example.com', password: 'open chords' });
+  expect((await fetch(`${server.url}/auth/signup`, { method: 'POST', body })).status).toBe(201);
+});
+
 test('rejects a JSON body over 256 KB', async () => {
   const body = { email: 'a'.repeat(256 * 1024) };
   const response = await sendRequest(server.url, undefined, endpoints.signIn, { body });

@@ -1,7 +1,8 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
 
+import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { parseConfig, readEnvironment } from './config';
@@ -24,6 +25,18 @@ test('applies defaults to absent and blank variables', () => {
   });
 });
 
+test('defaults the database role to the operating system user when $USER is not set', () => {
+  const { user } = pg.defaults;
+  onTestFinished(() => {
+    pg.defaults.user = user;
+    vi.unstubAllEnvs();
+  });
+  pg.defaults.user = undefined;
+  vi.stubEnv('PGUSER', undefined);
+
+  expect(new pg.Client(parseConfig(REQUIRED_VARIABLES).databaseUrl).user).toBe(userInfo().username);
+});
+
 test('names every missing variable', () => {
   expect(() => parseConfig({})).toThrow(
     /DATABASE_URL: is required\s+PUBLIC_URL: is required\s+STORAGE_URL: is required\s+SIGNING_SECRET/,
@@ -32,6 +45,7 @@ test('names every missing variable', () => {
 
 test.each([
   ['DATABASE_URL', 'mysql://user:hunter2@db'],
+  ['DATABASE_URL', 'postgresql://user:hunter#2@db/riffcue'],
   ['PUBLIC_URL', 'api.example.com'],
   ['STORAGE_URL', '/var/lib/riffcue'],
   ['SIGNING_SECRET', 'hunter2'],

@@ -4,6 +4,7 @@ import { parseEnv } from 'node:util';
 import express from 'express';
 import { z } from 'zod';
 
+import { addDefaultRole } from './database/connect-client';
 import { StartupError } from './startup-error';
 import { storageUrlSchema } from './storage';
 
@@ -17,6 +18,18 @@ const portSchema = z.coerce.number('must be a port number').int().min(0).max(65_
 const httpUrlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
   .transform((url) => url.replace(/\/+$/, ''));
+
+const databaseUrlSchema = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// address')
+  .transform((url, context) => {
+    try {
+      return addDefaultRole(url);
+    } catch (error) {
+      context.addIssue(`cannot be read (${String(error)}); a password must be percent-encoded`);
+      return z.NEVER;
+    }
+  });
 
 const trustProxySchema = z
   .string()
@@ -35,7 +48,7 @@ const trustProxySchema = z
 
 const configSchema = z
   .object({
-    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// address'),
+    DATABASE_URL: databaseUrlSchema,
     DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(8),
     PUBLIC_URL: httpUrlSchema,
     STORAGE_URL: storageUrlSchema,

@@ -1,9 +1,18 @@
+import { userInfo } from 'node:os';
+
 import pg from 'pg';
 
 import { getErrorCode } from '../error-code';
 import { StartupError } from '../startup-error';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** Defaults the role to the operating system's user, as psql does. pg only reads $USER. */
+export function addDefaultRole(databaseUrl: string): string {
+  if (new pg.Client(databaseUrl).user) return databaseUrl;
+  const separator = databaseUrl.includes('?') ? '&' : '?';
+  return `${databaseUrl}${separator}user=${encodeURIComponent(userInfo().username)}`;
+}
 
 function describeConnectionFailure(client: pg.Client, error: unknown): string {
   const { host, port, user, database } = client;
@@ -23,7 +32,7 @@ function describeConnectionFailure(client: pg.Client, error: unknown): string {
 /** Opens one connection, or throws a StartupError that names the cause and its remedy. */
 export async function connectClient(databaseUrl: string): Promise<pg.Client> {
   const client = new pg.Client({
-    connectionString: databaseUrl,
+    connectionString: addDefaultRole(databaseUrl),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   try {

@@ -52,7 +52,7 @@ export function createRouter(
   function createJsonHandler(route: Route, endpoint: Endpoint): RequestHandler {
     const rateLimitName = RATE_LIMIT_BY_ENDPOINT[route.name];
     const limit = MAX_BODY_BYTES_BY_ENDPOINT[route.name] ?? DEFAULT_MAX_BODY_BYTES;
-    const readJsonBody = promisify(express.json({ limit }));
+    const readJsonBody = promisify(express.json({ limit, type: () => true }));
 
     return async (request, response) => {
       const session =
