@@ -111,9 +111,10 @@ describe('query plans with 100,000 posts', () => {
         (cursor) => api.searchUsers({ query: { q, cursor } }),
         5_000,
       );
+      // A search may read the index entries of all 10,000 followers.
       await checkPagePlans(
         (cursor) => api.listFollowers({ params: { id }, query: { q, cursor } }),
-        5_000,
+        10_000,
       );
       expect(itemCount > 0).toBe(q !== 'zq');
     },

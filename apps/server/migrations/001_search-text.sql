@@ -25,15 +25,14 @@ RETURN (
   FROM normalize_search_text(input_text) AS words
 );
 
--- Returns a query for documents that have every word of input_text as a prefix, or NULL when
--- input_text has no word. A single letter before the last word matches whole words only, because
--- its prefix would expand to a large part of a GIN index.
+-- Returns a query for documents that have every word of input_text, or NULL when it has no word.
+-- Only the last word matches as a prefix: a GIN index reads all entries of a prefix, but can skip
+-- those of a whole word.
 CREATE FUNCTION build_search_query(input_text text) RETURNS tsquery
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN (
   SELECT string_agg(
-    quote_literal(word)
-      || CASE WHEN word ~ '^[a-z]$' AND word_number < cardinality(words) THEN '' ELSE ':*' END,
+    quote_literal(word) || CASE word_number WHEN cardinality(words) THEN ':*' ELSE '' END,
     ' & '
   )::tsquery
   FROM array_remove(string_to_array(normalize_search_text(input_text), ' '), '') AS words,

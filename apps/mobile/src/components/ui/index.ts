@@ -21,6 +21,7 @@ export { OverlayHost } from './OverlayHost';
 export { PagedList, type PagedListProps } from './PagedList';
 export { PressableScale } from './PressableScale';
 export { ProgressBar } from './ProgressBar';
+export { RadioCard } from './RadioCard';
 export { RailButton } from './RailButton';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';

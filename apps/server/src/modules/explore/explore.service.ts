@@ -1,10 +1,4 @@
-import {
-  type ExploreFilters,
-  handleSchema,
-  type Page,
-  type Post,
-  type UserSummary,
-} from '@riffcue/contracts';
+import type { ExploreFilters, Page, Post, UserSummary } from '@riffcue/contracts';
 import { parseProgression } from '@riffcue/music';
 import { z } from 'zod';
 
@@ -21,7 +15,10 @@ import {
 import { loadPostPage } from '../posts';
 import { loadUserPage } from '../users';
 
-const userSearchCursorSchema = z.object({ rank: z.literal([0, 1, 2]), handle: handleSchema });
+const userSearchCursorSchema = z.object({
+  rank: z.literal([0, 1, 2]),
+  sortKey: z.string().regex(/^[\w.-]+$/),
+});
 
 /** Returns the chords of searchText when it consists of chords alone. */
 function parseSearchChords(searchText: string): string[] {
@@ -52,17 +49,16 @@ export async function searchUsers(
   searchText: string,
   cursor: string | undefined,
 ): Promise<Page<UserSummary>> {
-  const rows = await selectMatchingUsers(
-    context.database.read,
-    viewerId,
-    searchText,
-    handleSchema.safeParse(searchText).data,
-    decodeCursor(cursor, userSearchCursorSchema) ?? { rank: 0, handle: '' },
-  );
+  const { read } = context.database;
+  const position = decodeCursor(cursor, userSearchCursorSchema) ?? { rank: 0, sortKey: '' };
+  const rows = await selectMatchingUsers(read, viewerId, searchText, position, 'names');
+  if (rows.length < PAGE_QUERY_LIMIT) {
+    rows.push(...(await selectMatchingUsers(read, viewerId, searchText, position, 'gear')));
+  }
   const idPage = buildPage(
     rows,
     (row) => row.id,
-    ({ rank, handle }) => ({ rank, handle }),
+    ({ rank, sortKey }) => ({ rank, sortKey }),
   );
   return loadUserPage(context, viewerId, idPage);
 }

@@ -4,34 +4,42 @@ import { PAGE_QUERY_LIMIT } from '../../infra/paging';
 export interface UserSearchCursor {
   /** 0 for the exact handle, 1 for a match in the handle or display name, 2 for a match in gear. */
   rank: number;
-  handle: string;
+  sortKey: string;
 }
 
-/** Returns matches after cursor in (rank, handle) order. */
+const IS_MATCH = 'search_document @@ build_search_query($2)';
+const IS_EXACT_HANDLE = `handle = lower(ltrim($2, '@'))`;
+
+const MATCHES_BY_SOURCE = {
+  names: `
+    SELECT id, CASE WHEN ${IS_EXACT_HANDLE} THEN 0 ELSE 1 END, handle FROM users
+    WHERE ${IS_EXACT_HANDLE} OR ${IS_MATCH}`,
+  gear: `
+    SELECT user_id, 2, user_id::text COLLATE "C" FROM (
+      SELECT user_id FROM gear_items WHERE ${IS_MATCH} AND sort_index IS NOT NULL
+      EXCEPT SELECT id FROM users WHERE ${IS_EXACT_HANDLE} OR ${IS_MATCH}
+    ) AS owners`,
+};
+
+/** Returns matches after cursor in (rank, sortKey) order. */
 export async function selectMatchingUsers(
   database: Queryable,
   viewerId: string,
   searchText: string,
-  exactHandle: string | undefined,
   cursor: UserSearchCursor,
+  source: keyof typeof MATCHES_BY_SOURCE,
 ): Promise<(UserSearchCursor & { id: string })[]> {
-  const isNameMatch = 'search_document @@ build_search_query($2)';
-  const conditionByRank = [
-    'handle = $3',
-    `handle <> $3 AND ${isNameMatch}`,
-    `handle <> $3 AND NOT ${isNameMatch}
-     AND id IN (SELECT user_id FROM gear_items WHERE ${isNameMatch} AND sort_index IS NOT NULL)`,
-  ];
-  const branches = conditionByRank.map(
-    (condition, rank) => `(
-      SELECT id, handle, ${rank} AS rank FROM users
-      WHERE ${condition} AND ($4 < ${rank} OR $4 = ${rank} AND handle > $5) AND is_user_visible($1, id)
-      ORDER BY handle LIMIT $6
-    )`,
-  );
   const { rows } = await database.query<UserSearchCursor & { id: string }>(
-    `${branches.join(' UNION ALL ')} ORDER BY rank, handle LIMIT $6`,
-    [viewerId, searchText, exactHandle ?? '', cursor.rank, cursor.handle, PAGE_QUERY_LIMIT],
+    // MATERIALIZED keeps the planner from walking all handles in order for a rare prefix.
+    // OFFSET 0 keeps the visibility check above the sort, so it runs for one page of rows.
+    `WITH matches (id, rank, "sortKey") AS MATERIALIZED (${MATCHES_BY_SOURCE[source]})
+     SELECT * FROM (
+       SELECT * FROM matches WHERE (rank, "sortKey") > ($3, $4) ORDER BY rank, "sortKey" OFFSET 0
+     ) AS sorted
+     WHERE is_user_visible($1, id)
+     ORDER BY rank, "sortKey"
+     LIMIT $5`,
+    [viewerId, searchText, cursor.rank, cursor.sortKey, PAGE_QUERY_LIMIT],
   );
   return rows;
 }

@@ -57,12 +57,17 @@ export async function selectFollowList(
 ): Promise<TimeCursor[]> {
   const [ownerColumn, itemColumn] =
     listType === 'followers' ? ['followee_id', 'follower_id'] : ['follower_id', 'followee_id'];
+  // The planner overestimates the matches of a rare prefix and would probe the whole list in order.
+  const materialization = searchText ? 'MATERIALIZED' : 'NOT MATERIALIZED';
   const { rows } = await database.query<TimeCursor>(
-    `SELECT ${itemColumn} AS id, follows.created_at AS "createdAt"
-     FROM follows JOIN users ON users.id = ${itemColumn}
-     WHERE ${ownerColumn} = $2 AND (follows.created_at, ${itemColumn}) < ($3, $4)
-       AND ($5 = '' OR search_document @@ build_search_query($5)) AND is_user_visible($1, users.id)
-     ORDER BY "createdAt" DESC, id DESC
+    `WITH matches AS ${materialization} (
+       SELECT ${itemColumn} AS id, follows.created_at AS "createdAt"
+       FROM follows LEFT JOIN users ON users.id = ${itemColumn}
+       WHERE ${ownerColumn} = $2 AND (follows.created_at, ${itemColumn}) < ($3, $4)
+         AND ($5 = '' OR search_document @@ build_search_query($5))
+     )
+     SELECT * FROM (SELECT * FROM matches ORDER BY "createdAt" DESC, id DESC OFFSET 0) AS sorted
+     WHERE is_user_visible($1, id)
      LIMIT $6`,
     [viewerId, ownerId, cursor.createdAt, cursor.id, searchText, PAGE_QUERY_LIMIT],
   );

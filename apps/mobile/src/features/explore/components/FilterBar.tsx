@@ -1,6 +1,6 @@
 import { listTuningPresets } from '@riffcue/music';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import {
   CATEGORY_OPTIONS,
@@ -31,7 +31,7 @@ interface FilterBarProps {
 export function FilterBar({ filters, isCompact, onChange }: FilterBarProps): ReactElement {
   const tunings = listTuningPresets(filters.instrument ?? 'other');
   return (
-    <View className="gap-1.5 pb-2.5">
+    <View className="pb-1">
       {!isCompact && (
         <InstrumentTiles
           value={filters.instrument}
@@ -45,7 +45,12 @@ export function FilterBar({ filters, isCompact, onChange }: FilterBarProps): Rea
         value={filters.category}
         onChange={(category) => onChange({ category })}
       />
-      <View className="flex-row flex-wrap gap-1.5 px-4">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-1.5 px-4 py-[7px]"
+      >
         {isCompact && (
           <FilterSelect
             title="Instrument"
@@ -83,7 +88,7 @@ export function FilterBar({ filters, isCompact, onChange }: FilterBarProps): Rea
           isSelected={filters.hasTab === true}
           onPress={() => onChange({ hasTab: filters.hasTab ? undefined : true })}
         />
-      </View>
+      </ScrollView>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Icon, InstrumentGradient, PressableScale, Text } from '@/components/ui';
 import { INSTRUMENT_ICONS } from '@/lib/instrument-icons';
 import { INSTRUMENT_LABELS } from '@/lib/labels';
+import { useLayoutSize } from '@/lib/useLayoutSize';
 
 interface InstrumentTilesProps {
   value: Instrument | undefined;
@@ -14,8 +15,14 @@ interface InstrumentTilesProps {
 }
 
 export function InstrumentTiles({ value, onChange }: InstrumentTilesProps): ReactElement {
+  const [{ width }, onLayout] = useLayoutSize();
   return (
-    <View role="group" aria-label="Instrument" className="-mt-1 flex-row flex-wrap px-3">
+    <View
+      role="group"
+      aria-label="Instrument"
+      className="-mt-1 flex-row flex-wrap px-3 pb-1.5"
+      onLayout={onLayout}
+    >
       {INSTRUMENTS.map((instrument) => {
         const isSelected = instrument === value;
         return (
@@ -32,10 +39,10 @@ export function InstrumentTiles({ value, onChange }: InstrumentTilesProps): Reac
                 style={{ opacity: value && !isSelected ? 0.3 : 1 }}
               >
                 <InstrumentGradient instrument={instrument} />
-                <View className="absolute -right-1 top-0.5 -rotate-12 opacity-40">
+                <View className="absolute -right-1 -top-0.5 -rotate-12 opacity-35">
                   <Icon
                     icon={INSTRUMENT_ICONS[instrument]}
-                    size={62}
+                    size={Math.round(width * 0.15)}
                     strokeWidth={1.6}
                     color="white"
                   />

@@ -43,7 +43,7 @@ export function ExploreScreen(): ReactElement {
       <ScreenHeader title="Explore" variant="tab" />
       <SearchField
         label="Search"
-        placeholder="Players, captions, chords or gear"
+        placeholder="Players, captions, chords, gear"
         onSearch={setSearchText}
       />
       <PostGrid

@@ -1,25 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  GEAR_TYPES,
-  type GearItemInput,
-  gearItemInputSchema,
-  MAX_GEAR_NAME_LENGTH,
-} from '@riffcue/contracts';
+import { type GearItemInput, gearItemInputSchema, MAX_GEAR_NAME_LENGTH } from '@riffcue/contracts';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Button, ChipGroup, FormTextField, IconButton } from '@/components/ui';
+import { Button, FormTextField, IconButton } from '@/components/ui';
 
 import { GearNameSuggestions } from './GearNameSuggestions';
-import { GEAR_TYPE_ICONS, GEAR_TYPE_LABELS } from '../gear-types';
-
-const TYPE_OPTIONS = GEAR_TYPES.map((value) => ({
-  value,
-  label: GEAR_TYPE_LABELS[value],
-  icon: GEAR_TYPE_ICONS[value],
-}));
+import { GearTypePicker } from './GearTypePicker';
 
 interface GearItemFormProps {
   /** Undefined for a new item. */
@@ -38,12 +27,7 @@ export function GearItemForm({ item, onSubmit, onRemove }: GearItemFormProps): R
 
   return (
     <>
-      <ChipGroup
-        label="Type of gear"
-        options={TYPE_OPTIONS}
-        value={type}
-        onChange={(value) => setValue('type', value)}
-      />
+      <GearTypePicker value={type} onChange={(value) => setValue('type', value)} />
       <FormTextField
         control={control}
         name="name"

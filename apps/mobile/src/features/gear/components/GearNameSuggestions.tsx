@@ -2,45 +2,54 @@ import { type GearItemInput, gearItemSchema } from '@riffcue/contracts';
 import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { useApiQuery } from '@/api';
-import { Chip } from '@/components/ui';
+import { Chip, Text } from '@/components/ui';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { GEAR_TYPE_ICONS } from '../gear-types';
-
-const MAX_SUGGESTION_COUNT = 4;
 
 interface GearNameSuggestionsProps {
   name: string;
   onSelect: (suggestion: GearItemInput) => void;
 }
 
-/** Completes name from the gear that other users list. */
-export function GearNameSuggestions({
-  name,
-  onSelect,
-}: GearNameSuggestionsProps): ReactElement | null {
+/** Completes name from the gear that other users list, in one row so the sheet keeps its height. */
+export function GearNameSuggestions({ name, onSelect }: GearNameSuggestionsProps): ReactElement {
   const searchText = useDebouncedValue(gearItemSchema.shape.name.safeParse(name).data ?? '');
   const { data } = useApiQuery(
     'suggestGearNames',
     { query: { q: searchText } },
     { enabled: searchText !== '', placeholderData: keepPreviousData },
   );
-  const suggestions = data?.items.filter((item) => item.name !== name) ?? [];
-  if (!searchText || suggestions.length === 0) return null;
+  const suggestions = searchText && data ? data.items.filter((item) => item.name !== name) : [];
 
   return (
-    <View role="group" aria-label="Suggestions" className="flex-row flex-wrap gap-2">
-      {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((suggestion) => (
-        <Chip
-          key={suggestion.name}
-          label={suggestion.name}
-          icon={GEAR_TYPE_ICONS[suggestion.type]}
-          variant="outline"
-          onPress={() => onSelect(suggestion)}
-        />
-      ))}
+    <View role="group" aria-label="Suggestions" className="-mx-4 -my-2 min-h-11 justify-center">
+      {suggestions.length === 0 ? (
+        <Text variant="caption" className="px-4">
+          {searchText ? '' : 'Start typing to see what others use.'}
+        </Text>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View className="flex-row items-center gap-2 px-4">
+            {suggestions.map((suggestion) => (
+              <Chip
+                key={suggestion.name}
+                label={suggestion.name}
+                icon={GEAR_TYPE_ICONS[suggestion.type]}
+                variant="outline"
+                onPress={() => onSelect(suggestion)}
+              />
+            ))}
+          </View>
+        </ScrollView>
+      )}
     </View>
   );
 }

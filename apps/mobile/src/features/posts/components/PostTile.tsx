@@ -16,7 +16,8 @@ import { formatQuantity } from '@/lib/locale-format';
 import { useAppNavigation } from '@/lib/navigation';
 import { applyOpacity, colors } from '@/lib/theme';
 
-const MAX_CHORD_COUNT = 3;
+/** The number of characters that fit a tile on a 320 pt screen. */
+const MAX_SUMMARY_LENGTH = 10;
 const SCRIM_COLORS = [applyOpacity(colors.black, 0), applyOpacity(colors.black, 0.88)] as const;
 
 const UNPUBLISHED_STATES = {
@@ -27,8 +28,9 @@ const UNPUBLISHED_STATES = {
 
 /** Returns the post's first distinct chords, else the kind of its tab, else its category. */
 function summarizeContent({ chordMarks, tabText, instrument, category }: Post): string {
-  const chords = [...new Set(chordMarks.map((mark) => mark.chord))].slice(0, MAX_CHORD_COUNT);
-  if (chords.length > 0) return chords.map(formatChordSymbol).join(' ');
+  const chords = [...new Set(chordMarks.map((mark) => formatChordSymbol(mark.chord)))];
+  while (chords.length > 1 && chords.join(' ').length > MAX_SUMMARY_LENGTH) chords.pop();
+  if (chords.length > 0) return chords.join(' ');
   if (tabText) return instrument === 'drums' ? 'Drum tab' : `${CATEGORY_LABELS[category]} tab`;
   return CATEGORY_LABELS[category];
 }
@@ -49,7 +51,7 @@ export const PostTile = memo(function PostTile({ post }: { post: Post }): ReactE
       </View>
       {post.thumbnailUrl !== null && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={post.thumbnailUrl}
           placeholder={post.thumbhash ? { thumbhash: post.thumbhash } : null}
           placeholderContentFit="cover"

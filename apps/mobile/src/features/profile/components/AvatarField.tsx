@@ -1,4 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -38,6 +39,11 @@ export function AvatarField({ control, savedAvatarUrl }: AvatarFieldProps): Reac
     <View className="items-center gap-1">
       <PressableScale aria-label={avatarUrl ? 'Change photo' : 'Add a photo'} onPress={pickAvatar}>
         <Avatar user={{ handle, displayName, instruments, avatarUrl }} size={88} />
+        {!avatarUrl && !handle && !displayName && (
+          <View className="absolute inset-0 items-center justify-center">
+            <Icon icon={UserRound} size={38} />
+          </View>
+        )}
         <View className="absolute -bottom-0.5 -right-1 h-9 w-9 items-center justify-center rounded-full border-[3px] border-background bg-foreground">
           <Icon icon={Camera} size={16} color="background" />
         </View>

@@ -1,9 +1,4 @@
-import {
-  HANDLE_TAKEN_MESSAGE,
-  MAX_BIO_LENGTH,
-  type OwnProfile,
-  type SkillLevel,
-} from '@riffcue/contracts';
+import { HANDLE_TAKEN_MESSAGE, MAX_BIO_LENGTH, type OwnProfile } from '@riffcue/contracts';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -14,7 +9,6 @@ import { View } from 'react-native';
 import { setFormErrors } from '@/api';
 import {
   Button,
-  ChipGroup,
   Field,
   FormLayout,
   FormTextField,
@@ -22,21 +16,14 @@ import {
   InlineError,
   INSTRUMENT_OPTIONS,
   MultiChipGroup,
-  SKILL_LEVEL_OPTIONS,
   Spinner,
 } from '@/components/ui';
 import { GearListEditor } from '@/features/gear';
 
 import { AvatarField } from './AvatarField';
+import { SkillLevelPicker } from './SkillLevelPicker';
 import { type ProfileChanges, saveProfile } from '../api/save-profile';
 import { useHandleStatus } from '../hooks/useHandleStatus';
-
-const SKILL_LEVEL_HINTS: Record<SkillLevel, string> = {
-  beginner: 'Learning the basics and your first songs.',
-  intermediate: 'Playing whole songs and building technique.',
-  advanced: 'At home with hard parts and improvising.',
-  pro: 'Gigging, recording or teaching.',
-};
 
 interface ProfileFormProps {
   form: UseFormReturn<ProfileChanges>;
@@ -123,17 +110,8 @@ export function ProfileForm({ form, profile }: ProfileFormProps): ReactElement {
         control={control}
         name="skillLevel"
         render={({ field, fieldState }) => (
-          <Field
-            label="Skill level"
-            hint={SKILL_LEVEL_HINTS[field.value]}
-            error={fieldState.error?.message}
-          >
-            <ChipGroup
-              label="Skill level"
-              options={SKILL_LEVEL_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
+          <Field label="Skill level" error={fieldState.error?.message}>
+            <SkillLevelPicker value={field.value} onChange={field.onChange} />
           </Field>
         )}
       />
