@@ -34,7 +34,7 @@ export function FeedEmptyState({
       <EmptyState
         icon={Users}
         title="Follow players to fill your feed"
-        message="Their newest riffs and lessons land here."
+        message="Their newest posts land here."
         action={{ label: 'Go to Discover', onPress: onOpenDiscover }}
       />
       <SuggestedUsers />

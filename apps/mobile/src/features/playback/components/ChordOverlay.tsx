@@ -14,8 +14,8 @@ import { useActiveMarkIndex } from '../hooks/useActiveMarkIndex';
 import type { Playback } from '../hooks/usePlayback';
 
 const METRICS = {
-  regular: { fontSize: 44, maxNameWidth: 132, diagramWidth: 62, upcomingFontSize: 14 },
-  compact: { fontSize: 26, maxNameWidth: 96, diagramWidth: 44, upcomingFontSize: 11 },
+  regular: { fontSize: 44, maxNameWidth: 112, diagramWidth: 62, upcomingFontSize: 14 },
+  compact: { fontSize: 26, maxNameWidth: 88, diagramWidth: 44, upcomingFontSize: 11 },
 };
 const MAX_UPCOMING_COUNT = 3;
 

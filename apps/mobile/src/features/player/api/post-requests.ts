@@ -1,8 +1,7 @@
 import { callApi, getErrorMessage, hasErrorCode, queryClient } from '@/api';
 import { confirmAction, showToast } from '@/components/ui';
 import { removeCachedPost, updateCachedPost } from '@/features/posts';
-
-export const POST_GONE_TITLE = 'This post is gone';
+import { handleMissingPost } from '@/features/reactions';
 
 /** Replaces the post's signed media URLs in every cached copy, or removes a deleted post. */
 export async function refreshPostMedia(postId: string): Promise<void> {
@@ -12,9 +11,7 @@ export async function refreshPostMedia(postId: string): Promise<void> {
     updateCachedPost(queryClient, postId, () => ({ videoUrl, thumbnailUrl }));
   } catch (error) {
     // After any other failure, the video keeps showing its own error state.
-    if (!hasErrorCode(error, 'not_found')) return;
-    removeCachedPost(queryClient, postId);
-    showToast(POST_GONE_TITLE);
+    if (hasErrorCode(error, 'not_found')) handleMissingPost(postId);
   }
 }
 

@@ -6,7 +6,6 @@ import { EmptyState, QueryFallback, Screen, ScreenHeader } from '@/components/ui
 import { usePost } from '@/features/posts';
 import type { ScreenProps } from '@/lib/navigation';
 
-import { POST_GONE_TITLE } from '../api/post-requests';
 import { PostCard } from '../components/PostCard';
 import { PostCardSkeleton } from '../components/PostCardSkeleton';
 import { UnpublishedPost } from '../components/UnpublishedPost';
@@ -41,7 +40,7 @@ export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>): Reac
     return (
       <EmptyState
         icon={VideoOff}
-        title={POST_GONE_TITLE}
+        title="This post is gone"
         message="It was deleted or is no longer available."
         action={{ label: 'Go back', onPress: navigation.goBack }}
       />

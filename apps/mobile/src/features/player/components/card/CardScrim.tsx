@@ -12,8 +12,8 @@ export function CardScrim({ bottomHeight }: { bottomHeight: number }): ReactElem
     <View pointerEvents="none" className="absolute inset-0 justify-between">
       <LinearGradient colors={[getShade(0.55), getShade(0)]} style={{ height: 150 }} />
       <LinearGradient
-        colors={[getShade(0), getShade(0.14), getShade(0.42), getShade(0.5)]}
-        locations={[0, 0.35, 0.75, 1]}
+        colors={[getShade(0), getShade(0.1), getShade(0.52), getShade(0.6)]}
+        locations={[0, 0.28, 0.75, 1]}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 0 }}
         style={{ position: 'absolute', top: 0, right: 0, bottom: 0, width: 150 }}

@@ -13,8 +13,6 @@ const MAX_CAPTION_HEIGHT_PX = 168;
 
 function AuthorRow({ author }: Pick<Post, 'author'>): ReactElement {
   const navigation = useAppNavigation();
-  // The button stays after a follow from this card, so that the follow can be undone.
-  const [wasFollowing] = useState(author.isFollowing);
   return (
     <View pointerEvents="box-none" className="flex-row items-center gap-2.5">
       <PressableScale
@@ -31,9 +29,7 @@ function AuthorRow({ author }: Pick<Post, 'author'>): ReactElement {
           <SkillBadge level={author.skillLevel} isCompact />
         </View>
       </PressableScale>
-      {!(wasFollowing && author.isFollowing) && (
-        <FollowButton user={author} className="min-h-[30px] px-3" />
-      )}
+      <FollowButton user={author} className="min-h-[30px] px-3" />
     </View>
   );
 }

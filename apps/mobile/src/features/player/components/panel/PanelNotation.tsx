@@ -12,6 +12,7 @@ import {
   updatePlayerPreferences,
   usePlayerPreferences,
 } from '@/features/preferences';
+import { cn } from '@/lib/class-names';
 
 import { ChordCardList } from './ChordCardList';
 import { VoicingsButton } from './VoicingsButton';
@@ -27,9 +28,10 @@ const CONTENT_HEIGHTS_PX = { regular: 276, compact: 180 };
 
 /** The tuning and capo that the diagrams are drawn for. */
 function SetupLabel({ chords }: { chords: PracticeChords }): ReactElement {
-  const stringNames = chords.setup.tuning?.stringNames.map(formatChordSymbol).join('\u2009');
+  const separator = useIsCompactLayout() ? '' : '\u2009';
+  const stringNames = chords.setup.tuning?.stringNames.map(formatChordSymbol).join(separator);
   return (
-    <View className="flex-1 items-end">
+    <View className="flex-1 items-end pl-1">
       {[stringNames, chords.capoFret > 0 && formatCapo(chords.capoFret)].map(
         (line) =>
           line && (
@@ -67,11 +69,18 @@ export const PanelNotation = memo(function PanelNotation({
 
   const onlyView = hasChords ? 'chords' : 'tab';
   const view = hasChords && tabText ? preferredView : onlyView;
-  const sharedCardSize = isCompact ? 'small' : 'regular';
+  const canDrawChords = hasChords && hasDiagrams(chords.setup);
+  const sharedCardSize = isCompact || !canDrawChords ? 'small' : 'regular';
+  const hasNamesOnly = view === 'chords' && !canDrawChords;
 
   return (
     <>
-      <View className="-mt-1 mb-1.5 min-h-11 flex-row items-center pl-4 pr-1.5">
+      <View
+        className={cn(
+          '-mt-1 mb-1.5 min-h-11 flex-row items-center px-4',
+          (canDrawChords || tabText) && 'pr-0.5',
+        )}
+      >
         {hasChords && tabText ? (
           <ChipGroup
             label="Notation"
@@ -85,14 +94,12 @@ export const PanelNotation = memo(function PanelNotation({
           <Text variant="heading">{hasChords ? 'Chords' : 'Tab'}</Text>
         )}
         {hasChords ? <SetupLabel chords={chords} /> : <View className="flex-1" />}
-        {hasChords && hasDiagrams(chords.setup) && (
-          <VoicingsButton playback={playback} chords={chords} />
-        )}
+        {canDrawChords && <VoicingsButton playback={playback} chords={chords} />}
         {tabText ? <TabTextButton tabText={tabText} /> : null}
       </View>
       <View
         className={isCompact ? 'gap-1.5' : 'gap-2.5'}
-        style={{ height: CONTENT_HEIGHTS_PX[isCompact ? 'compact' : 'regular'] }}
+        style={!hasNamesOnly && { height: CONTENT_HEIGHTS_PX[isCompact ? 'compact' : 'regular'] }}
       >
         {view !== 'tab' && (
           <ChordCardList
@@ -100,6 +107,11 @@ export const PanelNotation = memo(function PanelNotation({
             chords={chords}
             size={view === 'chords' ? 'large' : sharedCardSize}
           />
+        )}
+        {hasNamesOnly && (
+          <Text variant="caption" className="px-4">
+            No diagrams for this tuning.
+          </Text>
         )}
         {view === 'chords' && !isCompact && (
           <View className="px-4 py-1">

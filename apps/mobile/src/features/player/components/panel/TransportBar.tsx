@@ -69,7 +69,7 @@ export function TransportBar({
   const hasLoopRange = usePlaybackState(playback, (state) => state.loopRange !== null);
 
   return (
-    <View className={cn('-mx-2 flex-row items-center', !isCompact && 'py-1.5')}>
+    <View className={cn('-mx-2 flex-row items-center', isCompact ? 'pt-1' : 'py-1.5')}>
       <ToolButton
         icon={Gauge}
         caption={formatPlaybackRate(playbackRate)}
