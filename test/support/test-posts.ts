@@ -13,6 +13,7 @@ interface Author {
 type PostOverrides = Partial<CreatePostInput>;
 type VideoFile = Buffer<ArrayBuffer>;
 
+const PROCESSING_TIMEOUT_MS = 15 * 60 * 1000;
 const videoByDurationMs: Record<number, Promise<VideoFile>> = {};
 
 /** Returns a valid body for createPost. */
@@ -31,12 +32,16 @@ export function buildPostInput(overrides: PostOverrides = {}): CreatePostInput {
 
 /** Returns the post once it has status. Throws at once when it ends in another status. */
 export function waitForPostStatus(author: Author, postId: string, status: PostStatus) {
-  return waitUntil(`post ${postId} is ${status}`, async () => {
-    const { post } = await author.api.getPost({ params: { id: postId } });
-    if (post.status === status) return post;
-    if (post.status === 'uploading' || post.status === 'processing') return undefined;
-    throw new Error(`Post ${postId} is ${post.status} (${post.failureCode}), expected ${status}`);
-  });
+  return waitUntil(
+    `post ${postId} is ${status}`,
+    async () => {
+      const { post } = await author.api.getPost({ params: { id: postId } });
+      if (post.status === status) return post;
+      if (post.status === 'uploading' || post.status === 'processing') return undefined;
+      throw new Error(`Post ${postId} is ${post.status} (${post.failureCode}), expected ${status}`);
+    },
+    PROCESSING_TIMEOUT_MS,
+  );
 }
 
 /** Creates a post and uploads video, by default a generated one that lasts until trimEndMs. */

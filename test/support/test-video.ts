@@ -55,3 +55,12 @@ export function generateTestVideo({
     ...`-c:a aac -aac_coder fast -aac_pns 0 -b:a 192k -f mp4 ${outputOptions}`.trim().split(' '),
   ]);
 }
+
+/** Sets the video track's display matrix to [xx, xy, yx, yy], as a phone does for portrait video. */
+export function setDisplayMatrix(video: Buffer<ArrayBuffer>, matrix: number[]) {
+  const matrixOffset = video.indexOf('tkhd') + 44;
+  [0, 4, 12, 16].forEach((offset, index) =>
+    video.writeInt32BE(matrix[index]! * 65536, matrixOffset + offset),
+  );
+  return video;
+}

@@ -15,7 +15,7 @@ import { getUploadPrefix, StorageUnavailableError } from '../../infra/storage';
 const IDLE_FLUSH_TIMEOUT_MS = 500;
 
 async function isSettledWithin(promise: Promise<unknown>, timeoutMs: number): Promise<boolean> {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<boolean>(
     (resolve) => (timer = setTimeout(() => resolve(false), timeoutMs)),
   );

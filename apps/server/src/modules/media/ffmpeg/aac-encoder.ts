@@ -5,7 +5,7 @@ import { type FfmpegRunner, formatSeconds } from './ffmpeg-runner';
 import { countSamples, PCM_FILE_NAME, type PcmFormat } from './pcm-decoder';
 
 export const OUTPUT_PCM_FORMAT: PcmFormat = { sampleRateHz: 48_000, channelCount: 2 };
-const AAC_FILE_NAME = 'audio.aac';
+export const AAC_FILE_NAME = 'audio.aac';
 
 const { sampleRateHz, channelCount } = OUTPUT_PCM_FORMAT;
 const SAMPLES_PER_FRAME = 1024;
@@ -75,14 +75,13 @@ export async function encodeAac(
 }
 
 /**
- * Returns the last input and its output options for a command that muxes encodeAac's result. The
- * priming frame gets a negative time and the last frame is shortened, so an edit list hides both.
+ * Returns the output options that make the muxed audio track last exactly durationMs. The priming
+ * frame gets a negative time and the last frame is shortened, so an edit list hides both.
  */
 export function buildAacMuxArgs(durationMs: number): string[] {
   const frameTime = `(N-1)*${SAMPLES_PER_FRAME}/${sampleRateHz}`;
   const frameDuration = `min(DURATION\\,(${formatSeconds(durationMs)}-${frameTime})/TB)`;
   return [
-    ...['-f', 'aac', '-i', AAC_FILE_NAME],
     // In ffmpeg 5.1, TB is correct only when the stream already has the muxer's time base.
     ...['-time_base:a', `1/${sampleRateHz}`],
     ...['-bsf:a', `setts=ts=${frameTime}/TB:duration=${frameDuration}`],

@@ -1,5 +1,3 @@
-import { MIN_DURATION_MS } from '@riffcue/contracts';
-
 import type { StreamReport } from './ffprobe-report';
 import {
   fitFrameSize,
@@ -17,8 +15,9 @@ const MAX_COPIED_BITRATE_KBPS = 6000;
 /** A phone's camera starts and stops at most this long after or before its microphone. */
 const MAX_TRACK_OFFSET_MS = 250;
 
+/** The first and last frames are held so that the video track fills the span. */
 export interface CopyPlan extends TimeSpan, FrameSize {
-  /** The source time of the first frame. The frame is shown from startMs even when this is later. */
+  /** The source time of the first frame. */
   keyframeTimeMs: number;
   frameCount: number;
 }
@@ -90,21 +89,18 @@ export function planVideoCopy(source: MediaSource, span: TimeSpan): CopyPlan | n
   const isFrameLost = packets.some(({ timeMs }) => timeMs > cutPoint.endMs && timeMs <= endLimitMs);
 
   const copiedPackets = packets.slice(0, cutPoint.frameCount);
-  const durationMs = Math.min(cutPoint.endMs - span.startMs, span.durationMs);
   const sizeBits = copiedPackets.reduce((total, packet) => total + packet.sizeBytes * 8, 0);
   const canCopy =
     (isEndUntrimmed || !isFrameLost) &&
-    span.durationMs - durationMs <= MAX_TRACK_OFFSET_MS &&
-    Math.round(durationMs) >= Math.min(MIN_DURATION_MS, Math.round(span.durationMs)) &&
+    spanEndMs - cutPoint.endMs <= MAX_TRACK_OFFSET_MS &&
     copiedPackets.every((packet) => !packet.isHidden && packet.timeMs >= keyframe.timeMs) &&
-    sizeBits / durationMs <= MAX_COPIED_BITRATE_KBPS &&
-    cutPoint.frameCount <= (MAX_FRAME_RATE * (durationMs + TIMESTAMP_TOLERANCE_MS)) / 1000;
+    sizeBits / span.durationMs <= MAX_COPIED_BITRATE_KBPS &&
+    cutPoint.frameCount <= (MAX_FRAME_RATE * (span.durationMs + TIMESTAMP_TOLERANCE_MS)) / 1000;
   if (!canCopy) return null;
 
   return {
+    ...span,
     ...getDisplaySize(source.videoStream),
-    startMs: span.startMs,
-    durationMs,
     keyframeTimeMs: keyframe.timeMs,
     frameCount: cutPoint.frameCount,
   };

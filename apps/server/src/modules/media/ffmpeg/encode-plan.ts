@@ -30,8 +30,10 @@ function chooseFrameRate({ videoPackets }: MediaSource, span: TimeSpan): number 
     const intervalMs = 1000 / candidateRate;
     const getShiftMs = (timeMs: number): number =>
       Math.abs(timeMs - Math.round(timeMs / intervalMs) * intervalMs);
+    if (intervalMs > medianIntervalMs + TIMESTAMP_TOLERANCE_MS) return false;
+    if (candidateRate >= DEFAULT_FRAME_RATE) return true;
     return (
-      intervalMs <= medianIntervalMs + TIMESTAMP_TOLERANCE_MS &&
+      intervalMs >= medianIntervalMs - TIMESTAMP_TOLERANCE_MS &&
       timesMs.every((timeMs) => getShiftMs(timeMs) <= MAX_FRAME_SHIFT_MS)
     );
   });

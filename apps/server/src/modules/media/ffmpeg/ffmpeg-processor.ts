@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { buildAacMuxArgs } from './aac-encoder';
+import { AAC_FILE_NAME, buildAacMuxArgs } from './aac-encoder';
 import { encodeAudioTrack } from './audio-track';
 import { planVideoCopy } from './copy-plan';
 import { planVideoEncode } from './encode-plan';
@@ -11,14 +11,21 @@ import { type MediaSource, probeMediaSource } from './media-source';
 import { decodePcm, readPcm } from './pcm-decoder';
 import { createThumbnail } from './thumbnail';
 import { resolveTimeSpan, type TimeSpan } from './timing';
-import { copyVideoTrack, encodeVideoTrack, VIDEO_TRACK_FILE_NAME } from './video-track';
+import {
+  buildVideoMuxArgs,
+  copyVideoTrack,
+  encodeVideoTrack,
+  VIDEO_TRACK_FILE_NAME,
+} from './video-track';
 import type { MediaProcessor, TranscodeResult } from '../../../infra/media-processor';
 
 const OUTPUT_FILE_NAME = 'output.mp4';
 
 async function muxTracks(runner: FfmpegRunner, durationMs: number): Promise<void> {
   await runner.runFfmpeg([
-    ...['-i', VIDEO_TRACK_FILE_NAME, ...buildAacMuxArgs(durationMs)],
+    ...['-i', VIDEO_TRACK_FILE_NAME, '-f', 'aac', '-i', AAC_FILE_NAME],
+    ...buildVideoMuxArgs(durationMs),
+    ...buildAacMuxArgs(durationMs),
     ...['-c', 'copy', '-map_metadata', '-1', '-fflags', '+bitexact'],
     ...['-movflags', '+faststart', OUTPUT_FILE_NAME],
   ]);

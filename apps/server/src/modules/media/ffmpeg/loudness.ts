@@ -1,6 +1,6 @@
 const TARGET_LOUDNESS_LUFS = -16;
-/** Leaves 0.5 dB below the −1 dBTP limit for the peaks that AAC encoding adds. */
-const PEAK_CEILING_DBTP = -1.5;
+/** Leaves 0.6 dB below the −1 dBTP limit for the peaks that AAC encoding adds. */
+const PEAK_CEILING_DBTP = -1.6;
 /** The absolute gate of EBU R 128. Audio below it is reported at this loudness. */
 const SILENCE_LUFS = -70;
 /** Keeps a recording of an empty room from being raised to full level. */

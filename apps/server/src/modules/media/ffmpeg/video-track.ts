@@ -133,3 +133,12 @@ export async function encodeVideoTrack(
     throw new InvalidMediaError('truncated', message);
   }
 }
+
+/**
+ * Returns the output options that end the muxed video track exactly at durationMs. MP4 derives each
+ * frame's duration from the next frame's time, so this changes only the last one.
+ */
+export function buildVideoMuxArgs(durationMs: number): string[] {
+  const remainingTime = `${formatSeconds(durationMs)}/TB-max(PTS\\,DTS-STARTDTS)`;
+  return ['-bsf:v', `setts=pts=PTS:dts=DTS:duration=${remainingTime}`];
+}
