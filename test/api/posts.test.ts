@@ -189,18 +189,24 @@ test.each(['updatePost', 'deletePost', 'retryPost'])(
   },
 );
 
+test('answers a blocked user as if the post did not exist', async () => {
+  const blockedUser = await createTestUser(server);
+  const { id } = await publishTestPost(author);
+  await author.api.blockUser({ params: { id: blockedUser.id } });
+  for (const operation of ['getPost', 'updatePost', 'deletePost', 'retryPost']) {
+    await expect(blockedUser.api[operation]({ params: { id } })).rejects.toMatchObject({
+      status: 404,
+    });
+  }
+});
+
 test('deletePost removes the media and every row that refers to the post', async () => {
   const owner = await createTestUser(server);
   const post = await publishTestPost(owner, { chordMarks: [{ atMs: 0, chord: 'E' }] });
   const params = { id: post.id };
-  await server.queryRows('INSERT INTO likes (user_id, post_id) VALUES ($1, $2)', [
-    viewer.id,
-    post.id,
-  ]);
-  await server.queryRows('INSERT INTO saves (user_id, post_id) VALUES ($1, $2)', [
-    viewer.id,
-    post.id,
-  ]);
+  await viewer.api.likePost({ params });
+  await viewer.api.savePost({ params });
+  await viewer.api.createComment({ params, body: { text: 'Nice tone' } });
   expect((await viewer.api.getPost({ params })).post).toMatchObject({
     likeCount: 1,
     isLiked: true,
@@ -217,7 +223,7 @@ test('deletePost removes the media and every row that refers to the post', async
   expect((await fetch(post.videoUrl)).status).toBe(404);
   expect(await listStoredKeys(server, owner)).toEqual([]);
   expect(await server.queryRows('SELECT FROM uploads WHERE owner_id = $1', [owner.id])).toEqual([]);
-  for (const table of ['chord_marks', 'likes', 'saves']) {
+  for (const table of ['chord_marks', 'likes', 'saves', 'comments', 'notifications']) {
     expect(await server.queryRows(`SELECT FROM ${table} WHERE post_id = $1`, [post.id])).toEqual(
       [],
     );

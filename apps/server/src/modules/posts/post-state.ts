@@ -22,6 +22,7 @@ import {
   type UploadRow,
 } from '../uploads';
 import { createPostNotFoundError } from './post-loader';
+import { selectVisiblePosts } from './post-loader.queries';
 import {
   lockPostState,
   lockPostStateByUpload,
@@ -50,7 +51,7 @@ async function lockPost(transaction: Queryable, postId: string): Promise<LockedP
   return post && { ...post, upload };
 }
 
-/** Throws forbidden for another user's published post, and not_found for an unpublished one. */
+/** Throws forbidden for another user's post, or not_found when userId may not see it. */
 export async function lockOwnPost(
   transaction: Queryable,
   userId: string,
@@ -58,7 +59,8 @@ export async function lockOwnPost(
 ): Promise<LockedPost> {
   const post = await lockPost(transaction, postId);
   if (post?.authorId === userId) return post;
-  if (post?.status !== 'published') throw createPostNotFoundError(postId);
+  const [visiblePost] = await selectVisiblePosts(transaction, userId, [postId]);
+  if (!visiblePost) throw createPostNotFoundError(postId);
   throw new ApiError('forbidden', `Post ${postId} belongs to another user`);
 }
 
