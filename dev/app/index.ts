@@ -9,6 +9,7 @@ import type * as NativeServices from '@/services/native';
 
 import { createBrowserServices } from './browser-services';
 import { isDesktopWindow, PhoneFrame } from './PhoneFrame';
+import { installSheetKeys } from './sheet-keys';
 
 function loadNativeServices(): Services {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Native WebRTC throws when a browser evaluates it.
@@ -16,6 +17,11 @@ function loadNativeServices(): Services {
   return nativeServices.createNativeServices();
 }
 
-if (Platform.OS !== 'web') registerRootComponent(createApp(loadNativeServices()));
-else if (isDesktopWindow()) registerRootComponent(PhoneFrame);
-else registerRootComponent(createApp(createBrowserServices()));
+if (Platform.OS !== 'web') {
+  registerRootComponent(createApp(loadNativeServices()));
+} else if (isDesktopWindow()) {
+  registerRootComponent(PhoneFrame);
+} else {
+  installSheetKeys();
+  registerRootComponent(createApp(createBrowserServices()));
+}

@@ -7,6 +7,8 @@ import type { TestAccount } from '../../support/test-users';
 export { expect };
 
 interface Fixtures {
+  /** Starts the live relay too. Set it with `test.use`. */
+  hasRelay: boolean;
   /** The dev server, on a database of this test alone. */
   server: AppServer;
   /** Errors logged or thrown in any page. The test fails unless it ends empty. */
@@ -31,9 +33,9 @@ function collectConsoleErrors(context: BrowserContext, consoleErrors: string[]) 
 }
 
 export const test = baseTest.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
-  server: async ({}, use) => {
-    const server = await startAppServer();
+  hasRelay: [false, { option: true }],
+  server: async ({ hasRelay }, use) => {
+    const server = await startAppServer(hasRelay ? {} : { SERVER_ROLES: 'api,worker' });
     await use(server);
     await server.stop();
   },

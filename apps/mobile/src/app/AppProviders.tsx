@@ -6,7 +6,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '@/api';
-import { OverlayHost } from '@/components/ui';
+import { ModalUnderlay, OverlayHost } from '@/components/ui';
+import { useSessionStore } from '@/features/session';
 import { colors } from '@/lib/theme';
 
 const NAVIGATION_THEME: Theme = {
@@ -15,14 +16,16 @@ const NAVIGATION_THEME: Theme = {
 };
 
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
+  const userId = useSessionStore((state) => state.user?.id);
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
             <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-              {children}
-              <OverlayHost />
+              <ModalUnderlay>{children}</ModalUnderlay>
+              {/* The key cancels an open dialog when the session ends. */}
+              <OverlayHost key={userId} />
             </NavigationContainer>
           </QueryClientProvider>
         </KeyboardProvider>

@@ -1,9 +1,10 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Keyboard, View } from 'react-native';
 import { create } from 'zustand';
 
 import { Button } from './Button';
+import { useIsModalCovered } from './modal-stack';
 import { Text } from './Text';
 
 interface ConfirmOptions {
@@ -33,6 +34,8 @@ export function confirmAction(options: ConfirmOptions): Promise<boolean> {
 
 export function ConfirmDialogHost(): ReactElement | null {
   const request = useConfirmStore((state) => state.request);
+  const isCovered = useIsModalCovered(request !== null);
+  useEffect(() => () => settleRequest(false), []);
   if (!request) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive = true } = request;
 
@@ -40,7 +43,7 @@ export function ConfirmDialogHost(): ReactElement | null {
     <AlertDialog.Root
       open
       onOpenChange={() => settleRequest(false)}
-      accessibilityViewIsModal
+      accessibilityViewIsModal={!isCovered}
       className="absolute inset-0"
     >
       <AlertDialog.Overlay className="absolute inset-0 items-center justify-center bg-black/70 p-6">

@@ -12,6 +12,7 @@ import { TIMING_CONFIG } from '@/lib/motion';
 import { applyOpacity, colors, sizes } from '@/lib/theme';
 
 import { IconButton } from './IconButton';
+import { useIsModalCovered } from './modal-stack';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -52,6 +53,7 @@ export function SheetSurface({
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isCovered = useIsModalCovered(isOpen);
   const sheetRef = useRef<BottomSheet>(null);
   const wasOpenRef = useRef(isOpen);
   const snapPoints = useMemo(() => height && [height], [height]);
@@ -82,7 +84,8 @@ export function SheetSurface({
   return (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={isOpen && !isCovered}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
       aria-label={title}
       aria-hidden={!isOpen}
       pointerEvents={isOpen ? 'auto' : 'none'}

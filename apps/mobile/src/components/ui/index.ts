@@ -17,7 +17,7 @@ export { IconTile } from './IconTile';
 export { Input } from './Input';
 export { InstrumentGradient } from './InstrumentGradient';
 export { LiveBadge } from './LiveBadge';
-export { OverlayHost } from './OverlayHost';
+export { ModalUnderlay, OverlayHost } from './OverlayHost';
 export { PagedList, type PagedListProps } from './PagedList';
 export { PressableScale } from './PressableScale';
 export { ProgressBar } from './ProgressBar';

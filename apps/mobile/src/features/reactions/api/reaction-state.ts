@@ -14,7 +14,7 @@ import { removeCachedPost, updateCachedPost } from '@/features/posts';
 /** Removes a post that the server no longer has from every list, and tells the user. */
 export function handleMissingPost(postId: string): void {
   removeCachedPost(queryClient, postId);
-  showToast('That post is gone');
+  showToast('This post is gone');
 }
 
 registerToggleHandler('like', {
