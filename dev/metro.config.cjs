@@ -1,3 +1,5 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
 const { createMetroConfig } = require('../apps/mobile/create-metro-config');
 
-module.exports = createMetroConfig(__dirname);
+module.exports = createMetroConfig(getDefaultConfig(__dirname));

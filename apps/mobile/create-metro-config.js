@@ -1,11 +1,10 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-/** Returns the Metro configuration of an Expo project in projectRoot that renders this app. */
-exports.createMetroConfig = (projectRoot) =>
-  withNativeWind(getDefaultConfig(projectRoot), {
+/** Returns baseConfig extended for an Expo project that renders this app. */
+exports.createMetroConfig = (baseConfig) =>
+  withNativeWind(baseConfig, {
     input: path.join(__dirname, 'src/app/global.css'),
     configPath: path.join(__dirname, 'tailwind.config.js'),
     inlineRem: 16,

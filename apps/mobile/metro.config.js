@@ -1,3 +1,5 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+
 const { createMetroConfig } = require('./create-metro-config');
 
-module.exports = createMetroConfig(__dirname);
+module.exports = createMetroConfig(getSentryExpoConfig(__dirname));

@@ -2,8 +2,10 @@ import { createSocketPushGateway } from '@/api';
 import type { Services } from '@/services';
 import { createAvatarPicker } from '@/services/native/avatar-picker';
 
+import { createBrowserGoogleSignIn } from './browser-google-sign-in';
 import { installBrowserPlayback } from './browser-playback';
 import { createBrowserSecretStore } from './browser-secret-store';
+import { createConsoleCrashReporter } from './console-crash-reporter';
 import { createBrowserBackgroundScheduler } from './media/browser-background-scheduler';
 import { createBrowserCapturePermissions } from './media/browser-capture-permissions';
 import { createBrowserLocalMediaStore } from './media/browser-local-media-store';
@@ -23,8 +25,12 @@ function readApiUrl(): string {
 
 export function createBrowserServices(): Services {
   installBrowserPlayback();
+  const apiUrl = readApiUrl();
   return {
-    apiUrl: readApiUrl(),
+    apiUrl,
+    contactEmail: 'hello@example.com',
+    crashReporter: createConsoleCrashReporter(),
+    googleSignIn: createBrowserGoogleSignIn(apiUrl),
     secretStore: createBrowserSecretStore(),
     localMediaStore: createBrowserLocalMediaStore(),
     uploadTransport: createBrowserUploadTransport(),

@@ -8,13 +8,14 @@ import type { Services } from '@/services';
 import type * as NativeServices from '@/services/native';
 
 import { createBrowserServices } from './browser-services';
+import { createConsoleCrashReporter } from './console-crash-reporter';
 import { isDesktopWindow, PhoneFrame } from './PhoneFrame';
 import { installSheetKeys } from './sheet-keys';
 
 function loadNativeServices(): Services {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Native WebRTC throws when a browser evaluates it.
   const nativeServices: typeof NativeServices = require('@/services/native');
-  return nativeServices.createNativeServices();
+  return { ...nativeServices.createNativeServices(), crashReporter: createConsoleCrashReporter() };
 }
 
 if (Platform.OS !== 'web') {

@@ -6,6 +6,7 @@ export const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 export const RESET_CODE_LENGTH = 6;
+export const RESET_CODE_LIFETIME_MINUTES = 15;
 export const MAX_GEAR_ITEM_COUNT = 30;
 export const MAX_GEAR_NAME_LENGTH = 60;
 export const AVATAR_SIZE_PX = 512;

@@ -15,6 +15,9 @@ function createFakeSecretStore() {
 export function createFakeServices(overrides: Partial<Services> = {}) {
   return {
     apiUrl: 'http://api.invalid',
+    contactEmail: 'hello@example.com',
+    crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
+    googleSignIn: null,
     secretStore: createFakeSecretStore(),
     pushGateway: createFakePushGateway(),
     avatarPicker: { pickAvatar: async () => null },

@@ -16,4 +16,5 @@ export { type AppSocket, connectSocket, disconnectSocket, getSocket } from './so
 export { createSocketPushGateway } from './socket-push-gateway';
 export { useApiMutation } from './useApiMutation';
 export { useApiQuery } from './useApiQuery';
+export { useFormSubmit } from './useFormSubmit';
 export { type PagedData, type PagedQuery, usePagedQuery } from './usePagedQuery';

@@ -15,8 +15,13 @@ function SignedInEffects(): null {
   return null;
 }
 
+interface AppLayoutProps {
+  opensInitialLink: boolean;
+  children: ReactNode;
+}
+
 /** Puts the status banners above the navigator, where they cover none of a screen's controls. */
-export function AppLayout({ children }: { children: ReactNode }): ReactElement {
+export function AppLayout({ opensInitialLink, children }: AppLayoutProps): ReactElement {
   const hasProfile = useCurrentUser()?.hasProfile ?? false;
   const insets = useSafeAreaInsets();
   const [hasBanner, setHasBanner] = useState(false);
@@ -25,7 +30,7 @@ export function AppLayout({ children }: { children: ReactNode }): ReactElement {
     [hasBanner, insets],
   );
   useSessionSync();
-  useDeepLinks(hasProfile);
+  useDeepLinks(hasProfile, opensInitialLink);
 
   return (
     <View className="flex-1" style={{ paddingTop: hasBanner ? insets.top : 0 }}>

@@ -1,7 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { SignInScreen, SignUpScreen, WelcomeScreen } from '@/features/auth';
+import {
+  ChangePasswordScreen,
+  ForgotPasswordScreen,
+  ResetPasswordScreen,
+  SignInScreen,
+  SignUpScreen,
+  WelcomeScreen,
+} from '@/features/auth';
 import {
   CaptureScreen,
   ChordEditorScreen,
@@ -16,7 +23,14 @@ import { NotificationSettingsScreen } from '@/features/notifications';
 import { PlayerScreen } from '@/features/player';
 import { PlayerPreferencesScreen } from '@/features/preferences';
 import { EditProfileScreen, ProfileSetupScreen, UserProfileScreen } from '@/features/profile';
+import { BlockedUsersScreen } from '@/features/safety';
 import { useCurrentUser } from '@/features/session';
+import {
+  CommunityRulesScreen,
+  DeleteAccountScreen,
+  PrivacyScreen,
+  SettingsScreen,
+} from '@/features/settings';
 import type { RootStackParamList } from '@/lib/navigation';
 
 import { TabNavigator } from './TabNavigator';
@@ -35,6 +49,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
           <Stack.Screen name="SignUp" component={SignUpScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         </>
       )}
       {user?.hasProfile === false && (
@@ -65,7 +81,13 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="GearPosts" component={GearPostsScreen} />
           <Stack.Screen name="LiveSetup" component={GoLiveScreen} />
           <Stack.Screen name="LiveViewer" component={LiveViewerScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+          <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -6,7 +6,7 @@ import { pushRoute, type StackRoute, useAppNavigation } from '@/lib/navigation';
 import { parseDeepLink } from './deep-links';
 
 /** Opens the target of an incoming link, and holds it back until canNavigate. */
-export function useDeepLinks(canNavigate: boolean): void {
+export function useDeepLinks(canNavigate: boolean, opensInitialLink: boolean): void {
   const navigation = useAppNavigation();
   const [pendingRoute, setPendingRoute] = useState<StackRoute | null>(null);
 
@@ -15,10 +15,10 @@ export function useDeepLinks(canNavigate: boolean): void {
       const route = url && parseDeepLink(url);
       if (route) setPendingRoute(route);
     }
-    void Linking.getInitialURL().then(handleUrl);
+    if (opensInitialLink) void Linking.getInitialURL().then(handleUrl);
     const subscription = Linking.addEventListener('url', (event) => handleUrl(event.url));
     return () => subscription.remove();
-  }, []);
+  }, [opensInitialLink]);
 
   useEffect(() => {
     if (!canNavigate || !pendingRoute) return;

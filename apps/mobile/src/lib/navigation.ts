@@ -23,6 +23,7 @@ export type RootStackParamList = {
   SignUp: undefined;
   SignIn: undefined;
   ForgotPassword: { email: string };
+  ResetPassword: { email: string };
   ProfileSetup: undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

@@ -1,9 +1,13 @@
+import { Platform } from 'react-native';
+
 import { createSocketPushGateway } from '@/api';
 
 import type { Services } from '../services';
 import { createAvatarPicker } from './avatar-picker';
 import { createNativeBackgroundScheduler } from './background-scheduler';
 import { createNativeCapturePermissions } from './capture-permissions';
+import { createSentryCrashReporter } from './crash-reporter';
+import { createNativeGoogleSignIn } from './google-sign-in';
 import { createNativeLocalMediaStore } from './local-media-store';
 import { NativeRecorderPreview } from './NativeRecorderPreview';
 import { createNativeRtcPlatform } from './rtc-platform';
@@ -19,7 +23,15 @@ function readApiUrl(): string {
 
 export function createNativeServices(): Services {
   return {
+    crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     apiUrl: readApiUrl(),
+    contactEmail: process.env.EXPO_PUBLIC_CONTACT_EMAIL,
+    googleSignIn: createNativeGoogleSignIn(
+      Platform.select({
+        ios: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+        android: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
+      }),
+    ),
     secretStore: createNativeSecretStore(),
     pushGateway: createSocketPushGateway(),
     avatarPicker: createAvatarPicker(),

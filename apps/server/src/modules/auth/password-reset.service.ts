@@ -1,6 +1,11 @@
 import { createHmac, randomInt } from 'node:crypto';
 
-import { idSchema, RESET_CODE_LENGTH, type Session } from '@riffcue/contracts';
+import {
+  idSchema,
+  RESET_CODE_LENGTH,
+  RESET_CODE_LIFETIME_MINUTES,
+  type Session,
+} from '@riffcue/contracts';
 import { z } from 'zod';
 
 import { startSession } from './auth.service';
@@ -13,7 +18,6 @@ import type { ServerContext } from '../../infra/context';
 import { createJobHandler, defineJob, enqueueJob, type JobHandler } from '../../infra/jobs/job';
 import type { Mailer } from '../../infra/mailer';
 
-const RESET_CODE_LIFETIME_MINUTES = 15;
 const MAX_CODE_ATTEMPT_COUNT = 5;
 const MAX_SEND_ATTEMPT_COUNT = 5;
 

@@ -1,10 +1,9 @@
-import { MIN_PASSWORD_LENGTH } from '@riffcue/contracts';
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 
 import { FormTextField, InlineError } from '@/components/ui';
 
 import { PasswordField } from './PasswordField';
+import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../field-props';
 import type { CredentialsForm } from '../hooks/useCredentialsForm';
 
 interface CredentialsFieldsProps extends CredentialsForm {
@@ -19,25 +18,18 @@ export function CredentialsFields({
   return (
     <>
       <FormTextField
+        {...EMAIL_FIELD_PROPS}
         control={form.control}
         name="email"
-        label="E-mail"
-        icon={Mail}
-        placeholder="you@example.com"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField
+        {...(isNewAccount && NEW_PASSWORD_FIELD_PROPS)}
         control={form.control}
         name="password"
         label="Password"
-        hint={isNewAccount ? `${MIN_PASSWORD_LENGTH} characters or more` : undefined}
-        autoComplete={isNewAccount ? 'new-password' : 'current-password'}
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />

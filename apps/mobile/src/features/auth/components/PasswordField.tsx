@@ -14,6 +14,7 @@ export function PasswordField<Values extends FieldValues, Output>(
     <FormTextField
       icon={Lock}
       secureTextEntry={!isVisible}
+      autoComplete="current-password"
       autoCapitalize="none"
       autoCorrect={false}
       trailing={

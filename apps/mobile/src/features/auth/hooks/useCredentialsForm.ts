@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { endpoints } from '@riffcue/contracts';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { type ApiInput, callApi, setFormErrors } from '@/api';
+import { type ApiInput, callApi, useFormSubmit } from '@/api';
 import { startSession } from '@/features/session';
 
 export interface CredentialsForm {
@@ -15,18 +15,10 @@ export function useCredentialsForm(endpointName: 'signIn' | 'signUp', email = ''
     resolver: zodResolver(endpoints[endpointName].body),
     defaultValues: { email, password: '' },
   });
-  const { isSubmitting } = form.formState;
-  const handleSubmit = form.handleSubmit(async (body) => {
-    try {
-      await startSession(await callApi(endpointName, { body }));
-    } catch (error) {
-      setFormErrors(form, error, { email_in_use: 'email', invalid_credentials: 'password' });
-    }
-  });
-  return {
+  const submitForm = useFormSubmit(
     form,
-    submitForm() {
-      if (!isSubmitting) void handleSubmit();
-    },
-  };
+    async (body) => startSession(await callApi(endpointName, { body })),
+    { email_in_use: 'email', invalid_credentials: 'password' },
+  );
+  return { form, submitForm };
 }

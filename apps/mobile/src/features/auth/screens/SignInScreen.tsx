@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui';
 import { useSessionStore } from '@/features/session';
@@ -7,6 +8,7 @@ import type { ScreenProps } from '@/lib/navigation';
 import { AuthLayout } from '../components/AuthLayout';
 import { AuthLink } from '../components/AuthLink';
 import { CredentialsFields } from '../components/CredentialsFields';
+import { GoogleButton } from '../components/GoogleButton';
 import { useCredentialsForm } from '../hooks/useCredentialsForm';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
@@ -22,7 +24,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       }
     >
       <CredentialsFields form={form} submitForm={submitForm} />
-      <Button label="Sign in" isLoading={form.formState.isSubmitting} onPress={submitForm} />
+      <AuthLink
+        label="Forgot password?"
+        className="-my-3 self-end"
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+      />
+      <View className="gap-2.5">
+        <Button label="Sign in" isLoading={form.formState.isSubmitting} onPress={submitForm} />
+        <GoogleButton />
+      </View>
       <AuthLink
         prompt="New here?"
         label="Create a free account"

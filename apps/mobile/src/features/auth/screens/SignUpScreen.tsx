@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui';
 import type { ScreenProps } from '@/lib/navigation';
@@ -6,6 +7,7 @@ import type { ScreenProps } from '@/lib/navigation';
 import { AuthLayout } from '../components/AuthLayout';
 import { AuthLink } from '../components/AuthLink';
 import { CredentialsFields } from '../components/CredentialsFields';
+import { GoogleButton } from '../components/GoogleButton';
 import { useCredentialsForm } from '../hooks/useCredentialsForm';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
@@ -13,7 +15,14 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
   return (
     <AuthLayout title="Create your account" message="It’s free. Your first jam is a minute away.">
       <CredentialsFields form={form} submitForm={submitForm} isNewAccount />
-      <Button label="Create account" isLoading={form.formState.isSubmitting} onPress={submitForm} />
+      <View className="gap-2.5">
+        <Button
+          label="Create account"
+          isLoading={form.formState.isSubmitting}
+          onPress={submitForm}
+        />
+        <GoogleButton />
+      </View>
       <AuthLink
         prompt="Already playing here?"
         label="Sign in"

@@ -8,6 +8,7 @@ import type { ScreenProps } from '@/lib/navigation';
 
 import { AuthLink } from '../components/AuthLink';
 import { ChordCards } from '../components/ChordCards';
+import { GoogleButton } from '../components/GoogleButton';
 import { StageBackdrop } from '../components/StageBackdrop';
 import { Wordmark } from '../components/Wordmark';
 
@@ -39,6 +40,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             Short videos from players like you, with chords and tab that follow the music.
           </Text>
           <Button label="Create a free account" onPress={() => navigation.navigate('SignUp')} />
+          <GoogleButton />
           <AuthLink
             prompt="Already playing here?"
             label="Sign in"

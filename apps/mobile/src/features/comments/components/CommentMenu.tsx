@@ -5,13 +5,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 
 import { getErrorMessage } from '@/api';
-import {
-  ActionSheet,
-  confirmAction,
-  IconButton,
-  type SheetAction,
-  showToast,
-} from '@/components/ui';
+import { confirmAction, IconButton, type SheetAction, showToast } from '@/components/ui';
+import { SafetyActionSheet } from '@/features/safety';
 import { useOwnProfile } from '@/features/session';
 
 import { removeComment } from '../api/comment-requests';
@@ -32,7 +27,7 @@ interface CommentMenuProps {
   post: Post;
 }
 
-export function CommentMenu({ comment, post }: CommentMenuProps): ReactElement | null {
+export function CommentMenu({ comment, post }: CommentMenuProps): ReactElement {
   const userId = useOwnProfile().id;
   const [isOpen, setIsOpen] = useState(false);
   const isAuthor = comment.authorId === userId;
@@ -60,7 +55,6 @@ export function CommentMenu({ comment, post }: CommentMenuProps): ReactElement |
       onPress: confirmRemoval,
     });
   }
-  if (actions.length === 0) return null;
 
   const title = isAuthor ? 'Your comment' : `Comment by @${comment.author.handle}`;
   return (
@@ -74,9 +68,10 @@ export function CommentMenu({ comment, post }: CommentMenuProps): ReactElement |
         className="-ml-3 -mt-1"
         onPress={() => setIsOpen(true)}
       />
-      <ActionSheet
+      <SafetyActionSheet
         title={title}
         actions={actions}
+        target={{ type: 'comment', id: comment.id, owner: comment.author }}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
       />

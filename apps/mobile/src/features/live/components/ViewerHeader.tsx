@@ -11,6 +11,7 @@ import { useAppNavigation } from '@/lib/navigation';
 import { CloseButton } from './CloseButton';
 import { HostFollowButton } from './HostFollowButton';
 import { ViewerCount } from './ViewerCount';
+import { ViewerMenu } from './ViewerMenu';
 
 /** Below this width the badge and the count move down, to leave room for the host's name. */
 const MIN_SINGLE_ROW_WIDTH_PX = 370;
@@ -58,18 +59,21 @@ export function ViewerHeader({ session, viewerCount }: ViewerHeaderProps): React
         {!isNarrow && liveStatus}
         <CloseButton className="-mx-2" />
       </View>
-      <View className="flex-row flex-wrap items-center gap-2">
-        {isNarrow && liveStatus}
-        <HostFollowButton hostId={host.id} />
-        <Chip
-          variant="overlay"
-          size="small"
-          icon={INSTRUMENT_ICONS[instrument]}
-          label={INSTRUMENT_LABELS[instrument]}
-        />
-        {tuning ? (
-          <Chip variant="overlay" size="small" icon={SlidersVertical} label={tuning} />
-        ) : null}
+      <View className="flex-row items-start">
+        <View className="flex-1 flex-row flex-wrap items-center gap-2">
+          {isNarrow && liveStatus}
+          <HostFollowButton hostId={host.id} />
+          <Chip
+            variant="overlay"
+            size="small"
+            icon={INSTRUMENT_ICONS[instrument]}
+            label={INSTRUMENT_LABELS[instrument]}
+          />
+          {tuning ? (
+            <Chip variant="overlay" size="small" icon={SlidersVertical} label={tuning} />
+          ) : null}
+        </View>
+        <ViewerMenu session={session} className="-mr-2 -mt-1.5" />
       </View>
     </>
   );

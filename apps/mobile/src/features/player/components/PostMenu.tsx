@@ -7,8 +7,9 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, type ReactElement, useState } from 'react';
 
-import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
+import { IconButton, type SheetAction } from '@/components/ui';
 import { updatePlayerPreferences, usePlayerPreferences } from '@/features/preferences';
+import { SafetyActionSheet } from '@/features/safety';
 import { useOwnProfile } from '@/features/session';
 import { useAppNavigation } from '@/lib/navigation';
 
@@ -70,11 +71,13 @@ export const PostMenu = memo(function PostMenu({
         variant={variant}
         onPress={() => setIsOpen(true)}
       />
-      <ActionSheet
+      <SafetyActionSheet
         title="Post options"
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         actions={[...viewActions, ...(isOwner ? ownerActions : [])]}
+        target={{ type: 'post', id: post.id, owner: post.author }}
+        onBlocked={onDeleted}
       />
     </>
   );

@@ -3,11 +3,14 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useState } from 'react';
 
-import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
+import { IconButton, type SheetAction } from '@/components/ui';
 import { shareUser } from '@/features/posts';
+import { SafetyActionSheet } from '@/features/safety';
+import { useAppNavigation } from '@/lib/navigation';
 
 /** The actions on another user's profile. */
 export function ProfileMenu({ user }: { user: User }): ReactElement {
+  const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const actions: SheetAction[] = [
     { label: 'Share profile', icon: Share2, onPress: () => shareUser(user) },
@@ -21,9 +24,11 @@ export function ProfileMenu({ user }: { user: User }): ReactElement {
         variant="overlay"
         onPress={() => setIsOpen(true)}
       />
-      <ActionSheet
+      <SafetyActionSheet
         title={`@${user.handle}`}
         actions={actions}
+        target={{ type: 'user', id: user.id, owner: user }}
+        onBlocked={navigation.goBack}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
       />

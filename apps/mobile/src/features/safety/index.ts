@@ -1,0 +1,2 @@
+export { SafetyActionSheet } from './components/SafetyActionSheet';
+export { BlockedUsersScreen } from './screens/BlockedUsersScreen';
