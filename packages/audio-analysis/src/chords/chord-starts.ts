@@ -16,6 +16,7 @@ const MAX_SNAP_DISTANCE_MS = 250;
 export function findSoundingStartFrame(
   { startFrame, endFrame }: ChordSegment,
   { pitched, harmonic }: Polyphony,
+  followsHarmony: boolean,
 ): number {
   let soundingFrame = startFrame;
   let sum = 0;
@@ -25,9 +26,8 @@ export function findSoundingStartFrame(
       (harmonic[frame] ?? 0) + PITCHED_WEIGHT * (pitched[frame] ?? 0) ** 2 - MIN_SOUNDING_EVIDENCE;
     if (sum > maxSum) [maxSum, soundingFrame] = [sum, frame];
   }
-  return startFrame === 0 || soundingFrame - startFrame >= MIN_PAUSE_FRAMES
-    ? soundingFrame
-    : startFrame;
+  const isRest = followsHarmony && soundingFrame - startFrame < MIN_PAUSE_FRAMES;
+  return isRest ? startFrame : soundingFrame;
 }
 
 /** Returns the time of the strongest onset near frame, or the frame's own time when there is none. */

@@ -1,10 +1,10 @@
+import { computeChangePenalties } from './change-penalties';
 import { listDurationBonuses } from './harmonic-rhythm';
 import { applyKeyPrior } from './key-prior';
 import { decodeSegments, type Segment } from './segment-decoder';
 import type { TriadEvidence } from './triad-evidence';
 import { getRootPitchClass, TRIAD_COUNT } from './triads';
-import type { Onset } from '../features/onsets';
-import { PITCH_FRAME_MS } from '../features/resolutions';
+import type { AudioFeatures } from '../features/extract-features';
 import { addScaled, scaleVector } from '../signal/vector';
 
 export interface DecoderSettings {
@@ -14,8 +14,6 @@ export interface DecoderSettings {
 
 const NETWORK_WEIGHT = 0.5;
 const TEMPLATE_WEIGHT = 3.5;
-/** The share of changePenalty that is waived on an onset of full strength. */
-const ONSET_DISCOUNT = 0.5;
 /** The share of rhythmBonus that every change pays, so that the bonus creates no changes itself. */
 const RHYTHM_PENALTY_SHARE = 0.7;
 
@@ -28,25 +26,13 @@ const TRANSITION_BONUSES = Array.from({ length: TRIAD_COUNT }, (_, toIndex) =>
   }),
 );
 
-function computeChangePenalties(
-  onsets: readonly Onset[],
-  frameCount: number,
-  changePenalty: number,
-): Float32Array {
-  const penalties = new Float32Array(frameCount).fill(changePenalty);
-  for (const { atMs, strength } of onsets) {
-    penalties[Math.round(atMs / PITCH_FRAME_MS)] = changePenalty * (1 - ONSET_DISCOUNT * strength);
-  }
-  return penalties;
-}
-
 /** Decodes three times: from the evidence alone, then with the key, then with the harmonic rhythm. */
 export function decodeTriads(
   evidence: readonly TriadEvidence[],
-  onsets: readonly Onset[],
+  features: AudioFeatures,
   { changePenalty, rhythmBonus }: DecoderSettings,
 ): Segment[] {
-  const changePenalties = computeChangePenalties(onsets, evidence.length, changePenalty);
+  const changePenalties = computeChangePenalties(features, changePenalty);
   const priors = { changePenalties, transitionBonuses: TRANSITION_BONUSES };
   const acousticScores = evidence.map(({ networkScores, templateScores }) =>
     addScaled(scaleVector(networkScores, NETWORK_WEIGHT), templateScores, TEMPLATE_WEIGHT),

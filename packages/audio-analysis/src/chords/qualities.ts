@@ -1,5 +1,7 @@
+import { findStrongestInterval, listIntervalFrames, THIRD_INTERVALS } from './intervals';
+import { selectPowerChords } from './power-chords';
 import { decodeSegments, type Segment } from './segment-decoder';
-import { formatTriad, getRootPitchClass, isMinorTriad } from './triads';
+import { formatTriad, isMinorTriad } from './triads';
 import { computeMeanFrame, type Frames } from '../signal/frames';
 import { copyVector, createVector, findMaximum } from '../signal/vector';
 
@@ -26,41 +28,14 @@ const MAJOR_VARIANTS = [
   ...SUSPENSIONS,
 ];
 const MINOR_VARIANTS = [{ suffix: 'm7', addedInterval: 10, replacesThird: false }, ...SUSPENSIONS];
-const THIRD_INTERVALS = [3, 4];
 
 /** How far the evidence must favour a variant over the plain triad, relative to the clearest note. */
 const SEVENTH_MARGIN = 0.3;
 const SUSPENSION_MARGIN = 0.4;
 const THIRD_WEIGHT = 1.5;
-const VARIANT_CHANGE_PENALTY = 4;
-
-/** Relative to the clearest note. */
-const MIN_POWER_CHORD_LEVEL = 0.4;
-/** Relative to the weaker of root and fifth. Overdrive adds a faint major third by itself. */
-const MAX_POWER_CHORD_THIRD = 0.2;
-const MAX_POWER_CHORD_EXTRA = 0.3;
-const EXTRA_INTERVALS = [2, 5, 9, 10];
-/** The frames at each end of a segment still hold the neighbouring chord. */
-const OVERLAP_FRAME_COUNT = 2;
-
-function findStrongestInterval(probabilities: Float32Array, intervals: readonly number[]): number {
-  return Math.max(...intervals.map((interval) => probabilities[interval] ?? 0));
-}
-
-/** Judged over a whole segment, because an arpeggio often starts with root and fifth alone. */
-function isPowerChord(intervalFrames: Frames): boolean {
-  const mean = computeMeanFrame(
-    intervalFrames,
-    OVERLAP_FRAME_COUNT,
-    intervalFrames.length - OVERLAP_FRAME_COUNT,
-  );
-  const level = Math.min(mean[0] ?? 0, mean[7] ?? 0);
-  return (
-    level > MIN_POWER_CHORD_LEVEL * findMaximum(mean) &&
-    findStrongestInterval(mean, THIRD_INTERVALS) < MAX_POWER_CHORD_THIRD * level &&
-    findStrongestInterval(mean, EXTRA_INTERVALS) < MAX_POWER_CHORD_EXTRA * level
-  );
-}
+const VARIANT_CHANGE_PENALTY = 5;
+const MAX_LEAD_IN_THIRD = 0.25;
+const MAX_LEAD_IN_FRAMES = 26;
 
 /** Returns a score that is positive where the variant fits better than the plain triad. */
 function scoreVariant(
@@ -74,27 +49,44 @@ function scoreVariant(
   return (probabilities[addedInterval] ?? 0) - counterevidence;
 }
 
-/** Names the chords within one triad's segment: several where it moves, as from Dsus4 to D. */
-export function resolveQualities(
-  { stateIndex: triadIndex, startFrame, endFrame }: Segment,
-  pitchClassFrames: Frames,
-): ChordSegment[] {
-  const rootPitchClass = getRootPitchClass(triadIndex);
-  const intervalFrames = pitchClassFrames
-    .slice(startFrame, endFrame)
-    .map((frame) => createVector(12, (interval) => frame[(rootPitchClass + interval) % 12] ?? 0));
-  if (isPowerChord(intervalFrames))
-    return [{ symbol: formatTriad(triadIndex, '5'), startFrame, endFrame }];
+/** An opening plain triad without a third is only the first notes of the variant's arpeggio. */
+function dropLeadIn(parts: Segment[], intervalFrames: Frames): Segment[] {
+  const [first, ...others] = parts;
+  if (first?.stateIndex !== 0 || others.length === 0) return parts;
+  const mean = computeMeanFrame(intervalFrames, 0, first.endFrame);
+  return findStrongestInterval(mean, THIRD_INTERVALS) < MAX_LEAD_IN_THIRD * findMaximum(mean) &&
+    first.endFrame <= MAX_LEAD_IN_FRAMES
+    ? others
+    : parts;
+}
 
+function resolveVariants(
+  { stateIndex: triadIndex, startFrame }: Segment,
+  intervalFrames: Frames,
+): ChordSegment[] {
   const variants = isMinorTriad(triadIndex) ? MINOR_VARIANTS : MAJOR_VARIANTS;
   // State 0 is the plain triad.
   const frameScores = intervalFrames.map((frame) =>
     copyVector([0, ...variants.map((variant) => scoreVariant(variant, frame))]),
   );
   const changePenalties = createVector(frameScores.length, () => VARIANT_CHANGE_PENALTY);
-  return decodeSegments(frameScores, { changePenalties }).map((part) => ({
+  const parts = decodeSegments(frameScores, { changePenalties });
+  return dropLeadIn(parts, intervalFrames).map((part, index) => ({
     symbol: formatTriad(triadIndex, variants[part.stateIndex - 1]?.suffix),
-    startFrame: startFrame + part.startFrame,
+    startFrame: startFrame + (index === 0 ? 0 : part.startFrame),
     endFrame: startFrame + part.endFrame,
   }));
+}
+
+/** Names the chords within each triad's segment: several where it moves, as from Dsus4 to D. */
+export function resolveQualities(
+  triads: readonly Segment[],
+  pitchClassFrames: Frames,
+): ChordSegment[] {
+  const powerChords = selectPowerChords(triads, pitchClassFrames);
+  return triads.flatMap((triad) =>
+    powerChords.includes(triad)
+      ? { ...triad, symbol: formatTriad(triad.stateIndex, '5') }
+      : resolveVariants(triad, listIntervalFrames(triad, pitchClassFrames)),
+  );
 }

@@ -19,8 +19,13 @@ export interface ChordSuggestion {
 }
 
 export const MIN_CHORD_CONFIDENCE = 0.5;
-/** Within audio that has harmony, a thinly voiced chord needs only a third of the threshold. */
-const SEGMENT_LEVEL_GAIN = 3;
+/** A segment whose harmony level is below this share of the whole audio's is speech or a solo. */
+const MIN_SEGMENT_LEVEL_SHARE = 0.13;
+
+/** Returns a confidence from 0 to 1 that is MIN_CHORD_CONFIDENCE where level equals threshold. */
+function computeConfidence(level: number, threshold: number): number {
+  return level / (level + threshold);
+}
 
 function mergeRepeatedChords(segments: readonly ChordSegment[]): ChordSegment[] {
   const mergedSegments: ChordSegment[] = [];
@@ -43,23 +48,32 @@ export function recognizeChords(
     computeChromaFrames(features.pitchSpectra),
     model.triadNetwork,
   );
-  const segments = mergeRepeatedChords(
-    decodeTriads(evidence, features.onsets, model.decoderSettings).flatMap((triad) =>
-      resolveQualities(triad, pitchClassFrames),
-    ),
-  );
+  const triads = decodeTriads(evidence, features, model.decoderSettings);
+  const segments = mergeRepeatedChords(resolveQualities(triads, pitchClassFrames));
   const overallLevel = computeHarmonyLevel(polyphony);
+  const segmentThreshold = MIN_SEGMENT_LEVEL_SHARE * (overallLevel + model.harmonyThreshold);
   const spelledSymbols = respellChords(segments.map((segment) => segment.symbol));
 
   return segments
     .map((segment, index) => {
-      const startFrame = findSoundingStartFrame(segment, polyphony);
+      const previousLevel = computeHarmonyLevel(
+        polyphony,
+        segments[index - 1]?.startFrame,
+        segment.startFrame,
+      );
+      const startFrame = findSoundingStartFrame(
+        segment,
+        polyphony,
+        previousLevel >= segmentThreshold,
+      );
       const segmentLevel = computeHarmonyLevel(polyphony, startFrame, segment.endFrame);
-      const harmonyLevel = Math.min(overallLevel, SEGMENT_LEVEL_GAIN * segmentLevel);
       return {
         atMs: snapToOnset(startFrame, features.onsets),
         chord: spelledSymbols[index] ?? segment.symbol,
-        confidence: harmonyLevel / (harmonyLevel + model.harmonyThreshold),
+        confidence: Math.min(
+          computeConfidence(overallLevel, model.harmonyThreshold),
+          computeConfidence(segmentLevel, segmentThreshold),
+        ),
       };
     })
     .filter(({ atMs }, index, suggestions) => atMs < (suggestions[index + 1]?.atMs ?? Infinity));

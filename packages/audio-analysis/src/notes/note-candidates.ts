@@ -14,6 +14,8 @@ const MIN_MIDI_NOTE = 28;
 const MAX_MIDI_NOTE = 87;
 const MIN_REFERENCE_MAGNITUDE = 0.1;
 const MIN_PEAK_LEVEL = 0.25;
+/** Below 1, so that two notes a semitone apart are both candidates. */
+const MIN_NEIGHBOR_SHARE = 0.85;
 const CONTEXT_FRAMES = 3;
 
 /** Semitones from a note to its first three harmonics. */
@@ -33,7 +35,8 @@ interface Probe {
 }
 
 function hasPeak(levels: Float32Array, bin: number): boolean {
-  return (levels[bin] ?? 0) >= Math.max(MIN_PEAK_LEVEL, levels[bin - 1] ?? 0, levels[bin + 1] ?? 0);
+  const neighborLevel = Math.max(levels[bin - 1] ?? 0, levels[bin + 1] ?? 0);
+  return (levels[bin] ?? 0) >= Math.max(MIN_PEAK_LEVEL, MIN_NEIGHBOR_SHARE * neighborLevel);
 }
 
 /** Maps levels from the range 0–1 to the range -1 to 2, which speeds up training. */

@@ -1,7 +1,7 @@
 import { computeEventSimilarities } from './event-similarity';
 import { createEventTemplate, type EventMidiNotes } from './event-templates';
 import { type EventMatch, matchEvents } from './match-events';
-import { isConvincingMatch } from './verify-matches';
+import { selectConvincingMatches } from './verify-matches';
 import type { AudioFeatures } from '../features/extract-features';
 import { PITCH_FRAME_MS } from '../features/resolutions';
 import { type Frames, getFrame } from '../signal/frames';
@@ -44,8 +44,8 @@ export function alignEvents(
 ): TabSyncPoint[] {
   if (eventMidiNotes.every((midiNotes) => midiNotes.length === 0)) return [];
   const { onsets, pitchSpectra } = features;
-  const matches = matchEvents(onsets, computeEventSimilarities(features, eventMidiNotes));
-  if (!isConvincingMatch(matches, onsets, eventMidiNotes.length)) return [];
+  const bestPath = matchEvents(onsets, computeEventSimilarities(features, eventMidiNotes));
+  const matches = selectConvincingMatches(bestPath, onsets, eventMidiNotes.length);
 
   return matches.flatMap((match, index): TabSyncPoint[] => {
     const point = { atMs: match.onset.atMs, eventIndex: match.eventIndex };

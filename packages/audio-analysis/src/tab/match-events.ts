@@ -31,8 +31,10 @@ interface EventState {
 }
 
 /** A match gains what its similarity exceeds this by. */
-const CHANCE_SIMILARITY = 0.33;
+export const CHANCE_SIMILARITY = 0.33;
 const STRENGTH_EXPONENT = 0.4;
+/** Below SKIP_COST, so that a wrong note in the tab still gets the onset played in its place. */
+const MAX_WRONG_NOTE_COST = 0.12;
 const MATCH_COST = 0.02;
 /** For each unit of strength of the onsets between two matches, up to PAUSE_COST. */
 const EXTRA_ONSET_COST = 0.1;
@@ -40,12 +42,16 @@ const PAUSE_COST = 0.5;
 const SKIP_COST = 0.15;
 export const MAX_SKIPPED_EVENT_COUNT = 3;
 const REPEAT_COST = 0.2;
+const RESTART_COST = 0.6;
 const JUMP_COST = 1.5;
 const MIN_GAP_MS = 85;
 const SHORT_GAP_COST = 0.5;
 
 function scoreMatch({ strength }: Onset, similarity: number): number {
-  return strength ** STRENGTH_EXPONENT * (similarity - CHANCE_SIMILARITY) - MATCH_COST;
+  return (
+    strength ** STRENGTH_EXPONENT * Math.max(-MAX_WRONG_NOTE_COST, similarity - CHANCE_SIMILARITY) -
+    MATCH_COST
+  );
 }
 
 function computeExtraOnsetCost(path: Path, cumulativeStrength: number): number {
@@ -72,7 +78,7 @@ function findOrigin(eventIndex: number, origins: readonly Origin[], bestOrigin: 
     path = origin.path;
     score = origin.score - cost;
   };
-  considerOrigin(bestOrigin, JUMP_COST);
+  considerOrigin(bestOrigin, eventIndex === 0 ? RESTART_COST : JUMP_COST);
   for (let skipCount = 0; skipCount <= MAX_SKIPPED_EVENT_COUNT; skipCount++) {
     // A negative index wraps around to the end of the tab.
     const index = eventIndex - 1 - skipCount;
@@ -106,7 +112,7 @@ function traceBestPath(states: readonly EventState[]): EventMatch[] {
 
 /**
  * Returns the best-scoring assignment of events to onsets, in time order. A path steps through the
- * events, and may skip a few, pause, repeat from the first event or jump to any other.
+ * events, and may skip a few, pause, return to the first event or jump to any other.
  */
 export function matchEvents(onsets: readonly Onset[], similarities: Frames): EventMatch[] {
   const states = Array.from(similarities[0] ?? [], (): EventState => ({}));
