@@ -27,7 +27,7 @@ export function createDevServices(
     googleKeySet: googleIssuer.keySet,
     rateLimitRules: {},
     corsOrigins: [LOOPBACK_ORIGIN_PATTERN],
-    extraRoutes: [mailer.inboxRoute, googleIssuer.authorizationRoute],
+    extraRoutes: [googleIssuer.authorizationRoute],
   };
   return { services, mailer, googleIssuer };
 }

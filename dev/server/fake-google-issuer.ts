@@ -88,6 +88,10 @@ export function createFakeGoogleIssuer(fallbackKeySet?: JWTVerifyGetKey): FakeGo
       path: FAKE_GOOGLE_AUTHORIZATION_PATH,
       access: 'public',
       async handle(request, response) {
+        // The route signs a token for any e-mail, and --lan opens the server to the network.
+        const { remoteAddress, localAddress } = request.socket;
+        if (remoteAddress !== localAddress) return response.sendStatus(403);
+
         const query = parseInput(authorizationQuerySchema, request.query, 'query');
         // The page needs its inline script, and as a popup its link to the preview that opened it.
         response.removeHeader('Content-Security-Policy');

@@ -7,6 +7,7 @@ import {
 } from '@riffcue/server';
 
 import { createDevServices } from './dev-services';
+import type { FakeMailer } from './fake-mailer';
 import { FAKE_GOOGLE_CLIENT_ID } from '../google-issuer-settings';
 import { createDatabaseIfMissing, getDatabaseUrl } from './local-database';
 
@@ -17,7 +18,9 @@ function printMail({ to, subject, text }: MailMessage): void {
 }
 
 /** Starts the server with development defaults for the variables that environment lacks. */
-export async function startDevServer(environment: Environment): Promise<RunningServer> {
+export async function startDevServer(
+  environment: Environment,
+): Promise<RunningServer & { mailer: FakeMailer }> {
   const port = environment.PORT ?? DEFAULT_PORT;
   const config = parseConfig({
     PORT: port,
@@ -31,10 +34,11 @@ export async function startDevServer(environment: Environment): Promise<RunningS
     GOOGLE_CLIENT_IDS: [FAKE_GOOGLE_CLIENT_ID, environment.GOOGLE_CLIENT_IDS].join(),
   });
   await createDatabaseIfMissing(config.databaseUrl);
-  const { services } = createDevServices(config, printMail);
+  const { services, mailer } = createDevServices(config, printMail);
   const previewOrigins = environment.PREVIEW_ORIGINS?.split(',') ?? [];
-  return createServer(config, {
+  const server = await createServer(config, {
     ...services,
     corsOrigins: [...services.corsOrigins, ...previewOrigins],
   });
+  return { ...server, mailer };
 }

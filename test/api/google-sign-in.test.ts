@@ -1,5 +1,5 @@
 import { decodeJwt, errors, UnsecuredJWT } from 'jose';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { FAKE_GOOGLE_AUTHORIZATION_PATH } from '../../dev/google-issuer-settings';
 import { createFakeGoogleIssuer } from '../../dev/server/fake-google-issuer';
@@ -65,6 +65,14 @@ describe('with a client id', () => {
     expect(fragment.get('state')).toBe('state-1');
     const body = { idToken: fragment.get('id_token')! };
     expect((await server.guest.signInWithGoogle({ body })).user.email).toBe(email);
+  });
+
+  test('the local issuer refuses a client on another computer', async () => {
+    const socket = { remoteAddress: '192.0.2.2', localAddress: '192.0.2.1' };
+    const query = { redirect_uri: server.url, email: createTestEmail() };
+    const response = { sendStatus: vi.fn() };
+    await server.googleIssuer.authorizationRoute.handle({ socket, query }, response);
+    expect(response.sendStatus).toHaveBeenCalledWith(403);
   });
 });
 

@@ -130,6 +130,16 @@ test('suspends a user from the operator process, and restores them', async () =>
   expect((await reporter.api.getPost({ params })).post.id).toBe(params.id);
 });
 
+test('deletes the account of a suspended user', async () => {
+  await insertTestPost(server, reportedUser);
+  await runCommand('suspend-user', reportedUser.handle);
+
+  await runCommand('delete-user', reportedUser.handle);
+  await server.waitForJobs();
+
+  expect(await server.queryRows('SELECT FROM users WHERE id = $1', [reportedUser.id])).toEqual([]);
+});
+
 test('rejects a report of oneself, an unpublished post or an unknown target', async () => {
   const post = await insertTestPost(server, reportedUser, { status: 'uploading' });
   await expect(createReport('user', reporter.id)).rejects.toMatchObject({ status: 422 });

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import { endpoints } from '@riffcue/contracts';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -32,6 +32,8 @@ describe('by user or client address', () => {
     'followUser',
     'explorePosts',
     'searchUsers',
+    'listFollowers',
+    'listFollowing',
     'createReport',
   ] as const)('limits %s until the window ends', async (name) => {
     const user = await createTestUser(server);
@@ -96,4 +98,14 @@ describe('by e-mail address', () => {
       expect(statuses.map((status) => status === 429)).toEqual([false, false, true, false]);
     },
   );
+
+  test('stores neither the email nor its unkeyed hash', async () => {
+    const email = createTestEmail();
+    await server.guest.requestPasswordReset({ body: { email } });
+
+    const tableText = JSON.stringify(await server.queryRows('SELECT key FROM rate_limits'));
+    expect(tableText).toContain('passwordResetByEmail');
+    expect(tableText).not.toContain(email);
+    expect(tableText).not.toContain(createHash('sha256').update(email).digest('base64url'));
+  });
 });

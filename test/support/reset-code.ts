@@ -1,12 +1,10 @@
-import type { MailMessage } from '@riffcue/server';
-
 import { waitUntil } from './wait-until';
+import type { FakeMailer } from '../../dev/server/fake-mailer';
 
 /** Returns the code in the newest message that the fake mailer holds for email. */
-export function waitForResetCode(server: { url: string }, email: string) {
-  return waitUntil(`${email} receives a reset code`, async () => {
-    const response = await fetch(`${server.url}/dev/mail?${new URLSearchParams({ to: email })}`);
-    const messages: MailMessage[] = await response.json();
-    return messages.at(-1)?.text.match(/\d{6}/)?.[0];
-  });
+export function waitForResetCode({ mailer }: { mailer: FakeMailer }, email: string) {
+  return waitUntil(
+    `${email} receives a reset code`,
+    async () => mailer.messages.findLast(({ to }) => to === email)?.text.match(/\d{6}/)?.[0],
+  );
 }

@@ -15,7 +15,11 @@ export async function openContext(
   await migrateDatabase(config.databaseUrl, services.logger);
   const database = createDatabase(config, services.logger);
   const socketServer = await createSocketServer(database, services.logger);
-  const rateLimiter = createRateLimiter(database.write, services.rateLimitRules);
+  const rateLimiter = createRateLimiter(
+    database.write,
+    services.rateLimitRules,
+    config.signingSecret,
+  );
   const mediaUrlSigner = createMediaUrlSigner(config, () => services.clock.now().getTime());
   return {
     context: { ...services, config, database, io: socketServer.io, mediaUrlSigner, rateLimiter },

@@ -57,12 +57,13 @@ async function handleRequest(config: InternalAxiosRequestConfig) {
     return { ...response, data: await callHandler(config) };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    const { code, message, fields } = error;
+    const { code, message, fields, retryAfterSeconds } = error;
     if (code === 'timeout') throw new AxiosError(message, AxiosError.ETIMEDOUT);
     if (code === 'network_error') throw new AxiosError(message, AxiosError.ERR_NETWORK);
     throw new AxiosError(message, undefined, config, undefined, {
       ...response,
       status: HTTP_STATUS_BY_ERROR_CODE[code],
+      headers: { 'retry-after': retryAfterSeconds?.toString() },
       data: { error: { code, message, fields } },
     });
   }

@@ -16,11 +16,19 @@ export class ApiError extends Error {
   readonly code: ApiErrorCode;
   /** User-facing messages by input field. */
   readonly fields: Record<string, string>;
+  /** The Retry-After header of the response. */
+  readonly retryAfterSeconds: number | undefined;
 
-  constructor(code: ApiErrorCode, message: string, fields: Record<string, string> = {}) {
+  constructor(
+    code: ApiErrorCode,
+    message: string,
+    fields: Record<string, string> = {},
+    retryAfterSeconds?: number,
+  ) {
     super(message);
     this.code = code;
     this.fields = fields;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
 

@@ -51,7 +51,8 @@ function convertAxiosError({ response, code, message }: AxiosError): ApiError {
   const body = errorResponseSchema.safeParse(response.data).data;
   // A response without the API's error body comes from a proxy.
   if (!body) return new ApiError('service_unavailable', message);
-  return new ApiError(body.error.code, body.error.message, body.error.fields);
+  const retryAfterSeconds = Number(response.headers['retry-after']) || undefined;
+  return new ApiError(body.error.code, body.error.message, body.error.fields, retryAfterSeconds);
 }
 
 /** The untyped form of callApi, for helpers that are generic over endpoints. */

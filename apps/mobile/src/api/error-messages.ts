@@ -1,5 +1,4 @@
-import { HANDLE_TAKEN_MESSAGE , CHAT_INTERVAL_MS } from '@riffcue/contracts';
-
+import { HANDLE_TAKEN_MESSAGE, CHAT_INTERVAL_MS } from '@riffcue/contracts';
 
 import { ApiError, type ApiErrorCode } from './api-error';
 
@@ -32,9 +31,17 @@ const MESSAGE_BY_ERROR_CODE: Record<ApiErrorCode, string> = {
   chat_too_fast: `Slow down: one message every ${CHAT_INTERVAL_MS / 1000} seconds`,
 };
 
+function formatDelay(minuteCount: number): string {
+  return minuteCount > 60 ? `${Math.ceil(minuteCount / 60)} hours` : `${minuteCount} minutes`;
+}
+
 /** Returns the text that the user sees for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return GENERIC_MESSAGE;
+  const retryAfterMinutes = Math.ceil((error.retryAfterSeconds ?? 0) / 60);
+  if (error.code === 'rate_limited' && retryAfterMinutes > 1) {
+    return `Too many tries. Try again in ${formatDelay(retryAfterMinutes)}.`;
+  }
   const [fieldMessage] = error.code === 'validation_failed' ? Object.values(error.fields) : [];
   return fieldMessage ?? MESSAGE_BY_ERROR_CODE[error.code];
 }

@@ -21,7 +21,10 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   });
   return {
     async sendMail(message) {
-      await transport.sendMail({ ...message, from });
+      await transport.sendMail({ ...message, from }).catch((error: Error) => {
+        // An SMTP refusal quotes the recipient, and the job queue logs and stores the error.
+        throw new Error(error.message.replace(/\S+@\S+/g, '<address>'));
+      });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
@@ -11,7 +11,11 @@ export interface RateLimiter {
   consume(name: RateLimitName, subject: string): Promise<void>;
 }
 
-export function createRateLimiter(pool: Queryable, rules: Partial<RateLimitRules>): RateLimiter {
+export function createRateLimiter(
+  pool: Queryable,
+  rules: Partial<RateLimitRules>,
+  signingSecret: string,
+): RateLimiter {
   const limiterByName = new Map(
     Object.entries(rules).map(([name, rule], index) => [
       name,
@@ -31,8 +35,10 @@ export function createRateLimiter(pool: Queryable, rules: Partial<RateLimitRules
 
   return {
     async consume(name, subject) {
-      // Hashing keeps e-mail addresses, client addresses and user ids out of the table.
-      const key = createHash('sha256').update(subject).digest('base64url');
+      // Keyed, because a plain hash of an e-mail or client address is reversed by enumeration.
+      const key = createHmac('sha256', signingSecret)
+        .update(`rate-limit:${subject}`)
+        .digest('base64url');
       try {
         await limiterByName.get(name)?.consume(key);
       } catch (rejection) {

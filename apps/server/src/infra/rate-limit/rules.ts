@@ -44,6 +44,8 @@ export const RATE_LIMIT_BY_ENDPOINT: Partial<Record<EndpointName, RateLimitName>
   followUser: 'follow',
   explorePosts: 'search',
   searchUsers: 'search',
+  listFollowers: 'search',
+  listFollowing: 'search',
   suggestGearNames: 'search',
   createReport: 'report',
 };

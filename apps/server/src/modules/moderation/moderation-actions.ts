@@ -3,7 +3,12 @@ import type { z } from 'zod';
 
 import { ApiError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
-import { loadUserIdByHandle, suspendAccount, unsuspendAccount } from '../accounts';
+import {
+  loadUserIdByHandle,
+  requestAccountDeletion,
+  suspendAccount,
+  unsuspendAccount,
+} from '../accounts';
 import { removeComment } from '../comments';
 import { endHostSession } from '../live';
 import { removePost } from '../posts';
@@ -60,6 +65,11 @@ async function unsuspendUser(context: ServerContext, handle: string): Promise<st
   return `@${handle} can sign in again.`;
 }
 
+async function deleteUser(context: ServerContext, handle: string): Promise<string> {
+  await requestAccountDeletion(context, await loadUserIdByHandle(context, handle));
+  return `Closed the account of @${handle}. A worker deletes its records and files.`;
+}
+
 export const MODERATION_ACTIONS: ModerationAction[] = [
   {
     name: 'dismiss-report',
@@ -104,5 +114,12 @@ export const MODERATION_ACTIONS: ModerationAction[] = [
     argumentSchema: handleSchema,
     description: 'End a suspension',
     run: unsuspendUser,
+  },
+  {
+    name: 'delete-user',
+    argumentName: 'handle',
+    argumentSchema: handleSchema,
+    description: 'Delete the account of a user who cannot sign in to do it',
+    run: deleteUser,
   },
 ];
