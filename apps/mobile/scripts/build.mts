@@ -15,12 +15,14 @@ const EXPECTED_TEXTS_BY_NATIVE_FILE = {
     'android.permission.CAMERA',
     'android.permission.RECORD_AUDIO',
     'android:scheme="riffcue"',
+    'android:scheme="app.riffcue"',
   ],
   'ios/Riffcue/Info.plist': [
     'NSCameraUsageDescription',
     'NSMicrophoneUsageDescription',
     'BGTaskSchedulerPermittedIdentifiers',
     '<string>riffcue</string>',
+    '<string>app.riffcue</string>',
   ],
 };
 
