@@ -136,7 +136,7 @@ export const ENDPOINT_ROWS: Record<EndpointName, AuthorizationRow<RequestInput>>
   },
   getPost: { expected: allowUnblocked(), prepare: getPostInput },
   updatePost: {
-    expected: [401, 403, 403, 200],
+    expected: allowOwner(200, 403),
     prepare: async ({ server, owner }) => ({
       params: await insertTestPost(server, owner),
       body: {
