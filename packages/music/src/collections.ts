@@ -15,6 +15,7 @@ export function findMinimumBy<Item>(
   return items[costs.indexOf(Math.min(...costs))];
 }
 
-export function countMatches(text: string, globalPattern: RegExp): number {
-  return text.match(globalPattern)?.length ?? 0;
+/** Returns the total length of the matches of globalPattern. */
+export function countCharacters(text: string, globalPattern: RegExp): number {
+  return text.length - text.replace(globalPattern, '').length;
 }

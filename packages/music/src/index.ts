@@ -4,7 +4,7 @@ export {
   joinChordSymbol,
   parseChordSymbol,
 } from './chords/chord-symbol';
-export { detectKey, formatKey, type Key, spellPitchClass } from './chords/key';
+export { detectKey, formatKey, type Key } from './chords/key';
 export { parseChordLine, parseProgression } from './chords/progression';
 export { respellChords, transposeChords } from './chords/transposition';
 export { findMinimumBy } from './collections';

@@ -5,6 +5,8 @@ const REPEAT_PATTERN = /^\(?(?:[x×](\d{1,2})|(\d{1,2})[x×])\)?$/i;
 /** Beat marks, simile marks and "no chord". */
 const FILLER_PATTERN = /^(?:[^A-Za-z\d\u00c0-\u1fff\u3040-\ud7ff]+|\(?N\.?C\.?\)?)$/;
 const SECTION_LABEL_PATTERN = /^\s*(?:\[([^\]]*)\]|([A-Za-z][\w -]*):(?!\|))/;
+/** A single dash may also be part of a suffix, as in `D-7`. */
+const SEPARATING_DASH_PATTERN = /[-–—]{2,}|[-–—](?=[A-H]|[a-g](?!dd))/g;
 /** Commas separate chords, except inside a suffix such as `7(9,13)`. */
 const TOKEN_PATTERN = /(?:[^\s|,;>→]|,(?=[#b]?\d+[,)]))+/g;
 
@@ -39,7 +41,7 @@ function tokenizeLine(line: string): ChordToken[] {
     .replace(SECTION_LABEL_PATTERN, (label) =>
       parseDecoratedChord(label.trim().split(' ')[0] ?? '') ? label : ' '.repeat(label.length),
     )
-    .replace(/[-–—](?=[A-H]|[a-g](?!dd))/g, ' ');
+    .replace(SEPARATING_DASH_PATTERN, (dashes) => ' '.repeat(dashes.length));
   return [...content.matchAll(TOKEN_PATTERN)]
     .filter(([text]) => !FILLER_PATTERN.test(text))
     .map(({ 0: text, index }) => ({ column: index, text, symbol: parseDecoratedChord(text) }));

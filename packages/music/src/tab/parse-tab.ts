@@ -38,11 +38,13 @@ function appendBars(
         barIndex: tab.bars.length,
       }));
     const bar = {
-      ...gridBar,
       startColumn,
       endColumn: gridBar.endColumn + columnOffset,
       firstEventIndex: tab.events.length,
       eventCount: events.length,
+      hasRepeatStart: gridBar.hasRepeatStart,
+      hasRepeatEnd: gridBar.hasRepeatEnd,
+      repeatCount: gridBar.repeatCount,
     };
     tab.events.push(...events);
     tab.bars.push(bar);

@@ -84,12 +84,14 @@ function readStringRow(row: string, stringIndex: number, hasHighFrets: boolean):
     const text = readFretText(row, column, hasHighFrets);
     const fret = Number(text);
     // A slide that starts away from the previous note has no origin, and comes from below.
-    const previousFret = /^--/.test(gap) ? null : notes[notes.length - 1]?.note.fret;
+    const previousFret = gap.startsWith('--') ? null : notes[notes.length - 1]?.note.fret;
     const techniques = readLeadingTechniques(gap, fret >= (previousFret ?? 0));
     const note = { stringIndex, fret, text, techniques };
     gapStart = column + text.length;
-    gapStart += readBend(row.slice(gapStart), fret, note);
-    techniques.push(...readTrailingTechniques(gap, row.slice(gapStart)));
+    if (!row.startsWith('--', gapStart)) {
+      gapStart += readBend(row.slice(gapStart), fret, note);
+      techniques.push(...readTrailingTechniques(gap, row.slice(gapStart)));
+    }
     notePattern.lastIndex = gapStart;
     notes.push({ column, note });
   }

@@ -5,6 +5,8 @@ const MAX_LINES_ABOVE = 3;
 const MAX_LINES_BELOW = 6;
 /** Lyrics may run this many columns past the end of their staff. */
 const MAX_OVERHANG_COLUMNS = 12;
+/** A word that no chord line has; testing for it is cheaper than parsing each word. */
+const PROSE_PATTERN = /(?:^| )[h-mo-wyz]/i;
 const HEADING_PATTERN =
   /^\s*(?:[[{#/]|.*:|(?:intro|verse|pre-?chorus|chorus|bridge|solo|outro|riff|part|capo|tuning)\b)/i;
 
@@ -32,16 +34,21 @@ function isLyrics(line: string, { endColumn }: StaffExtent): boolean {
 }
 
 function isChordRow(line: string): boolean {
-  return !HEADING_PATTERN.test(line) && parseChordLine(line) !== null;
+  return (
+    /[A-G]/.test(line) &&
+    !PROSE_PATTERN.test(line) &&
+    !HEADING_PATTERN.test(line) &&
+    parseChordLine(line) !== null
+  );
 }
 
 /** Returns how many of the last of precedingLines belong to the staff below them. */
 export function countLinesAbove(precedingLines: readonly string[], extent: StaffExtent): number {
   const lines = precedingLines.slice(-MAX_LINES_ABOVE).reverse();
+  const chordRowIndex = lines.findIndex(isChordRow);
   const endIndex = lines.findIndex((line, index) => {
-    const isUnderChords = isChordRow(lines[index + 1] ?? '') && isLyrics(line, extent);
-    const isAboveChords = lines.slice(0, index).some(isChordRow);
-    return isAboveChords || !(isChordRow(line) || isUnderChords || isAligned(line, extent));
+    if (chordRowIndex >= 0 && index >= chordRowIndex) return index > chordRowIndex;
+    return !(isAligned(line, extent) || (index === chordRowIndex - 1 && isLyrics(line, extent)));
   });
   return endIndex < 0 ? lines.length : endIndex;
 }

@@ -5,7 +5,7 @@ import type { TabBar, TabNote } from './tab-types';
 export type GridBar = Omit<TabBar, 'firstEventIndex' | 'eventCount'>;
 
 function readColumn(rows: readonly string[], column: number): string {
-  return rows.map((row) => row.charAt(column)).join('');
+  return rows.reduce((characters, row) => characters + row.charAt(column), '');
 }
 
 /** Returns one character for each column: `|` for a bar line, a space for a gap, or else `-`. */

@@ -1,4 +1,4 @@
-import { countMatches, findMinimumBy } from '../collections';
+import { countCharacters, findMinimumBy } from '../collections';
 import type { StaffRow } from './staff-row';
 
 /** The hyphens that one em dash and one en dash stand for. */
@@ -19,7 +19,7 @@ export interface StaffGrid {
 }
 
 function expandDashes(row: string, { em, en }: DashWidths): string {
-  return row.replace(/—/g, '-'.repeat(em)).replace(/–/g, '-'.repeat(en));
+  return row.replace(/—+|–+/g, (run) => '-'.repeat(run.length * (run.startsWith('—') ? em : en)));
 }
 
 /** Undoes smart punctuation, with the dash widths that give the most rows the same length. */
@@ -36,8 +36,8 @@ function restoreHyphens(rows: string[]): string[] {
     : [TYPED_DASHES, ...collapsedWidths];
   const counts = rows.map((row) => ({
     length: row.length,
-    emCount: countMatches(row, /—/g),
-    enCount: countMatches(row, /–/g),
+    emCount: countCharacters(row, /—+/g),
+    enCount: countCharacters(row, /–+/g),
   }));
   const countDistinctLengths = ({ em, en }: DashWidths): number =>
     new Set(counts.map((row) => row.length + row.emCount * (em - 1) + row.enCount * (en - 1))).size;

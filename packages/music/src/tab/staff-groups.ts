@@ -1,4 +1,4 @@
-import { countMatches } from '../collections';
+import { countCharacters } from '../collections';
 import { isNoteLabel, parseStaffRow, type StaffRow } from './staff-row';
 import type { TabStaff } from './tab-types';
 import { isTrebleFirst, MAX_STRING_COUNT, MIN_STRING_COUNT } from '../instruments/string-notes';
@@ -68,8 +68,8 @@ function splitStackedStaves(rows: StaffRow[]): StaffRow[][] {
 function classifyRows(rows: readonly StaffRow[]): StaffGroup['kind'] | null {
   if (rows.filter((row) => row.hasWords).length * 2 >= rows.length) return null;
   const content = rows.map((row) => row.body).join('\n');
-  const digitCount = countMatches(content, /\d/g);
-  const hitCount = countMatches(content, /[xo]/gi);
+  const digitCount = countCharacters(content, /\d+/g);
+  const hitCount = countCharacters(content, /[xo]+/gi);
   const hasStringCount = rows.length >= MIN_STRING_COUNT && rows.length <= MAX_STRING_COUNT;
   const hasDrumLabel = rows.some(({ label }) => !/^(?:[A-Ha-h][#b]?)?\d?$/.test(label));
   const isDrums =

@@ -1,10 +1,13 @@
-import { countMatches } from '../collections';
+import { parseChordLine } from '../chords/progression';
+import { countCharacters } from '../collections';
 import { normalizeAccidentals } from '../pitch';
 
 /** A note name with an optional octave, a drum abbreviation, or a string number before a bar. */
 const LABEL_PATTERN =
   /^(?:[A-Ga-g][#b]?\d?(?= *[|:[])|[A-Za-z]{1,2}\d(?= *[|:])|[A-Za-z][A-Za-z -]{0,6}[A-Za-z](?= *\|)|\d(?= *\|)|[A-Ga-g][#b]?(?=[ \d–—-])|[A-Za-z]{1,3}(?=[ |:–—-]))/;
-const DASH_PATTERN = /[–—-]/g;
+/** Spaces, quote marks and a string number in front of a string's name, as in `1 e|`. */
+const INDENT_PATTERN = /^[\s>]*(?:\d[.)]? *(?=[A-Ga-g][#b]? *\|))?/;
+const DASH_PATTERN = /[–—-]+/g;
 /** A chord written as its frets, such as `x-3-2-0-1-0`. */
 const CHORD_FRETS_PATTERN = /^ *(?:[x\d]{1,2}-){3,6}[x\d]{1,2}$/i;
 const WORD_PATTERN = /[a-z]{3,}/gi;
@@ -48,8 +51,8 @@ function maskWords(body: string): string {
 function isStaffBody(body: string, hasLabel: boolean): boolean {
   const content = body.trim();
   if (CHORD_FRETS_PATTERN.test(body.replace(/^:/, ''))) return false;
-  if (countMatches(content, / /g) > content.length * 0.3) return false;
-  const dashCount = countMatches(content, DASH_PATTERN);
+  if (countCharacters(content, / +/g) > content.length * 0.3) return false;
+  const dashCount = countCharacters(content, DASH_PATTERN);
   const isDenseRow = content.startsWith('|') && (hasLabel || /^\|[\dxhp|/\\-]+\|$/.test(content));
   return (
     (dashCount >= 2 && dashCount >= content.length * 0.15) || (isDenseRow && content.length > 3)
@@ -66,7 +69,8 @@ function findLabel(text: string): string {
 
 /** Returns line as a candidate row of a staff, or null when it is ordinary text. */
 export function parseStaffRow(line: string, lineIndex: number): StaffRow | null {
-  const text = normalizeAccidentals(line.trimStart())
+  const indent = INDENT_PATTERN.exec(line)?.[0].length ?? 0;
+  const text = normalizeAccidentals(line.slice(indent))
     .replace(/[‐‑‒−―─]/g, '-')
     .replace(/[│¦｜]/g, '|')
     .replace(/…/g, '...');
@@ -74,11 +78,13 @@ export function parseStaffRow(line: string, lineIndex: number): StaffRow | null 
   const { body, comment } = splitComment(text.slice(label.length));
   const isPalmMuteOrEnding = /^(?:P\.?M|\d\.)/i.test(text);
   if (isPalmMuteOrEnding || !isStaffBody(body, label !== '')) return null;
+  // Chord names may be joined by dashes too, as in `Am---G---C`.
+  if (/-[A-G]/.test(body) && parseChordLine(text)) return null;
   const maskedBody = maskWords(body);
   return {
     lineIndex,
     label,
-    indent: line.length - line.trimStart().length,
+    indent,
     body: maskedBody.replace(/^( *)(?::(?!\|)|\[(?!\d+\]))/, '$1|'),
     comment,
     hasWords: maskedBody !== body,

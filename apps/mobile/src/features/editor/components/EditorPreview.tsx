@@ -1,15 +1,25 @@
 import type { Instrument } from '@riffcue/contracts';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import SkipBack from 'lucide-react-native/icons/skip-back';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Chip, ChipGroup, type ChipOption, Icon, PressableScale, Text } from '@/components/ui';
+import {
+  Chip,
+  ChipGroup,
+  type ChipOption,
+  Icon,
+  IconButton,
+  PressableScale,
+  Text,
+} from '@/components/ui';
 import { ChordOverlay, PlaybackTime, usePlaybackState, VideoSurface } from '@/features/playback';
 import { formatClockTime } from '@/lib/format';
 
 import type { Editor } from '../hooks/useEditor';
+import { useIsCompact } from '../hooks/useIsCompact';
 import type { EditorTrack } from '../store/editor-store';
 
 const HALF_SPEED = 0.5;
@@ -31,6 +41,17 @@ interface EditorPreviewProps extends PreviewOptions {
   children: ReactNode;
 }
 
+export function PreviewButton(props: ComponentProps<typeof IconButton>): ReactElement {
+  return (
+    <IconButton
+      iconSize={15}
+      hitSlop={{ top: 7, bottom: 7, left: 3, right: 3 }}
+      className="h-[30px] w-[38px] shrink rounded-full border-white/15 bg-background/80"
+      {...props}
+    />
+  );
+}
+
 /** The video as viewers will see it, with the transport controls and the track switch. */
 export function EditorPreview({
   editor: { store, actions, playback, tab },
@@ -41,6 +62,7 @@ export function EditorPreview({
 }: EditorPreviewProps): ReactElement {
   const marks = useStore(store, (state) => state.marks);
   const track = useStore(store, (state) => state.track);
+  const overlayScale = useIsCompact() ? 0.8 : 1;
   const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
   const isHalfSpeed = usePlaybackState(playback, (state) => state.playbackRate === HALF_SPEED);
 
@@ -48,7 +70,7 @@ export function EditorPreview({
     <VideoSurface
       playback={playback}
       media={media}
-      className="mx-4 min-h-[124px] flex-1 rounded-tile"
+      className="mx-4 min-h-[124px] flex-1 rounded-tile border border-border"
     >
       <Pressable
         accessible={false}
@@ -56,7 +78,11 @@ export function EditorPreview({
         className="absolute inset-0"
         onPress={playback.togglePlay}
       />
-      <View pointerEvents="none" className="absolute left-2 top-2">
+      <View
+        pointerEvents="none"
+        className="absolute left-2 top-2"
+        style={{ transformOrigin: 'top left', transform: [{ scale: overlayScale }] }}
+      >
         <ChordOverlay
           playback={playback}
           chordMarks={marks}
@@ -78,8 +104,16 @@ export function EditorPreview({
       )}
       <View
         pointerEvents="box-none"
-        className="absolute inset-x-2 bottom-2 flex-row items-center gap-2"
+        className="absolute inset-x-2 bottom-2 flex-row items-center gap-1"
       >
+        <PreviewButton
+          icon={SkipBack}
+          label="Go to start"
+          onPress={() => {
+            playback.seekTo(0);
+            actions.resetToPlayhead();
+          }}
+        />
         <PressableScale
           aria-label={isPlaying ? 'Pause' : 'Play'}
           hitSlop={7}

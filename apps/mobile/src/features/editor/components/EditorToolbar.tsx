@@ -3,12 +3,13 @@ import Magnet from 'lucide-react-native/icons/magnet';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip, confirmAction, InlineError, ProgressBar, Text } from '@/components/ui';
 import type { EditorAnalysis } from '@/features/analysis';
+import { cn } from '@/lib/class-names';
 
 import { useAnalysisRequest } from '../hooks/useAnalysisRequest';
 import type { Editor } from '../hooks/useEditor';
@@ -18,6 +19,22 @@ const TRACK_TEXTS = {
   chords: { analyzeLabel: 'Suggest chords', clearTitle: 'Clear all chords?' },
   tab: { analyzeLabel: 'Sync tab', clearTitle: 'Clear all sync points?' },
 };
+
+const MIN_WIDTH_FOR_ICONS = 370;
+
+/** Drops its icon where three chips with icons would not fit. */
+function ToolbarChip({ icon, className, ...props }: ComponentProps<typeof Chip>): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  return (
+    <Chip
+      variant="outline"
+      icon={hasIcon ? icon : undefined}
+      className={cn('px-3', className)}
+      {...props}
+    />
+  );
+}
 
 /** Deletes the selected item or, after a confirmation, the whole track. */
 function DeleteChip({ editor: { store, actions } }: { editor: Editor }): ReactElement {
@@ -34,11 +51,9 @@ function DeleteChip({ editor: { store, actions } }: { editor: Editor }): ReactEl
   }
 
   return (
-    <Chip
+    <ToolbarChip
       label={selectedAtMs === null ? 'Clear' : 'Delete'}
       icon={Trash}
-      variant="outline"
-      className="px-3"
       disabled={isEmpty}
       onPress={
         selectedAtMs === null
@@ -57,18 +72,17 @@ function SuggestionChips({ editor: { store, actions } }: { editor: Editor }): Re
     selectedMark ? mark === selectedMark : mark.isSuggested === true;
   return (
     <>
-      <Chip
+      <ToolbarChip
         label={`Accept${suffix}`}
         icon={Check}
         variant="accent"
-        className="shrink px-3"
+        className="shrink"
         onPress={() => actions.acceptSuggestions(isTarget)}
       />
-      <Chip
+      <ToolbarChip
         label={`Dismiss${suffix}`}
         icon={X}
-        variant="outline"
-        className="mr-auto shrink px-3"
+        className="mr-auto shrink"
         onPress={() => actions.deleteItems(isTarget)}
       />
     </>
@@ -103,7 +117,7 @@ export function EditorToolbar({ editor, analysis }: EditorToolbarProps): ReactEl
           </Text>
           <ProgressBar label={label} progress={fraction} />
         </View>
-        <Chip label="Cancel" variant="outline" onPress={() => analysis.cancel()} />
+        <ToolbarChip label="Cancel" onPress={() => analysis.cancel()} />
       </View>
     );
   }
@@ -113,20 +127,18 @@ export function EditorToolbar({ editor, analysis }: EditorToolbarProps): ReactEl
       <View className="flex-row items-center justify-end gap-1.5">
         {isReviewing && <SuggestionChips editor={editor} />}
         {!isReviewing && analysis && (
-          <Chip
+          <ToolbarChip
             label={TRACK_TEXTS[track].analyzeLabel}
             icon={Sparkles}
             variant="accent"
-            className="mr-auto shrink px-3"
+            className="mr-auto shrink"
             onPress={() => analyzeTrack(analysis, track)}
           />
         )}
         {analysis?.onsetTimesMs && (
-          <Chip
+          <ToolbarChip
             label="Snap"
             icon={Magnet}
-            variant="outline"
-            className="px-3"
             isSelected={isSnapEnabled}
             onPress={actions.toggleSnap}
           />

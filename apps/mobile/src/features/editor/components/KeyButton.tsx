@@ -3,6 +3,8 @@ import type { ComponentProps, ReactElement } from 'react';
 import { PressableScale, Text } from '@/components/ui';
 import { cn } from '@/lib/class-names';
 
+import { useIsCompact } from '../hooks/useIsCompact';
+
 interface KeyButtonProps extends Omit<ComponentProps<typeof PressableScale>, 'children'> {
   label: string;
   /** Greys the label of a key that enters no chord. */
@@ -15,11 +17,14 @@ export function KeyButton({
   className,
   ...props
 }: KeyButtonProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <PressableScale
       haptic="selection"
+      hitSlop={3}
       className={cn(
-        'h-11 items-center justify-center rounded-control border bg-card',
+        'items-center justify-center rounded-control border bg-card',
+        isCompact ? 'h-9' : 'h-11',
         props.isSelected ? 'border-primary' : 'border-border',
         className,
       )}
@@ -30,7 +35,7 @@ export function KeyButton({
         numberOfLines={1}
         adjustsFontSizeToFit
         className={cn(
-          'text-[14px]',
+          isCompact ? 'text-[12px]' : 'text-[14px]',
           isSecondary && 'text-muted-foreground',
           props.isSelected && 'text-primary',
         )}

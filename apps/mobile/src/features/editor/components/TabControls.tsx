@@ -87,7 +87,7 @@ export function TabControls({
         tab={tab}
         activeEventIndex={activeEventIndex}
         onEventPress={actions.chooseEvent}
-        className="h-[148px]"
+        className="h-[150px]"
       />
       <View className="flex-row items-center gap-3">
         <Text variant="micro" className="flex-1 text-muted-foreground">

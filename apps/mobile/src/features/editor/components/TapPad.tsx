@@ -5,6 +5,8 @@ import { type Playback, usePlaybackState } from '@/features/playback';
 import { cn } from '@/lib/class-names';
 import { playHaptic } from '@/lib/haptics';
 
+import { useIsCompact } from '../hooks/useIsCompact';
+
 const END_MARGIN_MS = 250;
 
 interface TapPadProps {
@@ -25,6 +27,7 @@ export function TapPad({
   onTap,
 }: TapPadProps): ReactElement {
   const hasEnded = usePlaybackState(playback, (state) => state.hasEnded);
+  const isCompact = useIsCompact();
   const isTapHandled = useRef(false);
 
   function handleTap(): void {
@@ -42,7 +45,8 @@ export function TapPad({
       pressedScale={0.98}
       className={cn(
         'shrink grow items-center justify-center rounded-card border border-primary bg-primary/10 px-3',
-        isLarge ? 'min-h-[112px] gap-1' : 'min-h-16 basis-0',
+        isLarge ? 'min-h-[84px] gap-1' : 'min-h-14 basis-0',
+        isLarge && !isCompact && 'min-h-[176px]',
       )}
       onPressIn={() => {
         isTapHandled.current = true;

@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { IconButton } from '@/components/ui';
+import { IconButton, Text } from '@/components/ui';
 import { useQuantizedPosition } from '@/features/playback';
 import { sizes } from '@/lib/theme';
 import { useLayoutSize } from '@/lib/useLayoutSize';
@@ -16,6 +16,7 @@ import { LANE_HEIGHT, TimelineLane } from './TimelineLane';
 import type { Editor } from '../hooks/useEditor';
 import { useIsCompact } from '../hooks/useIsCompact';
 import { useTimelineGestures } from '../hooks/useTimelineGestures';
+import { selectTrackItems } from '../store/editor-store';
 
 const PADDING = 6;
 const RULER_HEIGHT = 19;
@@ -24,6 +25,7 @@ const WINDOW_STEP = 120;
 const NUDGE_MS = 50;
 const PLAYHEAD_STEP_MS = 500;
 
+const EMPTY_TRACK_HINTS = { chords: 'Pick a chord below', tab: 'Play and tap below' };
 const STEP_BUTTONS = {
   back: { sign: -1, icon: ChevronLeft, nudgeLabel: 'Nudge earlier', stepLabel: 'Step back' },
   forward: { sign: 1, icon: ChevronRight, nudgeLabel: 'Nudge later', stepLabel: 'Step forward' },
@@ -75,6 +77,9 @@ export function Timeline({ editor, pixelsPerMs, onZoom, ...media }: TimelineProp
   const { positionMs, durationMs } = editor.playback;
   const [{ width }, onLayout] = useLayoutSize();
   const backgroundHeight = useIsCompact() ? 24 : 44;
+  const emptyTrack = useStore(editor.store, (state) =>
+    selectTrackItems(state).length === 0 ? state.track : null,
+  );
   const playheadX = width / 2;
   const laneBottom = LANE_HEIGHT + 2 * PADDING;
   const { gesture, drag, pressItem } = useTimelineGestures(
@@ -120,6 +125,17 @@ export function Timeline({ editor, pixelsPerMs, onZoom, ...media }: TimelineProp
           </Animated.View>
         </View>
       </GestureDetector>
+      {emptyTrack && (
+        <View
+          pointerEvents="none"
+          className="absolute left-1/2 right-0 justify-center pl-3"
+          style={{ height: laneBottom }}
+        >
+          <Text variant="caption" numberOfLines={1}>
+            {EMPTY_TRACK_HINTS[emptyTrack]}
+          </Text>
+        </View>
+      )}
       <View
         pointerEvents="none"
         className="absolute -bottom-1 -top-1 left-1/2 -ml-px w-0.5 rounded-full bg-foreground"

@@ -12,7 +12,7 @@ import { clamp } from '@/lib/clamp';
 import { cn } from '@/lib/class-names';
 
 import { ChordControls } from './ChordControls';
-import { EditorPreview, type PreviewOptions } from './EditorPreview';
+import { EditorPreview, PreviewButton, type PreviewOptions } from './EditorPreview';
 import { EditorToolbar } from './EditorToolbar';
 import { TabControls } from './TabControls';
 import { Timeline } from './Timeline';
@@ -24,11 +24,6 @@ import { type EditorTimeline, selectTimeline } from '../store/editor-store';
 const MIN_PIXELS_PER_MS = 0.01;
 const DEFAULT_PIXELS_PER_MS = 0.04;
 const MAX_PIXELS_PER_MS = 0.32;
-const ZOOM_BUTTON_PROPS = {
-  iconSize: 15,
-  hitSlop: { top: 7, bottom: 7, left: 4, right: 4 },
-  className: 'h-[30px] w-9 rounded-full border-white/15 bg-background/80',
-};
 
 interface TimelineEditorProps extends EditorOptions, PreviewOptions, TimelineMedia {
   /** Enables Suggest chords, Sync tab and Snap. */
@@ -86,15 +81,13 @@ export function TimelineEditor({
       {stepIndicator}
       <View className={cn('flex-1', isCompact ? 'pb-2' : 'pb-4')}>
         <EditorPreview editor={editor} instrument={instrument} tuning={tuning} media={media}>
-          <IconButton
-            {...ZOOM_BUTTON_PROPS}
+          <PreviewButton
             icon={ZoomOut}
             label="Zoom out"
             disabled={pixelsPerMs <= MIN_PIXELS_PER_MS}
             onPress={() => zoomBy(0.5)}
           />
-          <IconButton
-            {...ZOOM_BUTTON_PROPS}
+          <PreviewButton
             icon={ZoomIn}
             label="Zoom in"
             disabled={pixelsPerMs >= MAX_PIXELS_PER_MS}
@@ -111,7 +104,7 @@ export function TimelineEditor({
           />
         </View>
         <ScrollView alwaysBounceVertical={false} style={{ flexGrow: 0 }}>
-          <View className={cn('px-4', isCompact ? 'gap-1 py-2' : 'gap-2.5 py-3')}>
+          <View className={cn('px-4', isCompact ? 'gap-1.5 py-2' : 'gap-2.5 py-3')}>
             <EditorToolbar editor={editor} analysis={analysis} />
             {track === 'chords' ? (
               <ChordControls editor={editor} />

@@ -144,6 +144,7 @@ export function createEditorActions({
     acceptSuggestions: (isAccepted) =>
       setState({
         marks: getState().marks.map((mark) => (isAccepted(mark) ? toChordMark(mark) : mark)),
+        selectedAtMs: null,
       }),
     setTapUnit(tapUnit) {
       setState({ tapUnit });

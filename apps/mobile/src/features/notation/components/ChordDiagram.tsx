@@ -39,7 +39,7 @@ function createDrawing({
   if (instrument === 'piano') {
     return {
       description: 'on piano',
-      content: <PianoKeys pressedKeys={findPianoKeys(symbol)} color={color} />,
+      content: <PianoKeys pressedKeys={findPianoKeys(symbol)} isActive={isActive} />,
     };
   }
   if (!tuning) return null;

@@ -8,8 +8,7 @@ import { StaffLabels } from './StaffLabels';
 import { StaffPressable } from './StaffPressable';
 import type { StaffLineRow } from '../layout/score-layout';
 import { findNearestEventIndex } from '../layout/staff-segments';
-import { MONOSPACE_ADVANCE_EM } from '../layout/staff-shapes';
-import { wrapTextLines } from '../layout/text-wrap';
+import { MONOSPACE_ADVANCE_EM, wrapTextLines } from '../layout/text-wrap';
 
 /** The size of the `mono` text variant. */
 const TEXT_FONT_SIZE = 13;

@@ -26,15 +26,12 @@ export interface StaffDrawingProps {
 }
 
 function renderGlyphs({ text, xs, ys }: GlyphRun, fontSize: number, color: string): ReactElement {
-  // The stroke emboldens the font's only loaded weight.
   return (
     <SvgText
       x={xs.join(' ')}
       y={ys.join(' ')}
       fill={color}
-      stroke={color}
-      strokeWidth={0.5}
-      fontFamily={fonts.mono}
+      fontFamily={fonts.semibold}
       fontSize={fontSize}
     >
       {text}

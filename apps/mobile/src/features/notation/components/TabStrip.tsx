@@ -21,6 +21,8 @@ import { createStripLayout, findFloorIndex } from '../layout/strip-layout';
 
 /** The cursor's position as a share of the viewport; the rest shows what comes next. */
 const CURSOR_POSITION = 0.3;
+/** Tiles kept behind the viewport, so that a short loop returns to a drawn tile. */
+const RETAINED_TILE_COUNT = 1;
 const OVERSCAN_WIDTH = 80;
 
 interface TabStripProps extends TabPlaybackProps {
@@ -96,7 +98,7 @@ export const TabStrip = memo(function TabStrip({
           {tiles.map((tile, index) => {
             const left = tileXs[index] ?? 0;
             return (
-              index >= firstTileIndex &&
+              index >= firstTileIndex - RETAINED_TILE_COUNT &&
               left < windowEndX && (
                 <View key={tile.startColumn} style={{ position: 'absolute', left }}>
                   <StaffDrawing

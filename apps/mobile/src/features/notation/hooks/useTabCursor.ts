@@ -14,8 +14,8 @@ export interface TabPlaybackProps {
 
 interface TabCursor {
   cues: TabCue[];
-  /** -1 while no event sounds. It changes once for each note, not for each frame. */
-  activeEventIndex: DerivedValue<number>;
+  /** -1 while no event sounds; it changes once for each note. Undefined without sync points. */
+  activeEventIndex: DerivedValue<number> | undefined;
   /** Undefined when there is nothing to seek to. */
   seekToEvent: ((eventIndex: number) => void) | undefined;
 }
@@ -32,7 +32,7 @@ export function useTabCursor(
   });
   return {
     cues,
-    activeEventIndex,
+    activeEventIndex: cues.length > 0 ? activeEventIndex : undefined,
     seekToEvent: onSeek && cues.length > 0 ? seekToEvent : undefined,
   };
 }

@@ -63,7 +63,7 @@ it('createStaffShapes labels legato, taps and bends, and brackets harmonics', ()
   const [{ segment, metrics }] = createScoreRows(parseBars(['-5h7p5-t12-7b9-7b8r7-<12>-x-']), 400);
   const { techniques, glyphs } = createStaffShapes(segment, metrics);
   expect(techniques.labels.map(({ text }) => text)).toEqual(['H', 'P', 'T', 'full', '½']);
-  expect(glyphs.text).toBe('5751277‹12›x');
+  expect(glyphs.text).toBe('5751277‹12›×');
   expect(glyphs.xs).toHaveLength(glyphs.text.length);
 });
 

@@ -6,10 +6,17 @@ import type { StaffSegment } from './staff-segments';
 import { createCirclePath, createLinePath, createRectanglePath } from './svg-paths';
 import { createTechniqueShapes, type NoteBox, type TechniqueShapes } from './technique-shapes';
 
-/** The advance of every glyph of the monospaced font. */
-export const MONOSPACE_ADVANCE_EM = 0.6;
-/** The digits of one fret are set closer than the font's advance. */
-const GLYPH_STEP_EM = 0.53;
+/** The advances of the semibold font, in em: its usual digit, and the narrower glyphs of notes. */
+const DIGIT_ADVANCE_EM = 0.64;
+const ADVANCE_EM_BY_GLYPH: Record<string, number> = {
+  1: 0.43,
+  7: 0.58,
+  f: 0.39,
+  '(': 0.37,
+  ')': 0.37,
+  '‹': 0.42,
+  '›': 0.42,
+};
 
 /** Characters with one position each, so that a single SVG text element draws them all. */
 export interface GlyphRun {
@@ -30,20 +37,24 @@ export interface StaffShapes {
 }
 
 function formatNote({ text, techniques }: TabNote): string {
+  if (text === 'x') return '×';
   if (techniques.includes('harmonic')) return `‹${text}›`;
   return techniques.includes('ghost') ? `(${text})` : text;
 }
 
 function addNotes(shapes: StaffShapes, segment: StaffSegment, metrics: StaffMetrics): void {
   const { fontSize, top } = metrics;
-  const glyphStep = GLYPH_STEP_EM * fontSize;
   const lastBoxes: (NoteBox | undefined)[] = [];
 
   for (const { x, notes } of segment.events) {
     for (const note of notes) {
       const text = formatNote(note);
       const y = getRowY(metrics, note.stringIndex);
-      const halfWidth = Math.ceil((text.length * glyphStep) / 2) + 2;
+      const advances = [...text].map(
+        (glyph) => fontSize * (ADVANCE_EM_BY_GLYPH[glyph] ?? DIGIT_ADVANCE_EM),
+      );
+      const textWidth = advances.reduce((sum, advance) => sum + advance, 0);
+      const halfWidth = Math.ceil(textWidth / 2) + 2;
       const box = { left: x - halfWidth, right: x + halfWidth, y };
       const previousBox = lastBoxes[note.stringIndex];
       lastBoxes[note.stringIndex] = box;
@@ -51,10 +62,11 @@ function addNotes(shapes: StaffShapes, segment: StaffSegment, metrics: StaffMetr
       shapes.stringPath += createLinePath(previousBox?.right ?? 0, y, box.left, y);
       shapes.discPath += createCirclePath(x, y, Math.min(NOTE_WIDTH / 2, 0.7 * fontSize));
       shapes.glyphs.text += text;
-      for (let index = 0; index < text.length; index += 1) {
-        const centerX = x + (index - (text.length - 1) / 2) * glyphStep;
-        shapes.glyphs.xs.push(centerX - (MONOSPACE_ADVANCE_EM * fontSize) / 2);
-        shapes.glyphs.ys.push(y + fontSize * (/[xo]/.test(text) ? 0.27 : 0.36));
+      let glyphX = x - textWidth / 2;
+      for (const advance of advances) {
+        shapes.glyphs.xs.push(glyphX);
+        glyphX += advance;
+        shapes.glyphs.ys.push(y + fontSize * (/[×o]/.test(text) ? 0.29 : 0.36));
       }
       const { path, labels } = createTechniqueShapes(note, box, previousBox, top);
       shapes.techniques.path += path;

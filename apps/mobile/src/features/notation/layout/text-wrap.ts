@@ -1,6 +1,9 @@
 import { parseChordLine } from '@riffcue/music';
 
-export interface TextLine {
+/** The advance of every glyph of the monospaced font. */
+export const MONOSPACE_ADVANCE_EM = 0.6;
+
+interface TextLine {
   text: string;
   isChordLine: boolean;
 }
