@@ -94,6 +94,11 @@ export class VideoSender {
     }
   }
 
+  /** The last probe was lost in the outage, so the next is due at once. */
+  handleOutageEnd(nowMs: number): void {
+    if (this.state.name === 'paused' && this.state.probe) this.state.nextProbeTimeMs = nowMs;
+  }
+
   runTimers(nowMs: number): void {
     const { state } = this;
     if (state.name === 'forwarding' && state.detector.isCongested(nowMs)) {

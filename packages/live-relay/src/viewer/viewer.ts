@@ -5,10 +5,13 @@ import type { RoomTrack } from '../room/room-track';
 import { parsePacket } from '../rtp/parse-packet';
 import type { Offer } from '../sdp/parse-offer';
 
+const MIN_OUTAGE_MS = 1500;
+
 /** The sending side of a WHEP connection. Media that a viewer sends is ignored. */
 export class Viewer {
   readonly audio: AudioSender;
   readonly video: VideoSender;
+  private lastPacketTimeMs = Infinity;
 
   constructor(
     offer: Offer,
@@ -20,6 +23,8 @@ export class Viewer {
   }
 
   handlePacket(packet: Buffer, nowMs: number): void {
+    if (nowMs - this.lastPacketTimeMs > MIN_OUTAGE_MS) this.video.handleOutageEnd(nowMs);
+    this.lastPacketTimeMs = nowMs;
     for (const message of parsePacket(packet)) {
       if (message.type === 'nack') {
         const sender = message.ssrc === OUTPUT_SSRC.audio ? this.audio : this.video;

@@ -10,7 +10,7 @@ export async function confirmViewerRemoval(
   const isConfirmed = await confirmAction({
     title: `Remove @${handle}?`,
     message: 'Their messages disappear, and they can’t come back to this jam.',
-    confirmLabel: 'Remove',
+    confirmLabel: 'Remove viewer',
   });
   if (!isConfirmed) return;
   try {

@@ -6,8 +6,9 @@ import { Avatar, PressableScale, Text } from '@/components/ui';
 import { cn } from '@/lib/class-names';
 import { useLatestCallback } from '@/lib/useLatestCallback';
 
-const ROW_HEIGHT_PX = 46;
-const MAX_SCREEN_SHARE = 0.28;
+const MAX_SCREEN_SHARE = 0.3;
+const FADE_HEIGHT_PX = 46;
+const FADED_OPACITY = 0.6;
 const SCROLLED_OFFSET_PX = 12;
 
 type ChatUser = LiveChatMessage['user'];
@@ -16,6 +17,7 @@ interface ChatRowProps {
   message: LiveChatMessage;
   isFromHost: boolean;
   opacity: number;
+  onHeightChange(messageId: string, heightPx: number): void;
   onSelectUser(user: ChatUser): void;
 }
 
@@ -23,12 +25,17 @@ const ChatRow = memo(function ChatRow({
   message,
   isFromHost,
   opacity,
+  onHeightChange,
   onSelectUser,
 }: ChatRowProps) {
   const { user, text } = message;
   const name = isFromHost ? `${user.handle} · Host` : user.handle;
   return (
-    <View style={{ opacity }}>
+    <View
+      style={{ opacity }}
+      pointerEvents={opacity === 0 ? 'none' : 'auto'}
+      onLayout={(event) => onHeightChange(message.id, event.nativeEvent.layout.height)}
+    >
       <PressableScale
         aria-label={`${name}: ${text}`}
         pressedScale={0.98}
@@ -63,11 +70,26 @@ interface ChatListProps {
   onSelectUser(user: ChatUser): void;
 }
 
-/** Shows the latest messages. The topmost fades until the user scrolls back. */
+/** Until the user scrolls back, shows the latest messages that fit whole, and fades the topmost. */
 export function ChatList({ messages, hostId, onSelectUser }: ChatListProps): ReactElement {
-  const rowCount = Math.floor((useWindowDimensions().height * MAX_SCREEN_SHARE) / ROW_HEIGHT_PX);
+  const maxHeight = useWindowDimensions().height * MAX_SCREEN_SHARE;
+  const [heightById, setHeightById] = useState<Record<string, number | undefined>>({});
   const [isScrolled, setIsScrolled] = useState(false);
   const selectUser = useLatestCallback(onSelectUser);
+  const recordHeight = useLatestCallback((messageId: string, heightPx: number) =>
+    setHeightById((heights) => ({
+      ...Object.fromEntries(messages.map(({ id }) => [id, heights[id]])),
+      [messageId]: heightPx,
+    })),
+  );
+
+  function getRowOpacity(index: number): number {
+    const topPx = messages
+      .slice(0, index + 1)
+      .reduce((sum, { id }) => sum + (heightById[id] ?? 0), 0);
+    if (isScrolled || index === 0 || topPx <= maxHeight - FADE_HEIGHT_PX) return 1;
+    return topPx <= maxHeight ? FADED_OPACITY : 0;
+  }
 
   return (
     <View role="log" aria-label="Chat" className="mr-14">
@@ -76,13 +98,14 @@ export function ChatList({ messages, hostId, onSelectUser }: ChatListProps): Rea
         data={messages}
         keyExtractor={({ id }) => id}
         showsVerticalScrollIndicator={false}
-        style={{ flexGrow: 0, maxHeight: rowCount * ROW_HEIGHT_PX }}
+        style={{ flexGrow: 0, maxHeight }}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > SCROLLED_OFFSET_PX)}
         renderItem={({ item, index }) => (
           <ChatRow
             message={item}
             isFromHost={item.userId === hostId}
-            opacity={isScrolled || index < rowCount - 1 ? 1 : 0.55}
+            opacity={getRowOpacity(index)}
+            onHeightChange={recordHeight}
             onSelectUser={selectUser}
           />
         )}

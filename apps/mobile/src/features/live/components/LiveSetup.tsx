@@ -76,7 +76,7 @@ export function LiveSetup({ capture, onStarted }: LiveSetupProps): ReactElement 
         <View className="min-h-[140px] grow items-center justify-center p-4">
           {capture.hasFailed && <CaptureFailureNotice onRetry={capture.restart} />}
         </View>
-        <View className="gap-3.5 rounded-t-sheet bg-background px-6 pb-1 pt-5">
+        <View className="gap-3.5 rounded-t-sheet bg-background/85 px-6 pb-1 pt-5">
           <FormTextField
             control={form.control}
             name="title"
@@ -85,17 +85,13 @@ export function LiveSetup({ capture, onStarted }: LiveSetupProps): ReactElement 
             returnKeyType="done"
             characterLimit={MAX_LIVE_TITLE_LENGTH}
           />
-          <Field label="Instrument" className="gap-1">
-            <View className="-mx-6">
-              <ChipGroup
-                label="Instrument"
-                options={INSTRUMENT_OPTIONS}
-                value={instrument}
-                isScrollable
-                className="px-6"
-                onChange={selectInstrument}
-              />
-            </View>
+          <Field label="Instrument">
+            <ChipGroup
+              label="Instrument"
+              options={INSTRUMENT_OPTIONS}
+              value={instrument}
+              onChange={selectInstrument}
+            />
           </Field>
           <Controller
             control={form.control}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { applyOpacity, colors } from '@/lib/theme';
 
-const FADE_HEIGHT_PX = 72;
+const FADE_HEIGHT_PX = 80;
 const [DENSE, MEDIUM, CLEAR] = [
   applyOpacity(colors.background, 0.88),
   applyOpacity(colors.background, 0.6),
@@ -18,7 +18,7 @@ export function Scrim({ edge }: { edge: 'top' | 'bottom' }): ReactElement {
     <LinearGradient
       pointerEvents="none"
       colors={isTop ? [DENSE, MEDIUM, CLEAR] : [CLEAR, MEDIUM, DENSE]}
-      locations={[0, isTop ? 0.5 : 0.35, 1]}
+      locations={[0, isTop ? 0.5 : 0.28, 1]}
       style={[
         StyleSheet.absoluteFill,
         isTop ? { bottom: -FADE_HEIGHT_PX } : { top: -FADE_HEIGHT_PX },

@@ -13,7 +13,7 @@ import { HostFollowButton } from './HostFollowButton';
 import { ViewerCount } from './ViewerCount';
 import { ViewerMenu } from './ViewerMenu';
 
-/** Below this width the badge and the count move down, to leave room for the host's name. */
+/** Below this width the badge moves down, to leave room for the host's name. */
 const MIN_SINGLE_ROW_WIDTH_PX = 370;
 
 interface ViewerHeaderProps {
@@ -26,12 +26,6 @@ export function ViewerHeader({ session, viewerCount }: ViewerHeaderProps): React
   const navigation = useAppNavigation();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH_PX;
-  const liveStatus = (
-    <>
-      <LiveBadge />
-      <ViewerCount count={viewerCount} />
-    </>
-  );
 
   return (
     <>
@@ -56,19 +50,22 @@ export function ViewerHeader({ session, viewerCount }: ViewerHeaderProps): React
             </Text>
           </View>
         </PressableScale>
-        {!isNarrow && liveStatus}
+        {!isNarrow && <LiveBadge />}
+        <ViewerCount count={viewerCount} />
         <CloseButton className="-mx-2" />
       </View>
       <View className="flex-row items-start">
         <View className="flex-1 flex-row flex-wrap items-center gap-2">
-          {isNarrow && liveStatus}
+          {isNarrow && <LiveBadge />}
           <HostFollowButton hostId={host.id} />
-          <Chip
-            variant="overlay"
-            size="small"
-            icon={INSTRUMENT_ICONS[instrument]}
-            label={INSTRUMENT_LABELS[instrument]}
-          />
+          {!(isNarrow && tuning) && (
+            <Chip
+              variant="overlay"
+              size="small"
+              icon={INSTRUMENT_ICONS[instrument]}
+              label={INSTRUMENT_LABELS[instrument]}
+            />
+          )}
           {tuning ? (
             <Chip variant="overlay" size="small" icon={SlidersVertical} label={tuning} />
           ) : null}
