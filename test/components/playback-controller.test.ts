@@ -83,6 +83,7 @@ it('holds the clock and reports buffering during a stall', async () => {
 
 it('becomes paused when the system interrupts the player', async () => {
   const { controller, player, getState } = createFixture();
+  controller.setPlaybackRate(0.7);
   controller.play();
   await advanceTime(1000);
   player.pause();

@@ -40,7 +40,7 @@ export class FakeVideoPlayer {
   /** AVPlayer starts playing when its rate is assigned. */
   set playbackRate(rate) {
     this.updateAnchor();
-    this.rate = rate;
+    this.rate = Math.fround(rate);
     if (Platform.OS === 'ios') this.play();
   }
 

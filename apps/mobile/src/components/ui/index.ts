@@ -32,6 +32,7 @@ export { Sheet } from './Sheet';
 export { RowListSkeleton, Skeleton, SkeletonGroup } from './Skeleton';
 export { SkillBadge } from './SkillBadge';
 export { Spinner } from './Spinner';
+export { StepperRow } from './StepperRow';
 export { Switch } from './Switch';
 export { Text } from './Text';
 export { FormTextField, type FormTextFieldProps, TextField } from './TextField';

@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 
 import { clamp } from '@/lib/clamp';
 import { cn } from '@/lib/class-names';
 import { colors } from '@/lib/theme';
 
 const FILL_STYLE = { flex: 1, backgroundColor: colors.primary, transformOrigin: 'left' };
+/** About a pixel of a full-width bar, so that a slow bar is not redrawn at every frame. */
+const STEP_COUNT = 1000;
 
 interface RangeProgressProps {
   positionMs: SharedValue<number>;
@@ -22,11 +28,11 @@ export function RangeProgress({
   endMs,
   className,
 }: RangeProgressProps): ReactElement {
-  const fillStyle = useAnimatedStyle(() => ({
-    transform: [
-      { scaleX: clamp((positionMs.get() - startMs) / Math.max(1, endMs - startMs), 0, 1) },
-    ],
-  }));
+  const progress = useDerivedValue(() => {
+    const fraction = clamp((positionMs.get() - startMs) / Math.max(1, endMs - startMs), 0, 1);
+    return Math.round(fraction * STEP_COUNT) / STEP_COUNT;
+  });
+  const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
   return (
     <View className={cn('h-[3px] overflow-hidden rounded-full bg-white/20', className)}>
       <Animated.View style={[FILL_STYLE, fillStyle]} />

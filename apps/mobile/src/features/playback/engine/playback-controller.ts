@@ -72,8 +72,9 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
     const shouldRun =
       isPlaying && !isScrubbing && !isCountingIn && !hasError && !settings.isSuspended;
     player.loop = canLoopNatively(player);
-    // Assigning playbackRate starts a paused player on iOS.
-    if (shouldRun && player.playbackRate !== playbackRate) player.playbackRate = playbackRate;
+    // Assigning playbackRate starts a paused player on iOS. Phones store it as a 32-bit float.
+    const isRateChanged = Math.fround(player.playbackRate) !== Math.fround(playbackRate);
+    if (shouldRun && isRateChanged) player.playbackRate = playbackRate;
     if (shouldRun !== isPlayerStarted) {
       isPlayerStarted = shouldRun;
       player.timeUpdateEventInterval = shouldRun ? TIME_EVENT_INTERVAL_SECONDS : 0;

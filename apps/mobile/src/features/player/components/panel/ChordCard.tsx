@@ -24,6 +24,8 @@ interface ChordCardProps {
   mark: ChordMark;
   setup: DiagramSetup;
   size: ChordCardSize;
+  /** The width of the unmounted cards before this one. */
+  marginLeft: number;
   isActive: boolean;
   onSeek: (positionMs: number) => void;
 }
@@ -32,6 +34,7 @@ export const ChordCard = memo(function ChordCard({
   mark,
   setup,
   size,
+  marginLeft,
   isActive,
   onSeek,
 }: ChordCardProps): ReactElement {
@@ -52,7 +55,7 @@ export const ChordCard = memo(function ChordCard({
         isSmall ? 'flex-row justify-between py-1 pr-1.5' : 'py-2',
         isActive ? 'border-primary bg-primary/10' : 'border-border bg-card',
       )}
-      style={{ width, marginRight: CHORD_CARD_GAP_PX }}
+      style={{ width, marginLeft, marginRight: CHORD_CARD_GAP_PX }}
       onPress={() => onSeek(mark.atMs)}
     >
       <View className={isSmall ? 'shrink' : 'flex-row items-center justify-between self-stretch'}>

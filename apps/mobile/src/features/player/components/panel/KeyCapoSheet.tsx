@@ -17,11 +17,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Chip, Icon, SettingsGroup, Sheet, Text } from '@/components/ui';
+import { Chip, Icon, SettingsGroup, Sheet, StepperRow, Text } from '@/components/ui';
 import { DiagramInstrumentPicker } from '@/features/preferences';
 import { cn } from '@/lib/class-names';
 
-import { StepperRow } from './StepperRow';
 import {
   describeChordChanges,
   formatCapo,

@@ -3,7 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, SettingsRow, Text } from '@/components/ui';
+import { IconButton } from './IconButton';
+import { SettingsRow } from './SettingsRow';
+import { Text } from './Text';
 
 interface StepperRowProps extends Pick<
   ComponentProps<typeof SettingsRow>,
