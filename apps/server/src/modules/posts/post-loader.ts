@@ -26,7 +26,7 @@ function buildPost({ mediaUrlSigner }: ServerContext, row: PostRow, author: User
 }
 
 /** Loads posts in the order of postIds with two queries, without those the viewer may not see. */
-export async function loadPosts(
+async function loadPosts(
   context: ServerContext,
   viewerId: string,
   postIds: readonly string[],

@@ -19,20 +19,24 @@ export const VIDEO_TRACK_FILE_NAME = 'video-track.mp4';
 const LUT_FILE_NAME = 'tone-mapping.cube';
 
 const MAX_BITRATE_KBPS = 4000;
-const RATE_BUFFER_MS = 1000;
+const RATE_BUFFER_MS = 2000;
 const INITIAL_RATE_BUFFER_FILL = 0.5;
-const KEYFRAME_INTERVAL_SECONDS = 2;
+const KEYFRAME_INTERVAL_SECONDS = 3;
 /** How much of the video's end may be missing, and is filled with the last frame. */
 const MAX_MISSING_END_MS = 300;
 
 /**
  * The superfast preset, plus the macroblock tree, which gains the most quality for its time, and
- * minus the adaptive decisions that gain none on camera footage.
+ * minus the adaptive decisions that gain little on camera footage.
  */
 const X264_ARGS = [
-  ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', '20'],
+  ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', '18'],
   '-x264-params',
-  `mbtree=1:rc-lookahead=10:b-adapt=0:weightp=0:weightb=0:scenecut=0:vbv-init=${INITIAL_RATE_BUFFER_FILL}`,
+  [
+    'mbtree=1:rc-lookahead=20:aq-mode=2',
+    'bframes=2:b-adapt=0:scenecut=0:weightp=0:weightb=0:partitions=none',
+    `vbv-init=${INITIAL_RATE_BUFFER_FILL}`,
+  ].join(':'),
 ];
 
 /** Keeps slices and parameter sets. Devices put their own data in the other NAL unit types. */
@@ -70,7 +74,8 @@ function buildVideoFilters(source: MediaSource, plan: EncodePlan): string[] {
   const colorFilters = isHdrTransfer(source.videoStream.color_transfer)
     ? [
         `${scaleFilter}:in_color_matrix=bt2020`,
-        'format=gbrp10le',
+        // lut3d has SIMD code for 16-bit samples, and none for 10-bit ones.
+        'format=gbrp16le',
         `lut3d=${LUT_FILE_NAME}`,
         'scale=out_color_matrix=bt709:out_range=tv',
         'format=yuv420p',
