@@ -7,6 +7,7 @@ import { invalidateEndpoints, usePagedQuery } from '@/api';
 import { Screen, ScreenHeader, SearchField, SectionLabel } from '@/components/ui';
 import { LiveNowRow } from '@/features/live';
 import { PostGrid } from '@/features/posts';
+import type { TabScreenProps } from '@/lib/navigation';
 
 import { ExploreEmptyState } from '../components/ExploreEmptyState';
 import { FilterBar } from '../components/FilterBar';
@@ -16,7 +17,7 @@ import { hasActiveFilter, mergeFilters, type PostFilters } from '../explore-filt
 /** Each pause in typing creates a query, so unused search results are dropped early. */
 const SEARCH_QUERY_OPTIONS = { gcTime: 60_000 };
 
-export function ExploreScreen(): ReactElement {
+export function ExploreScreen({ navigation }: TabScreenProps<'Explore'>): ReactElement {
   const listRef = useRef<FlatList<Post>>(null);
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState<PostFilters>({});
@@ -33,6 +34,11 @@ export function ExploreScreen(): ReactElement {
     { ...SEARCH_QUERY_OPTIONS, enabled: isSearching },
   );
 
+  // Refetching on focus instead would move the tiles on a return from the Player.
+  useEffect(
+    () => navigation.addListener('tabPress', () => invalidateEndpoints('explorePosts')),
+    [navigation],
+  );
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+
+import { screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { ApiError } from '@/api';
+import { GearPostsScreen } from '@/features/gear';
+import { ProfileScreen, UserProfileScreen } from '@/features/profile';
+
+import { buildOwnProfile, buildPage, buildPost, buildUser } from './support/builders';
+import { mockEndpoint, setApiReachable } from './support/fake-api';
+import { renderScreen } from './support/render-screen';
+import { pressButton, pressControl } from './support/user-actions';
+
+const findButton = (name) => screen.findByRole('button', { name });
+
+async function renderUserProfile(user) {
+  mockEndpoint('getUser', () => ({ user }));
+  const result = await renderScreen(UserProfileScreen, {
+    params: { userId: user.id },
+    routeNames: ['LiveViewer'],
+  });
+  await screen.findByText('No posts yet');
+  return result;
+}
+
+beforeEach(() => {
+  mockEndpoint('listUserPosts', () => buildPage([]));
+  mockEndpoint('listSavedPosts', () => buildPage([]));
+});
+
+describe('own profile', () => {
+  test('shows the state of each unpublished post and an empty Saved list', async () => {
+    const posts = ['uploading', 'processing', 'failed'].map((status) =>
+      buildPost({ status, thumbnailUrl: null }),
+    );
+    mockEndpoint('listUserPosts', () => buildPage(posts));
+    await renderScreen(ProfileScreen);
+    for (const name of [/Uploading$/, /Processing$/, /Not posted$/]) {
+      expect(await findButton(name)).toBeOnTheScreen();
+    }
+
+    await pressControl('tab', 'Saved');
+
+    expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
+  });
+
+  test('removes a follower after confirmation', async () => {
+    const follower = buildUser({ isFollower: true });
+    mockEndpoint('listFollowers', () => buildPage([follower]));
+    const removeFollower = mockEndpoint('removeFollower');
+    await renderScreen(ProfileScreen, { user: buildOwnProfile({ followerCount: 1 }) });
+
+    await pressButton('1 Follower');
+    expect(await findButton('Follow back @low_end')).toBeOnTheScreen();
+    await pressButton('Remove @low_end');
+    expect(removeFollower).not.toHaveBeenCalled();
+    await pressButton('Remove');
+
+    expect(await screen.findByText('No followers yet')).toBeOnTheScreen();
+    expect(removeFollower.mock.calls[0][0].params).toEqual({ id: follower.id });
+  });
+});
+
+describe('another user’s profile', () => {
+  test('shows a follow at once while the server is unreachable', async () => {
+    await renderUserProfile(buildUser({ followerCount: 2417, isFollower: true }));
+    expect(screen.getByText('Follows you')).toBeOnTheScreen();
+    setApiReachable(false);
+
+    await pressButton('Follow back @low_end');
+
+    expect(await findButton('Following @low_end')).toBeOnTheScreen();
+    expect(await findButton('2,418 Followers')).toBeOnTheScreen();
+  });
+
+  test('opens the live session from the avatar', async () => {
+    const sessionId = randomUUID();
+    const { getCurrentRoute } = await renderUserProfile(buildUser({ liveSessionId: sessionId }));
+    await pressButton('Watch @low_end live');
+    expect(getCurrentRoute()).toMatchObject({ name: 'LiveViewer', params: { sessionId } });
+  });
+
+  test('passes the profile link to the system share sheet', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    const user = buildUser();
+    await renderUserProfile(user);
+    await pressButton('More options');
+    await pressButton('Share profile');
+
+    await waitFor(() =>
+      expect(share).toHaveBeenCalledWith({
+        message: `Hear @low_end on Riffcue: http://api.invalid/share/users/${user.id}`,
+      }),
+    );
+  });
+
+  test('says when the user does not exist', async () => {
+    mockEndpoint('getUser').mockRejectedValue(new ApiError('not_found', 'user does not exist'));
+    await renderScreen(UserProfileScreen, { params: { userId: randomUUID() } });
+    expect(await screen.findByText('Player not found')).toBeOnTheScreen();
+  });
+});
+
+test('the posts of a gear item open the Player', async () => {
+  const post = buildPost();
+  mockEndpoint('listGearPosts', () => buildPage([post]));
+  const { getCurrentRoute } = await renderScreen(GearPostsScreen, {
+    params: { gearId: randomUUID(), name: 'AC15' },
+    routeNames: ['Player'],
+  });
+  await pressButton(`${post.caption}, by @low_end, 0 likes`);
+  expect(getCurrentRoute()).toMatchObject({ name: 'Player', params: { postId: post.id } });
+});
