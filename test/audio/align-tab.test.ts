@@ -42,6 +42,14 @@ describe('alignTab', () => {
     },
   );
 
+  it('times both events when two that are written apart share an onset', () => {
+    const { samples, eventTimesMs } = renderRiff(RIFF);
+    const points = alignTab(samples, SAMPLE_RATE_HZ, RIFF.toSpliced(4, 1, [52], [57]));
+    expect(
+      findMaxTimingErrorMs(points, eventTimesMs.toSpliced(4, 0, eventTimesMs[4]!)),
+    ).toBeLessThan(70);
+  });
+
   it('times a run of ten notes a second', () => {
     const { samples, eventTimesMs } = renderRiff(OTHER_RIFF, { rhythmMs: [100] });
     expectAlignment(
@@ -107,6 +115,18 @@ describe('alignTab', () => {
     ['silence', () => new Float32Array(5 * SAMPLE_RATE_HZ)],
   ])('returns no points for %s', (_name, renderSamples) => {
     expect(alignTab(renderSamples(), SAMPLE_RATE_HZ, RIFF)).toEqual([]);
+  });
+
+  it.each([2, 5, 7])('returns no points for strummed chords with a capo on fret %i', (capoFret) => {
+    const chords = [
+      [43, 47, 50, 55, 59, 67],
+      [48, 52, 55, 60, 64],
+      [50, 57, 62, 66],
+    ];
+    const strums = chords.flatMap((chord) => [chord, chord, chord, chord]);
+    expect(
+      alignTab(renderRiff(transposeEvents(strums, capoFret)).samples, SAMPLE_RATE_HZ, strums),
+    ).toEqual([]);
   });
 
   it('returns no points when no event has a pitch', () => {

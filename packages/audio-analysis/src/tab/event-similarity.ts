@@ -21,7 +21,7 @@ const WHITENING_RADIUS_SEMITONES = 6;
 const UNPITCHED_SIMILARITY = 0.45;
 
 /** Returns a blend of what rises at an onset and what rings after it. */
-function describeOnset(onsetSpectra: Frames, frameIndex: number): Float32Array {
+export function describeOnset(onsetSpectra: Frames, frameIndex: number): Float32Array {
   const flux = computeFlux(
     onsetSpectra,
     frameIndex - FLUX_FRAMES_BEFORE,

@@ -47,7 +47,7 @@ const JUMP_COST = 1.5;
 const MIN_GAP_MS = 85;
 const SHORT_GAP_COST = 0.5;
 
-function scoreMatch({ strength }: Onset, similarity: number): number {
+export function scoreMatch({ strength }: Onset, similarity: number): number {
   return (
     strength ** STRENGTH_EXPONENT * Math.max(-MAX_WRONG_NOTE_COST, similarity - CHANCE_SIMILARITY) -
     MATCH_COST

@@ -1,8 +1,10 @@
-import { CHANCE_SIMILARITY, type EventMatch, MAX_SKIPPED_EVENT_COUNT } from './match-events';
+import { type EventMatch, MAX_SKIPPED_EVENT_COUNT } from './match-events';
 import type { Onset } from '../features/onsets';
 
 const MIN_PASSAGE_LENGTH = 3;
-const MIN_MEAN_SIMILARITY = 0.43;
+const MIN_MEAN_SIMILARITY = 0.38;
+/** A match below this is a wrong note that merely fills its place. */
+const MIN_HEARD_SIMILARITY = 0.28;
 /** Of a passage's events, the share that must be heard: neither skipped nor a wrong note. */
 const MIN_HEARD_SHARE = 0.74;
 /** The least product of the heard share and the share of the passage's onsets that it explains. */
@@ -14,7 +16,7 @@ const MIN_PAUSE_MS = 2500;
 const MIN_AUDIO_COVERAGE = 0.5;
 const MIN_TAB_COVERAGE = 0.7;
 /** Raises MIN_MEAN_SIMILARITY for few matches, which fit somewhere by chance. */
-const SHORT_TAB_MARGIN = 0.38;
+const SHORT_TAB_MARGIN = 0.5;
 
 function sumBy<Item>(
   items: readonly Item[],
@@ -50,7 +52,7 @@ function sumUnmatchedStrength(passage: readonly EventMatch[]): number {
 
 function isConvincingPassage(passage: readonly EventMatch[]): boolean {
   const eventIndexes = passage.map((match) => match.eventIndex);
-  const heardMatches = passage.filter((match) => match.similarity >= CHANCE_SIMILARITY);
+  const heardMatches = passage.filter((match) => match.similarity >= MIN_HEARD_SIMILARITY);
   const heardShare =
     heardMatches.length / (Math.max(...eventIndexes) - Math.min(...eventIndexes) + 1);
   const matchedStrength = sumBy(passage, (match) => match.onset.strength);
