@@ -6,6 +6,7 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
+import { Image } from 'expo-image';
 
 import { hasErrorCode, queryClient } from '@/api';
 import { registerAccountData } from '@/features/session';
@@ -38,7 +39,7 @@ registerAccountData({
       buster: '',
       clientState: { queries: [], mutations: [] },
     });
-    await persister.removeClient();
+    await Promise.all([persister.removeClient(), Image.clearDiskCache()]);
   },
 });
 
