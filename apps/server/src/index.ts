@@ -5,6 +5,7 @@ export { type Environment, parseConfig, readEnvironment, type ServerConfig } fro
 export type { ServerContext } from './infra/context';
 export { connectClient } from './infra/database/connect-client';
 export { acquireTransactionLock } from './infra/database/database.queries';
+export { getEntryPoint } from './infra/entry-points';
 export { getErrorCode } from './infra/error-code';
 export type { RawRoute } from './infra/http/route';
 export { createLogger } from './infra/logger';
