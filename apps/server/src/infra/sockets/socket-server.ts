@@ -46,12 +46,18 @@ export async function createSocketServer(
   await pingDatabase(pool);
   await pingDatabase(listeningClient);
 
+  /** The pool is first in, first out, so a ping waits for the events that are being published. */
+  async function flushEvents(): Promise<void> {
+    await pingDatabase(pool).catch(() => undefined);
+  }
+
   return {
     io,
     async close() {
-      // The pool is first in, first out, so this waits for the events that are being published.
-      await pingDatabase(pool).catch(() => undefined);
+      await flushEvents();
       await io.sockets.adapter.close();
+      // Closing publishes a last event and does not wait for it.
+      await flushEvents();
     },
   };
 }
