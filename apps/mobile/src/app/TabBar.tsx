@@ -92,9 +92,9 @@ export function TabBar({
   const barStyle = StyleSheet.flatten(descriptors[focusedKey]?.options.tabBarStyle);
   if (barStyle && 'display' in barStyle && barStyle.display === 'none') return null;
 
-  function selectTab({ key, name }: { key: string; name: string }): void {
+  function selectTab({ key, name, params }: (typeof state.routes)[number]): void {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    if (key !== focusedKey && !event.defaultPrevented) navigation.navigate(name);
+    if (key !== focusedKey && !event.defaultPrevented) navigation.navigate(name, params);
   }
 
   return (
