@@ -33,6 +33,7 @@ export { RowListSkeleton, Skeleton, SkeletonGroup } from './Skeleton';
 export { SkillBadge } from './SkillBadge';
 export { Spinner } from './Spinner';
 export { StepperRow } from './StepperRow';
+export { StaticUserRow } from './StaticUserRow';
 export { Switch } from './Switch';
 export { Text } from './Text';
 export { FormTextField, type FormTextFieldProps, TextField } from './TextField';

@@ -1,9 +1,8 @@
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { usePagedQuery } from '@/api';
-import { Avatar, Button, EmptyState, PagedList, Sheet, Text } from '@/components/ui';
+import { Button, EmptyState, PagedList, Sheet, StaticUserRow } from '@/components/ui';
 import { formatUserSubtitle } from '@/features/follows';
 
 import { confirmViewerRemoval } from '../api/remove-viewer';
@@ -28,16 +27,7 @@ function ViewerList({ sessionId }: { sessionId: string }): ReactElement {
         />
       }
       renderItem={({ item: user }) => (
-        <View className="flex-row items-center gap-3 px-4 py-2">
-          <Avatar user={user} />
-          <View className="flex-1 items-start">
-            <Text variant="label" numberOfLines={1} className="max-w-full">
-              {user.displayName}
-            </Text>
-            <Text variant="caption" numberOfLines={1} className="max-w-full">
-              {formatUserSubtitle(user)}
-            </Text>
-          </View>
+        <StaticUserRow user={user} subtitle={formatUserSubtitle(user)}>
           <Button
             label="Remove"
             aria-label={`Remove @${user.handle}`}
@@ -45,7 +35,7 @@ function ViewerList({ sessionId }: { sessionId: string }): ReactElement {
             size="small"
             onPress={() => confirmViewerRemoval(sessionId, user)}
           />
-        </View>
+        </StaticUserRow>
       )}
     />
   );

@@ -1,10 +1,9 @@
 import type { UserSummary } from '@riffcue/contracts';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api';
-import { Avatar, Button, confirmAction, showToast, Text } from '@/components/ui';
+import { Button, confirmAction, showToast, StaticUserRow } from '@/components/ui';
 
 import { unblockUser } from '../api/block-requests';
 
@@ -26,16 +25,7 @@ export function BlockedUserRow({ user }: { user: UserSummary }): ReactElement {
   }
 
   return (
-    <View className="flex-row items-center gap-3 px-4 py-2">
-      <Avatar user={user} />
-      <View className="flex-1 items-start">
-        <Text variant="label" numberOfLines={1} className="max-w-full">
-          {user.displayName}
-        </Text>
-        <Text variant="caption" numberOfLines={1} className="max-w-full">
-          @{user.handle}
-        </Text>
-      </View>
+    <StaticUserRow user={user} subtitle={`@${user.handle}`}>
       <Button
         label="Unblock"
         aria-label={`Unblock @${user.handle}`}
@@ -44,6 +34,6 @@ export function BlockedUserRow({ user }: { user: UserSummary }): ReactElement {
         isLoading={isPending}
         onPress={confirmUnblock}
       />
-    </View>
+    </StaticUserRow>
   );
 }
