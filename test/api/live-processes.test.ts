@@ -1,43 +1,18 @@
-import { pathToFileURL } from 'node:url';
-
-import { execaNode } from 'execa';
 import { expect, it, onTestFinished } from 'vitest';
 
-import { getEntryPoint } from '../../apps/server/src/infra/entry-points';
-import { findFreePort } from '../support/free-port';
+import { startServerProcess } from '../support/server-process';
 import { joinTestSession, sendSocketEvent, startTestBroadcast } from '../support/test-live';
 import { useLiveTestServer } from '../support/test-live-server';
 import { waitForSocketEvent } from '../support/test-socket';
 import { createTestUser } from '../support/test-users';
-import { waitUntil } from '../support/wait-until';
 
 const server = useLiveTestServer();
 
-async function startSecondApiProcess() {
-  const port = await findFreePort();
-  const url = `http://127.0.0.1:${port}`;
-  const { path, execArgv } = getEntryPoint('main');
-  const child = execaNode(path, {
-    nodeOptions: execArgv,
-    stderr: 'inherit',
-    reject: false,
-    killSignal: 'SIGKILL',
-    env: {
-      ...server.sharedEnvironment,
-      SERVER_ROLES: 'api',
-      HOST: '127.0.0.1',
-      PORT: String(port),
-      PUBLIC_URL: url,
-      STORAGE_URL: pathToFileURL(server.storageDirectory).href,
-    },
-  });
-  onTestFinished(() => void child.kill());
-  await waitUntil('the process listens', () => fetch(`${url}/health`).catch(() => null));
-  return { url, kill: () => child.kill() };
-}
-
 it('shares chat, its limit and the viewer count between two API processes, and outlives one', async () => {
-  const second = await startSecondApiProcess();
+  const second = await startServerProcess(server.context.config, {
+    SERVER_ROLES: 'api',
+  });
+  onTestFinished(async () => void (await second.stop('SIGKILL')));
   const [host, remainingViewer, lostViewer] = await Promise.all(
     [1, 2, 3].map(() => createTestUser(server)),
   );
@@ -66,7 +41,7 @@ it('shares chat, its limit and the viewer count between two API processes, and o
   ]);
 
   const countedRemaining = waitForViewerCount(1);
-  second.kill();
+  await second.stop('SIGKILL');
   await countedRemaining;
   const { summary } = await host.api.getLiveSummary({ params: { id: sessionId } });
   expect(summary).toMatchObject({ endReason: null, peakViewerCount: 2 });

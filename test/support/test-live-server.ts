@@ -14,8 +14,6 @@ async function startLiveTestServer() {
   return {
     ...server,
     relay,
-    /** The settings of a further process that shares the relay and the database. */
-    sharedEnvironment: { ...environment, DATABASE_URL: server.context.config.databaseUrl },
     /** Waits until exactly userIds have a media connection to the session. */
     waitForPeerOwners: (sessionId: string, userIds: string[]) =>
       waitUntil(`the peer owners are [${userIds}]`, async () => {
