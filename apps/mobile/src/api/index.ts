@@ -1,6 +1,6 @@
 export { ApiError, hasErrorCode, isTransientError } from './api-error';
 export { getAuthToken, setAuthToken } from './auth-token';
-export { type ApiInput, type ApiResponse, callApi } from './client';
+export { type ApiInput, callApi } from './client';
 export {
   getIsOnline,
   probeServer,
@@ -12,7 +12,7 @@ export { getErrorMessage } from './error-messages';
 export { setFormErrors } from './form-errors';
 export { prependPagedItem, updatePagedItems } from './paged-cache';
 export { getQueryKey, invalidateEndpoints, queryClient } from './query-client';
-export { type AppSocket, connectSocket, disconnectSocket, getSocket } from './socket';
+export { connectSocket, disconnectSocket, getSocket } from './socket';
 export { createSocketPushGateway } from './socket-push-gateway';
 export { useApiMutation } from './useApiMutation';
 export { useApiQuery } from './useApiQuery';

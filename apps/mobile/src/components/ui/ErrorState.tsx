@@ -12,7 +12,7 @@ interface ErrorStateProps {
   onRetry: () => void;
 }
 
-export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   return (
     <EmptyState
       icon={TriangleAlert}
