@@ -108,6 +108,17 @@ describe('TimelineEditor', () => {
     expect(getTimeline().chordMarks).toEqual([value[1]]);
   });
 
+  it('moves the playhead to the first point that Sync tab returns', async () => {
+    const value = [{ atMs: 7000, eventIndex: 0 }];
+    const { getTimeline } = await renderEditor({
+      analysis: { syncTab: async () => ({ status: 'done', value }) },
+    });
+    await pressControl('radio', 'Tab');
+    await pressButton('Sync tab');
+    expect(getTimeline().tabSyncPoints).toEqual(value);
+    expect(fakeVideoPlayers[0].currentTime).toBe(9);
+  });
+
   it('shows why an analysis gave no result and stays usable', async () => {
     const suggestChords = async () => ({ status: 'failed', message: 'No chords heard' });
     const { getTimeline } = await renderEditor({ analysis: { suggestChords } });

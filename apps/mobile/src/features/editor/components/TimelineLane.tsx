@@ -16,8 +16,9 @@ import { selectTrackItems } from '../store/editor-store';
 export const LANE_HEIGHT = 34;
 const BLOCK_GAP = 2;
 const MIN_BLOCK_WIDTH = 2;
-const MIN_LABELLED_WIDTH = 16;
-const MIN_PADDED_WIDTH = 48;
+/** The mean advance of a label's characters at the smaller font size. */
+const CHARACTER_WIDTH = 7.5;
+const MIN_LAST_BLOCK_WIDTH = 44;
 
 interface TimelineBlockProps {
   atMs: number;
@@ -40,7 +41,11 @@ const TimelineBlock = memo(function TimelineBlock({
   isActive,
   onPress,
 }: TimelineBlockProps): ReactElement {
-  const isShortened = width < MIN_PADDED_WIDTH || label.includes(',');
+  const shortLabel = label.replace('Bar ', '').replace(', note ', '.');
+  const fullLabel = label.includes(',') ? shortLabel : label;
+  const isNarrow = width < 1.2 * CHARACTER_WIDTH * (fullLabel.length + 1);
+  // A clipped name would read as another chord.
+  const isLabelVisible = width >= CHARACTER_WIDTH * shortLabel.length + BLOCK_GAP;
   return (
     <Pressable
       role="radio"
@@ -51,22 +56,22 @@ const TimelineBlock = memo(function TimelineBlock({
         'absolute h-full justify-center overflow-hidden rounded-lg border',
         isSelected ? 'border-primary bg-primary' : 'border-transparent bg-white/15',
         isSuggested && !isSelected && 'border-dashed border-primary/70 bg-primary/10',
-        width < MIN_PADDED_WIDTH ? 'pl-0.5' : 'pl-2',
+        isNarrow ? 'pl-px' : 'pl-2',
       )}
       style={{ left, width }}
       onPress={() => onPress(atMs)}
     >
-      {width >= MIN_LABELLED_WIDTH && (
+      {isLabelVisible && (
         <Text
           variant="subheading"
           allowFontScaling={false}
           className={cn(
-            'w-32 text-[13px]',
+            isNarrow ? 'w-32 text-[11px]' : 'w-32 text-[13px]',
             isActive && 'text-primary',
             isSelected && 'text-primary-foreground',
           )}
         >
-          {isShortened ? label.replace('Bar ', '').replace(', note ', '.') : label}
+          {isNarrow ? shortLabel : fullLabel}
         </Text>
       )}
     </Pressable>
@@ -102,7 +107,7 @@ export function TimelineLane({
         const startMs = startTimesMs[index] ?? 0;
         const endMs =
           startTimesMs[index + 1] ??
-          Math.max(playback.durationMs, startMs + MIN_PADDED_WIDTH / pixelsPerMs);
+          Math.max(playback.durationMs, startMs + MIN_LAST_BLOCK_WIDTH / pixelsPerMs);
         if (endMs < windowStartMs || startMs > windowEndMs) return null;
         const isChord = 'chord' in item;
         return (

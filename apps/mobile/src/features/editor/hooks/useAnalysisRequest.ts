@@ -13,8 +13,14 @@ interface AnalysisRequest {
 }
 
 /** Runs an analysis and applies its result to the editor as one undo step. */
-export function useAnalysisRequest({ actions }: Editor): AnalysisRequest {
+export function useAnalysisRequest({ actions, playback }: Editor): AnalysisRequest {
   const [failure, setFailure] = useState<AnalysisRequest['failure']>(null);
+
+  /** A result that starts after some talking would otherwise be off screen. */
+  function revealTime(atMs: number): void {
+    playback.seekTo(atMs);
+    actions.resetToPlayhead();
+  }
 
   async function analyzeTrack(analysis: EditorAnalysis, track: EditorTrack): Promise<void> {
     function applyOutcome<Value>(
@@ -28,12 +34,14 @@ export function useAnalysisRequest({ actions }: Editor): AnalysisRequest {
     setFailure(null);
     if (track === 'chords') {
       applyOutcome(await analysis.suggestChords(), (suggestions) => {
-        if (actions.addSuggestions(suggestions) === 0)
-          showToast('No new chords to suggest', 'info');
+        const firstSuggestion = actions.addSuggestions(suggestions);
+        if (firstSuggestion) revealTime(firstSuggestion.atMs);
+        else showToast('No new chords to suggest', 'info');
       });
     } else {
       applyOutcome(await analysis.syncTab(), (syncPoints) => {
         actions.replaceSyncPoints(syncPoints);
+        revealTime(syncPoints[0]?.atMs ?? 0);
         showToast('Tab synced', 'success');
       });
     }

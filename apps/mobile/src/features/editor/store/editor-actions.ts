@@ -39,8 +39,8 @@ export interface EditorActions {
   startTapAlong: (progression: string[]) => void;
   stopTapAlong: () => void;
   tapNextChord: () => void;
-  /** Returns the number of suggestions on the timeline afterwards. */
-  addSuggestions: (suggestions: readonly ChordMark[]) => number;
+  /** Returns the first suggestion that was added, if any. */
+  addSuggestions: (suggestions: readonly ChordMark[]) => EditorMark | undefined;
   acceptSuggestions: (isAccepted: (mark: EditorMark) => boolean) => void;
   setTapUnit: (tapUnit: TapUnit) => void;
   /** Assigns eventIndex to the selected point, or else makes it the next one to tap. */
@@ -137,9 +137,9 @@ export function createEditorActions({
     },
     addSuggestions(suggestions) {
       const marks = mergeSuggestions(getState().marks, suggestions);
-      const suggestionCount = marks.filter((mark) => mark.isSuggested).length;
-      if (suggestionCount > 0) setState({ marks, track: 'chords', selectedAtMs: null });
-      return suggestionCount;
+      const firstSuggestion = marks.find((mark) => mark.isSuggested);
+      if (firstSuggestion) setState({ marks, track: 'chords', selectedAtMs: null });
+      return firstSuggestion;
     },
     acceptSuggestions: (isAccepted) =>
       setState({
