@@ -104,3 +104,28 @@ test('recovers the job of a worker without a heartbeat, and no other job', async
     await server.queryRows(`SELECT FROM graphile_worker.jobs WHERE locked_by = 'live-worker'`),
   ).toHaveLength(1);
 });
+
+test('recovers a job that a live worker has locked but does not run', async () => {
+  const job = defineJob('lost', payloadSchema);
+  const run = vi.fn();
+  await server.queryRows('DELETE FROM worker_heartbeats');
+  startWorkers(createJobHandler(job, { run }));
+  await enqueueJob(
+    server.context.database.write,
+    job,
+    { index: 0 },
+    { jobKey: 'lost', delayMs: 3_600_000 },
+  );
+  await waitUntil('the job is locked by the worker', async () => {
+    const rows = await server.queryRows(
+      `UPDATE graphile_worker._private_jobs
+       SET locked_by = worker_id, locked_at = now() - interval '1 minute', run_at = now()
+       FROM worker_heartbeats WHERE key = 'lost' RETURNING id`,
+    );
+    return rows.length > 0;
+  });
+
+  await waitUntil('the job is recovered', () => run.mock.lastCall);
+
+  expect(run).toHaveBeenCalledOnce();
+});

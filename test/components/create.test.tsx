@@ -120,8 +120,8 @@ it('keeps a caption past the limit in the draft, and blocks Next', async () => {
 
 it('clears tuning and capo for an instrument without strings', async () => {
   await renderStep(DetailsScreen);
-  await userEvent.press(screen.getByRole('radio', { name: '2' }));
-  expect(getDraft()?.details.capoFret).toBe(2);
+  await pressButton('Capo up');
+  expect(getDraft()?.details.capoFret).toBe(1);
   await userEvent.press(screen.getByRole('radio', { name: 'Drums' }));
   expect(screen.queryByText('Tuning')).toBeNull();
   expect(getDraft()?.details).toMatchObject({ instrument: 'drums', tuning: '', capoFret: 0 });

@@ -46,3 +46,17 @@ export async function unlockAbandonedJobs(queryable: Queryable, timeoutMs: numbe
     [timeoutMs],
   );
 }
+
+/** Returns the workers that have locked a job outside excludedJobIds for more than minAgeMs. */
+export async function selectLockHolderIds(
+  queryable: Queryable,
+  minAgeMs: number,
+  excludedJobIds: string[],
+): Promise<string[]> {
+  const { rows } = await queryable.query<{ workerId: string }>(
+    `SELECT DISTINCT locked_by AS "workerId" FROM graphile_worker.jobs
+     WHERE locked_at < now() - $1 * interval '1 ms' AND id <> ALL ($2::bigint[])`,
+    [minAgeMs, excludedJobIds],
+  );
+  return rows.map(({ workerId }) => workerId);
+}

@@ -6,6 +6,7 @@ import {
   MAX_CAPTION_LENGTH,
   TUNING_REQUIREMENT_BY_INSTRUMENT,
 } from '@riffcue/contracts';
+import Guitar from 'lucide-react-native/icons/guitar';
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 
@@ -16,17 +17,15 @@ import {
   Field,
   FormTextField,
   INSTRUMENT_OPTIONS,
+  SettingsGroup,
   SKILL_LEVEL_OPTIONS,
+  StepperRow,
 } from '@/components/ui';
 import { TabField } from '@/features/editor';
 import { GearPicker } from '@/features/gear';
 
 import type { DetailsForm } from '../hooks/useDetailsForm';
 
-const CAPO_OPTIONS = Array.from({ length: MAX_CAPO_FRET + 1 }, (_, fret) => ({
-  value: fret,
-  label: fret === 0 ? 'No capo' : String(fret),
-}));
 const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 interface DetailsFieldsProps {
@@ -93,17 +92,18 @@ export function DetailsFields({
               />
             )}
           />
-          <Field
-            label="Capo"
-            hint={capoFret > 0 ? 'Name chords by their shape, as on a chord sheet.' : undefined}
-          >
-            <ChipGroup
+          <SettingsGroup>
+            <StepperRow
+              icon={Guitar}
               label="Capo"
-              options={CAPO_OPTIONS}
+              description={capoFret > 0 ? 'Name chords by their shape' : 'No capo'}
               value={capoFret}
+              valueText={String(capoFret)}
+              minimum={0}
+              maximum={MAX_CAPO_FRET}
               onChange={(value) => setValue('capoFret', value, SET_VALUE_OPTIONS)}
             />
-          </Field>
+          </SettingsGroup>
         </>
       )}
       <Field label="Difficulty" hint="Who could learn this? Beginners filter by it.">
