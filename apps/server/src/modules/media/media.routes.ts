@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
 import type { Request, Response } from 'express';
@@ -42,7 +43,8 @@ async function sendMedia(
     return;
   }
 
-  const content = request.method === 'HEAD' ? [] : await storage.readObject(key, range);
+  const content =
+    request.method === 'HEAD' ? Readable.from([]) : await storage.readObject(key, range);
   if (!content) throw new ApiError('not_found', `Media ${key} was deleted`);
   const maxAgeSeconds = Math.floor(query.expires - clock.now().getTime() / 1000);
   response.type(path.extname(key)).set({
@@ -54,6 +56,7 @@ async function sendMedia(
     response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${sizeBytes}`);
   }
   await pipeline(content, response).catch((error) => {
+    content.destroy();
     // Video players routinely close a response before its end.
     if (!/^ERR_STREAM_(PREMATURE_CLOSE|UNABLE_TO_PIPE)$/.test(getErrorCode(error))) throw error;
   });

@@ -15,18 +15,12 @@ const MIN_SEGMENT_FRAME_COUNT = 200;
 /** Frames encoded and dropped on each side of a segment, so that adjacent encoders' windows agree. */
 const OVERLAP_FRAME_COUNT = 16;
 
-/** Noise substitution and intensity stereo save bits that 320 kbps does not need, and cost 20 dB SNR. */
 const AAC_ARGS = [
-  '-c:a',
-  'aac',
-  '-b:a',
-  '320k',
-  '-aac_coder',
-  'fast',
-  '-aac_pns',
-  '0',
-  '-aac_is',
-  '0',
+  ...['-c:a', 'aac', '-b:a', '320k', '-aac_coder', 'fast'],
+  // Noise substitution and intensity stereo cost 20 dB of SNR, for bits that 320 kbps can spare.
+  ...['-aac_pns', '0', '-aac_is', '0'],
+  // Mid/side coding in every band skips a search that takes a fifth of the time.
+  ...['-aac_ms', '1'],
 ];
 
 /** Resolves to frameCount ADTS frames, from startFrame of the stream that one encoder would write. */
