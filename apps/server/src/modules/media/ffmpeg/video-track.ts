@@ -30,7 +30,7 @@ const MAX_MISSING_END_MS = 300;
  * minus the adaptive decisions that gain little on camera footage.
  */
 const X264_ARGS = [
-  ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', '18'],
+  ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', '17'],
   '-x264-params',
   [
     'mbtree=1:rc-lookahead=20:aq-mode=2',
