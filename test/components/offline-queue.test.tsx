@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { ApiError, invalidateEndpoints, probeServer, usePagedQuery } from '@/api';
+import { ApiError, invalidateEndpoints, usePagedQuery } from '@/api';
 import { Button } from '@/components/ui';
 import { OfflineBanner, useOfflineSync } from '@/features/offline';
 import { LikeButton, setPostLiked } from '@/features/reactions';
@@ -15,7 +15,8 @@ import {
 
 import { waitUntil } from '../support/wait-until';
 import { buildOwnProfile, buildPage, buildPost } from './support/builders';
-import { mockEndpoint, setApiReachable } from './support/fake-api';
+import { setOnline } from './support/connectivity';
+import { mockEndpoint } from './support/fake-api';
 import { renderScreen } from './support/render-screen';
 import { pressButton } from './support/user-actions';
 
@@ -44,11 +45,6 @@ async function renderFeed() {
   const result = await renderScreen(SessionProbe);
   await screen.findByText('10');
   return result;
-}
-
-async function setOnline(isOnline: boolean) {
-  setApiReachable(isOnline);
-  await act(probeServer);
 }
 
 async function likeOffline(...postIds: string[]) {

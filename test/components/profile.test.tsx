@@ -45,7 +45,7 @@ describe('own profile', () => {
     expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
   });
 
-  test('removes a follower after confirmation', async () => {
+  test('tags a follower, and removes them after confirmation', async () => {
     const follower = buildUser({ isFollower: true });
     mockEndpoint('listFollowers', () => buildPage([follower]));
     const removeFollower = mockEndpoint('removeFollower');
@@ -53,6 +53,7 @@ describe('own profile', () => {
 
     await pressButton('1 Follower');
     expect(await findButton('Follow back @low_end')).toBeOnTheScreen();
+    expect(screen.getByText('Follows you')).toBeOnTheScreen();
     await pressButton('Remove @low_end');
     expect(removeFollower).not.toHaveBeenCalled();
     await pressButton('Remove');

@@ -1,52 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { ApiError, setIsOnline } from '@/api';
-import { createDraft, getDraft, type PostDraft } from '@/features/drafts';
+import { ApiError } from '@/api';
+import { getDraft } from '@/features/drafts';
+import { ProfileScreen } from '@/features/profile';
 import { endSession, listUnsavedData } from '@/features/session';
-import { publishDraft, startUploadQueue, UploadStatusCards } from '@/features/uploads';
+import { publishDraft, replaceDraft, UploadStatusCards } from '@/features/uploads';
 
-import { setApiReachable } from './support/fake-api';
-import { createFakeUploadServer } from './support/fake-upload-server';
-import { renderScreen } from './support/render-screen';
+import { buildPage } from './support/builders';
+import { setOnline } from './support/connectivity';
+import { mockEndpoint, setApiReachable } from './support/fake-api';
+import { renderUploadQueue, waitForPublication } from './support/render-upload-queue';
 import { pressButton } from './support/user-actions';
 
-async function renderQueue() {
-  const server = createFakeUploadServer();
-  const { services, user, getCurrentRoute } = await renderScreen(UploadStatusCards, {
-    services: { uploadTransport: { sendVideo: server.sendVideo } },
-    routeNames: ['Trim'],
-  });
-  await act(async () => startUploadQueue());
-
-  async function publishVideo(overrides: Partial<PostDraft> = {}) {
-    const id = await services.localMediaStore.storeVideo();
-    const draft = createDraft(
-      { id, fileSizeBytes: 1000, durationMs: 20_000, isRecording: true },
-      user,
-      null,
-    );
-    draft.details.caption = 'Slow blues';
-    await act(() => publishDraft({ ...draft, ...overrides }));
-  }
-  return {
-    server,
-    services,
-    publishVideo,
-    getCurrentRoute,
-    videoIds: services.localMediaStore.videoIds,
-  };
-}
-
-function setConnected(isConnected: boolean) {
-  setApiReachable(isConnected);
-  return act(async () => setIsOnline(isConnected));
-}
-
-const waitForPublication = () => screen.findByText('Your riff is published');
-
 it('resumes from the server offset after a dropped connection, then deletes the local video', async () => {
-  const { server, publishVideo, videoIds } = await renderQueue();
+  const { server, publishVideo, videoIds } = await renderUploadQueue();
   server.sendVideo.mockImplementationOnce(async ({ onProgress }) => {
     onProgress(640);
     server.records[0].offsetBytes = 600;
@@ -65,8 +33,8 @@ it('resumes from the server offset after a dropped connection, then deletes the 
 });
 
 it('waits for the network, and publishes from the background task', async () => {
-  const { server, services, publishVideo } = await renderQueue();
-  await setConnected(false);
+  const { server, services, publishVideo } = await renderUploadQueue();
+  await setOnline(false);
   await publishVideo();
   expect(screen.getByText('Waiting for the network · 0%')).toBeVisible();
   expect(services.backgroundScheduler.setTaskEnabled).toHaveBeenLastCalledWith(true);
@@ -79,7 +47,7 @@ it('waits for the network, and publishes from the background task', async () => 
 
 describe('when the response of createPost is lost', () => {
   async function publishWithLostResponse() {
-    const queue = await renderQueue();
+    const queue = await renderUploadQueue();
     queue.server.createPost.mockImplementationOnce((request) => {
       queue.server.storePost(request);
       setApiReachable(false);
@@ -92,7 +60,7 @@ describe('when the response of createPost is lost', () => {
 
   it('creates one post', async () => {
     const { server } = await publishWithLostResponse();
-    await setConnected(true);
+    await setOnline(true);
     await waitForPublication();
     expect(server.records).toHaveLength(1);
   });
@@ -102,14 +70,14 @@ describe('when the response of createPost is lost', () => {
     await pressButton('Discard upload');
     await pressButton('Discard');
     await waitFor(() => expect(videoIds.size).toBe(0));
-    await setConnected(true);
+    await setOnline(true);
     await waitFor(() => expect(server.records).toEqual([]));
     expect(server.sendVideo).not.toHaveBeenCalled();
   });
 });
 
 it('starts an expired upload again and deletes the expired post', async () => {
-  const { server, publishVideo } = await renderQueue();
+  const { server, publishVideo } = await renderUploadQueue();
   server.sendVideo.mockResolvedValueOnce(410);
   await publishVideo();
   await waitForPublication();
@@ -117,7 +85,7 @@ it('starts an expired upload again and deletes the expired post', async () => {
 });
 
 it('uploads again when the private upload of the draft has expired', async () => {
-  const { server, publishVideo } = await renderQueue();
+  const { server, publishVideo } = await renderUploadQueue();
   server.createPost.mockImplementation((request) => {
     if (request.body.uploadId) throw new ApiError('not_found', 'upload expired');
     return server.storePost(request);
@@ -128,7 +96,7 @@ it('uploads again when the private upload of the draft has expired', async () =>
 });
 
 it('does not recreate a post that was deleted during its upload', async () => {
-  const { server, publishVideo, videoIds } = await renderQueue();
+  const { server, publishVideo, videoIds } = await renderUploadQueue();
   server.sendVideo.mockImplementationOnce(async () => {
     server.records.pop();
     return 404;
@@ -139,7 +107,7 @@ it('does not recreate a post that was deleted during its upload', async () => {
 });
 
 it('retries failed processing without a second upload', async () => {
-  const { server, publishVideo } = await renderQueue();
+  const { server, publishVideo } = await renderUploadQueue();
   server.processingResult = { status: 'failed', failureCode: 'processing_failed' };
   await publishVideo();
   await pressButton('Retry');
@@ -148,7 +116,7 @@ it('retries failed processing without a second upload', async () => {
 });
 
 it('names the fault of a bad file, and keeps the draft for another one', async () => {
-  const { server, publishVideo, getCurrentRoute, videoIds } = await renderQueue();
+  const { server, publishVideo, getCurrentRoute, videoIds } = await renderUploadQueue();
   server.processingResult = { status: 'failed', failureCode: 'truncated' };
   await publishVideo();
   await screen.findByText('This video is damaged or cut off.');
@@ -162,12 +130,45 @@ it('names the fault of a bad file, and keeps the draft for another one', async (
 });
 
 it('reports an unfinished upload before sign-out, and leaves nothing of it afterwards', async () => {
-  const { publishVideo, videoIds } = await renderQueue();
-  await setConnected(false);
+  const { publishVideo, videoIds } = await renderUploadQueue();
+  await setOnline(false);
   await publishVideo();
   expect(listUnsavedData()).toEqual(['an unfinished upload']);
   await act(endSession);
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(entries)).not.toContain('Slow blues');
   expect(videoIds.size).toBe(0);
+});
+
+it('keeps the draft and queues nothing when the job cannot be stored', async () => {
+  const { buildDraft } = await renderUploadQueue();
+  const draft = await buildDraft();
+  await replaceDraft(draft);
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+  await act(() => expect(publishDraft(draft)).rejects.toThrow('SQLITE_FULL'));
+
+  expect(listUnsavedData()).toEqual(['your draft']);
+});
+
+it('changes the profile tile together with the status card', async () => {
+  const listUserPosts = mockEndpoint('listUserPosts', () => buildPage([]));
+  const { server, publishVideo } = await renderUploadQueue(() => (
+    <>
+      <UploadStatusCards />
+      <ProfileScreen />
+    </>
+  ));
+  listUserPosts.mockImplementation(() => buildPage([{ ...server.records[0].post }]));
+  server.processingResult = { status: 'processing' };
+  const finishTransfer = server.deferTransfer();
+  await publishVideo();
+  await screen.findByRole('button', { name: /^Slow blues.*Uploading$/ });
+
+  listUserPosts.mockImplementation(() => new Promise(() => undefined));
+  finishTransfer();
+
+  await screen.findByText('Processing your riff');
+  expect(await screen.findByRole('button', { name: /^Slow blues.*Processing$/ })).toBeVisible();
+  expect(listUnsavedData()).toEqual(['this phone’s copy of a clip that’s being published']);
 });

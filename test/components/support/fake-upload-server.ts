@@ -46,6 +46,16 @@ export function createFakeUploadServer() {
       Object.assign(record.post, server.processingResult);
       return 204;
     }),
+    /** Suspends the next transfer. The result completes it, or fails it with errorStatus. */
+    deferTransfer() {
+      const storeVideo = server.sendVideo.getMockImplementation()!;
+      let finishTransfer!: (errorStatus?: number) => void;
+      const outcome = new Promise<number | undefined>((resolve) => (finishTransfer = resolve));
+      server.sendVideo.mockImplementationOnce(
+        async (request) => (await outcome) ?? storeVideo(request),
+      );
+      return finishTransfer;
+    },
   };
 
   mockEndpoint('getPost', ({ params }) => ({ post: { ...getRecord(params.id).post } }));

@@ -13,10 +13,9 @@ interface SwitchProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function Switch({ label, value, onChange, disabled }: SwitchProps): ReactElement {
+export function Switch({ label, value, onChange }: SwitchProps): ReactElement {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL_PX : 0, TIMING_CONFIG) }],
   }));
@@ -24,7 +23,6 @@ export function Switch({ label, value, onChange, disabled }: SwitchProps): React
     <SwitchPrimitive.Root
       aria-label={label}
       checked={value}
-      disabled={disabled}
       hitSlop={8}
       onCheckedChange={(isChecked) => {
         playHaptic('selection');
@@ -33,7 +31,6 @@ export function Switch({ label, value, onChange, disabled }: SwitchProps): React
       className={cn(
         'h-7 w-12 flex-row items-center rounded-full px-[3px]',
         value ? 'bg-primary' : 'bg-white/20',
-        disabled && 'opacity-40',
       )}
     >
       <Animated.View style={thumbStyle}>

@@ -1,4 +1,4 @@
-export { createDraft, replaceDraftVideo } from './model/create-draft';
+export { createDraft, omitRemovedGear, replaceDraftVideo } from './model/create-draft';
 export {
   getSyncPointsForTab,
   getTrimmedTimeline,

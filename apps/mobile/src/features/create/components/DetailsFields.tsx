@@ -115,17 +115,12 @@ export function DetailsFields({
         />
       </Field>
       <TabTextField control={control} />
-      <Field
-        label="Gear"
-        hint={gearItems.length === 0 ? 'Add gear to your profile to show it on posts.' : undefined}
-      >
-        {gearItems.length > 0 && (
-          <GearPicker
-            gearItems={gearItems}
-            selectedIds={gearIds}
-            onChange={(ids) => setValue('gearIds', ids, SET_VALUE_OPTIONS)}
-          />
-        )}
+      <Field label="Gear">
+        <GearPicker
+          gearItems={gearItems}
+          selectedIds={gearIds}
+          onChange={(ids) => setValue('gearIds', ids, SET_VALUE_OPTIONS)}
+        />
       </Field>
     </>
   );

@@ -2,7 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { ActionSheet, IconButton, showToast } from '@/components/ui';
 import type { LocalVideo } from '@/features/drafts';
@@ -12,7 +12,8 @@ import type { VideoLibrary } from '../model/pick-video';
 
 interface VideoMenuProps {
   video: LocalVideo;
-  isInitiallyOpen: boolean;
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
   onPickVideo: (library: VideoLibrary) => void;
 }
 
@@ -26,17 +27,21 @@ async function saveRecording(video: LocalVideo): Promise<void> {
   }
 }
 
-export function VideoMenu({ video, isInitiallyOpen, onPickVideo }: VideoMenuProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+export function VideoMenu({
+  video,
+  isOpen,
+  onOpenChange,
+  onPickVideo,
+}: VideoMenuProps): ReactElement {
   return (
     <>
       {video.isRecording && (
         <IconButton icon={Download} label="Save to phone" onPress={() => saveRecording(video)} />
       )}
-      <IconButton icon={Ellipsis} label="Change video" onPress={() => setIsOpen(true)} />
+      <IconButton icon={Ellipsis} label="Change video" onPress={() => onOpenChange(true)} />
       <ActionSheet
         isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
+        onClose={() => onOpenChange(false)}
         title="Change video, keep the rest"
         actions={[
           { label: 'Pick from Photos', icon: Images, onPress: () => onPickVideo('photos') },

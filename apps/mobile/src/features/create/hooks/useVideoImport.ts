@@ -21,7 +21,6 @@ function getImportErrorMessage(error: Error): string {
 
 export function useVideoImport(onImported: (video: LocalVideo) => Promise<void>): VideoImport {
   const { mutate, isPending, error } = useMutation({
-    networkMode: 'always',
     async mutationFn(source: VideoSource) {
       const isRecording = 'recordingUri' in source;
       const uri = isRecording ? source.recordingUri : await pickVideo(source.library);

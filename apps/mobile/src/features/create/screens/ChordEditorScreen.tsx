@@ -51,6 +51,8 @@ export const ChordEditorScreen = withDraft<ScreenProps<'ChordEditor'>>(function 
       submitLabel="Next"
       onChange={saveTimeline}
       onSubmit={(timeline) => {
+        // This screen stays mounted, and a late result would be published without a review.
+        analysis.cancel();
         saveTimeline(timeline);
         navigation.navigate('Publish');
       }}

@@ -6,9 +6,10 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '@/api';
 import { Button, Chip, InlineError, Screen, ScreenHeader, Text } from '@/components/ui';
-import { buildPostInput, getTrimmedDurationMs } from '@/features/drafts';
+import { buildPostInput, getTrimmedDurationMs, omitRemovedGear } from '@/features/drafts';
 import { TabStrip, useParsedTab } from '@/features/notation';
 import { ChordOverlay, usePlayback } from '@/features/playback';
+import { useOwnProfile } from '@/features/session';
 import { publishDraft } from '@/features/uploads';
 import { INSTRUMENT_ICONS } from '@/lib/instrument-icons';
 import { CATEGORY_LABELS, INSTRUMENT_LABELS, SKILL_LEVEL_LABELS } from '@/lib/labels';
@@ -27,6 +28,7 @@ export const PublishScreen = withDraft<ScreenProps<'Publish'>>(function PublishS
   navigation,
 }) {
   const isOnline = useIsOnline();
+  const { gear } = useOwnProfile();
   const post = useMemo(() => buildPostInput(draft), [draft]);
   const { caption, category, instrument, tuning, capoFret, difficulty, tabText } = draft.details;
   const tab = useParsedTab(tabText);
@@ -42,8 +44,7 @@ export const PublishScreen = withDraft<ScreenProps<'Publish'>>(function PublishS
   const validationError =
     durationError ?? createPostSchema.safeParse(post).error?.issues[0]?.message;
   const publication = useMutation({
-    networkMode: 'always',
-    mutationFn: () => publishDraft(draft),
+    mutationFn: () => publishDraft(omitRemovedGear(draft, gear)),
     onSuccess: () => navigation.popTo('Tabs', { screen: 'Profile' }),
   });
 

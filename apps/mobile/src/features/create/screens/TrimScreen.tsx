@@ -40,7 +40,8 @@ export const TrimScreen = withDraft<ScreenProps<'Trim'>>(function TrimStep({
         {isImporting && <Spinner color="primary" />}
         <VideoMenu
           video={video}
-          isInitiallyOpen={route.params?.shouldPickVideo ?? false}
+          isOpen={route.params?.shouldPickVideo ?? false}
+          onOpenChange={(shouldPickVideo) => navigation.setParams({ shouldPickVideo })}
           onPickVideo={(library) => startImport({ library })}
         />
       </ScreenHeader>
@@ -71,7 +72,12 @@ export const TrimScreen = withDraft<ScreenProps<'Trim'>>(function TrimStep({
           positionMs={range.trimEndMs}
           onChange={(positionMs) => setEdge('trimEndMs', positionMs)}
         />
-        <Button label="Next" className="mt-1" onPress={() => navigation.navigate('Details')} />
+        <Button
+          label="Next"
+          className="mt-1"
+          disabled={isImporting}
+          onPress={() => navigation.navigate('Details')}
+        />
       </View>
     </Screen>
   );

@@ -19,13 +19,19 @@ function getVideoFields(video: LocalVideo): Omit<PostDraft, 'details' | 'sourceT
   };
 }
 
+/** Deselects the items that are no longer in gear, which the Details step does not show. */
+export function omitRemovedGear(draft: PostDraft, gear: OwnProfile['gear']): PostDraft {
+  const gearIds = draft.details.gearIds.filter((id) => gear.some((item) => item.id === id));
+  return { ...draft, details: { ...draft.details, gearIds } };
+}
+
 export function createDraft(
   video: LocalVideo,
   author: Pick<OwnProfile, 'instruments' | 'skillLevel' | 'gear'>,
   rememberedDetails: RememberedDetails | null,
 ): PostDraft {
   const instrument = rememberedDetails?.instrument ?? author.instruments[0] ?? 'guitar';
-  return {
+  const draft: PostDraft = {
     ...getVideoFields(video),
     sourceTimeline: { chordMarks: [], tabSyncPoints: [], syncedTabText: null },
     details: {
@@ -36,11 +42,10 @@ export function createDraft(
       capoFret: 0,
       difficulty: author.skillLevel,
       tabText: null,
-      gearIds: (rememberedDetails?.gearIds ?? []).filter((id) =>
-        author.gear.some((item) => item.id === id),
-      ),
+      gearIds: rememberedDetails?.gearIds ?? [],
     },
   };
+  return omitRemovedGear(draft, author.gear);
 }
 
 /** Keeps the details, and each mark at its distance from the start of the trimmed video. */

@@ -32,7 +32,6 @@ export function OwnFollowerRow({ user }: { user: UserSummary }): ReactElement {
   return (
     <UserRow
       user={user}
-      hasFollowerTag={false}
       action={
         <View className="-mr-2.5 flex-row items-center">
           <FollowButton user={user} />

@@ -12,15 +12,12 @@ import { formatUserSubtitle } from '../user-subtitle';
 
 interface UserRowProps {
   user: UserSummary;
-  /** False in the user's own follower list, where the tag would be on every row. */
-  hasFollowerTag?: boolean;
   /** Replaces the follow button. */
   action?: ReactNode;
 }
 
 export function UserRow({
   user,
-  hasFollowerTag = user.isFollower,
   action = <FollowButton user={user} />,
 }: UserRowProps): ReactElement {
   const navigation = useAppNavigation();
@@ -28,7 +25,7 @@ export function UserRow({
   return (
     <View className="flex-row items-center gap-2 px-4">
       <PressableScale
-        aria-label={hasFollowerTag ? `${label}, follows you` : label}
+        aria-label={user.isFollower ? `${label}, follows you` : label}
         pressedScale={0.98}
         className="flex-1 flex-row items-center gap-3 py-2"
         onPress={() => navigation.push('UserProfile', { userId: user.id })}
@@ -43,7 +40,7 @@ export function UserRow({
           </Text>
           <View className="min-h-[18px] w-full flex-row flex-wrap items-center gap-x-2">
             <SkillBadge level={user.skillLevel} isCompact className="py-0.5" />
-            {hasFollowerTag && <FollowerTag />}
+            {user.isFollower && <FollowerTag />}
           </View>
         </View>
       </PressableScale>

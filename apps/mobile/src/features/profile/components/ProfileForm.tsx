@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { Controller, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { setFormErrors } from '@/api';
+import { useFormSubmit } from '@/api';
 import {
   Button,
   Field,
@@ -38,9 +38,7 @@ export function ProfileForm({ form, profile }: ProfileFormProps): ReactElement {
   // The field with the error may be scrolled out of view.
   const isBlocked = handleStatus === 'taken' || (isSubmitted && Object.keys(errors).length > 0);
 
-  const submitForm = form.handleSubmit((changes) =>
-    saveProfile(changes).catch((error) => setFormErrors(form, error)),
-  );
+  const submitForm = useFormSubmit(form, saveProfile);
 
   return (
     <FormLayout

@@ -1,7 +1,7 @@
 /** Data on the device that belongs to the signed-in account. */
 interface AccountData {
   /** Names what `clear` would lose, to follow "This discards", such as `your draft`; else null. */
-  describeUnsaved?: () => string | null;
+  describeUnsaved?: () => string | string[] | null;
   /** Removes the data from memory and storage. */
   clear: () => unknown;
 }

@@ -20,3 +20,8 @@ export async function uploadDraftVideo(
     return uploadDraftVideo({ video, upload: null }, options);
   }
 }
+
+/** Frees the private upload of a draft. The server expires it if this request fails. */
+export function deleteDraftUpload({ upload }: PostDraft): void {
+  if (upload) callApi('deleteUpload', { params: { id: upload.uploadId } }).catch(() => undefined);
+}

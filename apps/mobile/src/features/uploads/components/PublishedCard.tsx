@@ -8,12 +8,12 @@ import { useAppNavigation } from '@/lib/navigation';
 import { useAnnouncement } from '@/lib/useAnnouncement';
 
 import { StatusCard } from './StatusCard';
-import { useUploadStore } from '../store/upload-store';
+import { setPublishedPost } from '../store/upload-store';
 
 const DISPLAY_DURATION_MS = 8000;
 
 function dismissCard(): void {
-  useUploadStore.setState({ publishedPost: null });
+  setPublishedPost(null);
 }
 
 export function PublishedCard({ post }: { post: Post }): ReactElement {

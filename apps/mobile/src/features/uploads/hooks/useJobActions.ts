@@ -26,7 +26,7 @@ export function useJobActions(job: UploadJob): JobActions {
       if (recovery === 'retry') return retryJob(job);
       if (!(await confirmDraftReplacement())) return;
       await restoreJobDraft(job);
-      navigation.navigate('Trim', { shouldPickVideo: recovery === 'replace_video' });
+      navigation.navigate('Trim', { shouldPickVideo: recovery === 'replace_video' }, { pop: true });
     },
   };
 }

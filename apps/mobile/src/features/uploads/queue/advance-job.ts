@@ -2,12 +2,20 @@ import type { Post } from '@riffcue/contracts';
 
 import { callApi, getQueryKey, hasErrorCode, invalidateEndpoints, queryClient } from '@/api';
 import { buildPostInput } from '@/features/drafts';
+import { removeCachedPost, updateCachedPost } from '@/features/posts';
 
 import { releaseVideo } from './release-video';
 import { getPostFailure } from './upload-failures';
 import { transferVideo } from '../api/tus-client';
+import { deleteDraftUpload } from '../api/upload-draft-video';
 import { createUploadJob, type UploadJob } from '../store/upload-job';
-import { removeJob, saveJobs, setJobProgress, useUploadStore } from '../store/upload-store';
+import {
+  removeJob,
+  saveJobs,
+  setJobProgress,
+  setPublishedPost,
+  useUploadStore,
+} from '../store/upload-store';
 
 type PostReference = NonNullable<UploadJob['post']>;
 
@@ -37,19 +45,32 @@ export async function completeJob(job: UploadJob): Promise<void> {
   void invalidateEndpoints('listUserPosts', 'getUser', 'getCurrentUser');
 }
 
+function detachUpload(job: UploadJob): UploadJob {
+  return { ...job, draft: { ...job.draft, upload: null } };
+}
+
 /** Replaces a job whose upload has expired with one that sends the same draft from the start. */
 function restartJob(job: UploadJob): Promise<void> {
   return saveJobs(
     { ...job, state: { status: 'discarded' } },
-    createUploadJob({ ...job.draft, upload: null }),
+    createUploadJob(detachUpload(job).draft),
   );
 }
 
 async function deleteJobPost(job: UploadJob, signal: AbortSignal): Promise<void> {
   // After a lost response, repeating the idempotent request is the only way to learn the id.
-  const { id } = job.post ?? (await createPost(job, signal));
+  // It omits uploadId, since a new post with a complete upload would be published.
+  const { id } = job.post ?? (await createPost(detachUpload(job), signal));
   await callApi('deletePost', { params: { id } }, { signal });
+  if (!job.post) deleteDraftUpload(job.draft);
+  removeCachedPost(queryClient, id);
+  if (useUploadStore.getState().publishedPost?.id === id) setPublishedPost(null);
   await completeJob(job);
+}
+
+function markJobProcessing(job: UploadJob, postId: string): Promise<void> {
+  updateCachedPost(queryClient, postId, () => ({ status: 'processing', failureCode: null }));
+  return saveJobs({ ...job, state: { status: 'processing' } });
 }
 
 async function applyPostStatus(
@@ -64,7 +85,7 @@ async function applyPostStatus(
       const result = await allowNotFound(
         transferVideo(job.draft.video, uploadUrl, { signal, onProgress }),
       );
-      if (result !== null) return saveJobs({ ...job, state: { status: 'processing' } });
+      if (result !== null) return markJobProcessing(job, post.id);
       // The upload is gone because it expired, or because the user deleted the post.
       const response = await allowNotFound(
         callApi('getPost', { params: { id: post.id } }, { signal }),
@@ -73,15 +94,15 @@ async function applyPostStatus(
     }
     case 'processing':
       if (job.state.status === 'processing') return;
-      return saveJobs({ ...job, state: { status: 'processing' } });
+      return markJobProcessing(job, post.id);
     case 'published':
-      useUploadStore.setState({ publishedPost: post });
+      setPublishedPost(post);
       return completeJob(job);
     case 'failed': {
       if (post.failureCode === 'upload_expired') return restartJob(job);
       if (job.state.status === 'retrying') {
         await callApi('retryPost', { params: { id: post.id } }, { signal });
-        return saveJobs({ ...job, state: { status: 'processing' } });
+        return markJobProcessing(job, post.id);
       }
       void invalidateEndpoints('listUserPosts');
       const failure = getPostFailure(post.failureCode ?? 'processing_failed');
@@ -97,12 +118,14 @@ export async function advanceJob(job: UploadJob, signal: AbortSignal): Promise<v
   if (!job.post) {
     const creation = createPost(job, signal);
     const post = await (job.draft.upload ? allowNotFound(creation) : creation);
-    return post ? saveJobs({ ...job, post, state: { status: 'uploading' } }) : restartJob(job);
+    // post is null when the private upload of the draft has expired.
+    return saveJobs(post ? { ...job, post, state: { status: 'uploading' } } : detachUpload(job));
   }
 
   const input = { params: { id: job.post.id } };
   const response = await allowNotFound(callApi('getPost', input, { signal }));
   if (!response) return completeJob(job);
   queryClient.setQueryData(getQueryKey('getPost', input), response);
+  updateCachedPost(queryClient, job.post.id, () => response.post);
   return applyPostStatus(job, response.post, job.post.uploadUrl, signal);
 }

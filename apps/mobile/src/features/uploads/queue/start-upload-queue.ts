@@ -4,12 +4,20 @@ import { registerAccountData, restoreSession, useSessionStore } from '@/features
 import { getServices } from '@/services';
 
 import { runJobs, stopJob } from './job-runner';
-import { isVideoQueued } from './release-video';
-import { isJobRunnable, isJobVisible } from '../store/upload-job';
+import { findVisibleJob } from './release-video';
+import { isJobRunnable, type UploadJob } from '../store/upload-job';
 import { listJobs, loadJobs, removeAllJobs, useUploadStore } from '../store/upload-store';
 
+/** The server publishes a post that has all of its bytes, whatever becomes of the job. */
+function describeJobLoss({ state }: UploadJob): string {
+  if (state.status === 'discarded') return 'your unsent request to delete a post';
+  return state.status === 'processing'
+    ? 'this phone’s copy of a clip that’s being published'
+    : 'an unfinished upload';
+}
+
 registerAccountData({
-  describeUnsaved: () => (listJobs().some(isJobVisible) ? 'an unfinished upload' : null),
+  describeUnsaved: () => [...new Set(listJobs().map(describeJobLoss))],
   async clear() {
     await Promise.all(listJobs().map((job) => stopJob(job.id)));
     await removeAllJobs();
@@ -20,7 +28,7 @@ async function restoreJobs(): Promise<void> {
   await loadJobs();
   // The app was killed inside publishDraft, after storing the job and before clearing the draft.
   const draft = getDraft();
-  if (draft && isVideoQueued(draft.video)) useDraftStore.setState({ draft: null });
+  if (draft && findVisibleJob(draft.video)) useDraftStore.setState({ draft: null });
 }
 
 /** Resumes stored jobs now, after a sign-in or reconnection, and from the background task. */

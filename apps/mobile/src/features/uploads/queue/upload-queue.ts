@@ -1,28 +1,33 @@
-import { callApi } from '@/api';
 import { getDraft, type PostDraft, useDraftStore } from '@/features/drafts';
 
 import { runJobs, stopJob } from './job-runner';
-import { isVideoQueued, releaseVideo } from './release-video';
+import { findVisibleJob, releaseVideo } from './release-video';
+import { deleteDraftUpload } from '../api/upload-draft-video';
 import { createUploadJob, type UploadJob } from '../store/upload-job';
-import { getJob, removeJob, saveJobs } from '../store/upload-store';
+import { removeJob, saveJobs } from '../store/upload-store';
 
 /** Sets the current draft, and frees the file and the private upload of the one it replaces. */
 export async function replaceDraft(draft: PostDraft | null): Promise<void> {
   const previousDraft = getDraft();
   useDraftStore.setState({ draft });
   if (!previousDraft) return;
-  if (previousDraft.upload) {
-    // The server expires the upload if this request fails.
-    callApi('deleteUpload', { params: { id: previousDraft.upload.uploadId } }).catch(
-      () => undefined,
-    );
-  }
+  deleteDraftUpload(previousDraft);
   await releaseVideo(previousDraft.video);
+}
+
+/** Rejects when storage fails, and then leaves no job in memory to publish the draft later. */
+async function enqueueJob(job: UploadJob): Promise<void> {
+  try {
+    await saveJobs(job);
+  } catch (error) {
+    await removeJob(job.id);
+    throw error;
+  }
 }
 
 /** Moves the current draft into the queue. */
 export async function publishDraft(draft: PostDraft): Promise<void> {
-  if (!isVideoQueued(draft.video)) await saveJobs(createUploadJob(draft));
+  if (!findVisibleJob(draft.video)) await enqueueJob(createUploadJob(draft));
   const { instrument, tuning, gearIds } = draft.details;
   useDraftStore.setState({ draft: null, rememberedDetails: { instrument, tuning, gearIds } });
   void runJobs();
@@ -36,9 +41,16 @@ export async function retryJob(job: UploadJob): Promise<void> {
 /** Hides the job at once. Its post is deleted as soon as the server can be reached. */
 export async function discardJob(job: UploadJob): Promise<void> {
   await stopJob(job.id);
-  const latestJob = getJob(job.id) ?? job;
-  if (getJob(job.id)?.state.status === 'queued') await removeJob(job.id);
-  else await saveJobs({ ...latestJob, state: { status: 'discarded' } });
+  // While the user was confirming, job may have completed or been replaced after an expiry.
+  const latestJob = findVisibleJob(job.draft.video);
+  if (latestJob && latestJob.id !== job.id) return discardJob(latestJob);
+
+  if (latestJob?.state.status === 'queued') {
+    await removeJob(job.id);
+    deleteDraftUpload(job.draft);
+  } else {
+    await saveJobs({ ...(latestJob ?? job), state: { status: 'discarded' } });
+  }
   await releaseVideo(job.draft.video);
   void runJobs();
 }

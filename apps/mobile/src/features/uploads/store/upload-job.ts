@@ -8,7 +8,7 @@ export interface UploadFailure {
   recovery: 'retry' | 'replace_video' | 'edit_draft';
 }
 
-export type UploadJobState =
+type UploadJobState =
   /** No request has left the device yet. */
   | { status: 'queued' }
   | { status: 'uploading' }

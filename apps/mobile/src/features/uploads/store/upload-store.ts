@@ -66,3 +66,7 @@ export function setJobProgress(jobId: string, progress: number): void {
     progressByJobId: { ...progressByJobId, [jobId]: progress },
   }));
 }
+
+export function setPublishedPost(publishedPost: Post | null): void {
+  useUploadStore.setState({ publishedPost });
+}
