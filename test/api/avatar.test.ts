@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { useTestServer } from '../support/test-server';
 import { createTestUser } from '../support/test-users';
@@ -16,7 +16,7 @@ async function uploadAvatar(user, image) {
 }
 
 describe('avatar', () => {
-  it('is stored as an upright 512 px square without location data', async () => {
+  test('is stored as an upright 512 px square without location data', async () => {
     // Orientation 6 turns the red left half into the top half.
     const photo = await createImage(600, 800, 'red')
       .extend({ right: 600, background: 'blue' })
@@ -42,7 +42,7 @@ describe('avatar', () => {
     expect(red - blue).toBeGreaterThan(200);
   });
 
-  it('deletes the previous file on replacement and on removal', async () => {
+  test('deletes the previous file on replacement and on removal', async () => {
     const user = await createTestUser(server);
     const firstUrl = await uploadAvatar(user, await createImage(8, 8, 'red').png().toBuffer());
     const secondUrl = await uploadAvatar(user, await createImage(8, 8, 'red').webp().toBuffer());
@@ -55,7 +55,7 @@ describe('avatar', () => {
     expect((await fetch(secondUrl)).status).toBe(404);
   });
 
-  it('refuses a file that is not a photo and keeps the current avatar', async () => {
+  test('refuses a file that is not a photo and keeps the current avatar', async () => {
     const user = await createTestUser(server);
     const photo = await createImage(400, 400, 'red').jpeg().toBuffer();
     const avatarUrl = await uploadAvatar(user, photo);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { collectPages, listIds } from '../support/collect-pages';
 import { insertTestPost } from '../support/insert-test-post';
@@ -28,7 +28,7 @@ const commentOnPost = ({ api }, { id }) =>
   api.createComment({ params: { id }, body: { text: 'Nice' } });
 
 describe('Discover', () => {
-  it('ranks by likes plus twice the comments, and breaks ties by newest', async () => {
+  test('ranks by likes plus twice the comments, and breaks ties by newest', async () => {
     const [threeLikes, twoLikes, oneComment, oneLike, older, newer] = await insertPosts(6);
     for (const user of [author, viewer, otherViewer]) await likePost(user, threeLikes);
     for (const user of [viewer, otherViewer]) await likePost(user, twoLikes);
@@ -43,7 +43,7 @@ describe('Discover', () => {
     );
   });
 
-  it('stops scoring a like or comment after 7 days and still counts it', async () => {
+  test('stops scoring a like or comment after 7 days and still counts it', async () => {
     const [unexpired, expired, newest] = await insertPosts(3);
     for (const [post, age] of [
       [unexpired, '167 hours 55 minutes'],
@@ -74,7 +74,7 @@ describe('Discover', () => {
     ]);
   });
 
-  it('returns every post once while scores change, past the first snapshot extension', async () => {
+  test('returns every post once while scores change, past the first snapshot extension', async () => {
     const posts = await insertPosts(250);
     const pendingPosts = [...posts];
     for (const post of posts.slice(100, 110)) await likePost(viewer, post);
@@ -88,7 +88,7 @@ describe('Discover', () => {
     expect(listIds(listedPosts).sort()).toEqual(listIds(posts).sort());
   });
 
-  it('returns the same page for a repeated cursor, and fills the gaps of deleted posts', async () => {
+  test('returns the same page for a repeated cursor, and fills the gaps of deleted posts', async () => {
     const postIds = listIds(await insertPosts(70)).reverse();
     const { nextCursor } = await fetchPage();
     const [secondPage, repeatedPage] = await Promise.all([
@@ -103,7 +103,7 @@ describe('Discover', () => {
     expect(listIds((await fetchPage(secondPage.nextCursor)).items)).toEqual(postIds.slice(45, 65));
   });
 
-  it('ends the list for another user’s snapshot and for an expired one', async () => {
+  test('ends the list for another user’s snapshot and for an expired one', async () => {
     await insertPosts(45);
     const { nextCursor: cursor } = await fetchPage((await fetchPage()).nextCursor);
     const emptyPage = { items: [], nextCursor: null };
@@ -117,7 +117,7 @@ describe('Discover', () => {
     expect(await fetchPage(cursor)).toEqual(emptyPage);
   });
 
-  it('answers an arbitrary cursor with a page or a 422', async () => {
+  test('answers an arbitrary cursor with a page or a 422', async () => {
     await fc.assert(
       fc.asyncProperty(fc.uint8Array({ maxLength: 36, size: 'max' }), async (bytes) => {
         const result = await fetchPage(Buffer.from(bytes).toString('base64url')).catch(

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { collectPages, listIds } from '../support/collect-pages';
 import { insertTestPost } from '../support/insert-test-post';
@@ -77,7 +77,7 @@ beforeAll(async () => {
 });
 
 describe('Explore', () => {
-  it.each([
+  test.each([
     [{}, ['groove', 'rudiments', 'heavy', 'ballad']],
     [{ instrument: 'drums', category: 'lesson' }, ['rudiments']],
     [{ instrument: 'piano' }, []],
@@ -90,7 +90,7 @@ describe('Explore', () => {
     expect(await listPostNames(filters)).toEqual(expectedNames);
   });
 
-  it.each([
+  test.each([
     ['CAFE', ['ballad']],
     ['cafe\u0301 BALL', ['ballad']],
     ["don't", ['ballad']],
@@ -117,7 +117,7 @@ describe('Explore', () => {
     expect(await listPostNames({ q })).toEqual(expectedNames);
   });
 
-  it.each([
+  test.each([
     ['RIFF', ['riff_cat', 'riffxcat']],
     ['@Riff_C', ['riff_cat']],
     ['cat', ['riff_cat']],
@@ -130,7 +130,7 @@ describe('Explore', () => {
     expect(await listHandles(q)).toEqual(expectedHandles);
   });
 
-  it('pages users from the exact handle through names to gear', async () => {
+  test('pages users from the exact handle through names to gear', async () => {
     const gearOwner = await createTestUser(server, {
       handle: 'aaa',
       gear: [{ type: 'amp', name: 'Vox' }],
@@ -149,7 +149,7 @@ describe('Explore', () => {
     ]);
   });
 
-  it('follows edits of the caption, chords, handle and gear', async () => {
+  test('follows edits of the caption, chords, handle and gear', async () => {
     const author = await createTestUser(server, {
       handle: 'oldname',
       gear: [{ type: 'amp', name: 'Oldamp' }],
@@ -189,7 +189,7 @@ describe('Explore', () => {
     expect(await listPostNames({ q: 'newcaption' })).toEqual([]);
   });
 
-  it('treats query syntax as text', async () => {
+  test('treats query syntax as text', async () => {
     const text = fc.string({
       unit: fc.constantFrom(...`'"\\&|!():*<->=%_@{}, aЖ\u0301ʼ＼`),
       maxLength: 12,

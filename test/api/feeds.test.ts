@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { collectPages, listIds } from '../support/collect-pages';
 import { insertTestPost } from '../support/insert-test-post';
@@ -17,7 +17,7 @@ async function insertPosts(authors, postCount, fields) {
 }
 
 describe('Following feed', () => {
-  it.each([3, 30])(
+  test.each([3, 30])(
     'holds the published posts of %i followees, newest first',
     async (followeeCount) => {
       const [viewer, nonFollowee] = await createTestUsers(server, 2);
@@ -44,7 +44,7 @@ describe('Following feed', () => {
 });
 
 describe('post lists', () => {
-  it.each(['listFollowingFeed', 'listUserPosts', 'listGearPosts', 'explorePosts'])(
+  test.each(['listFollowingFeed', 'listUserPosts', 'listGearPosts', 'explorePosts'])(
     '%s neither repeats nor skips a post while others are published and deleted',
     async (endpointName) => {
       const author = await createTestUser(server, { gear: [{ type: 'amp', name: 'AC15' }] });
@@ -66,7 +66,7 @@ describe('post lists', () => {
     },
   );
 
-  it('lists unpublished posts to their author only, and counts published ones', async () => {
+  test('lists unpublished posts to their author only, and counts published ones', async () => {
     const [author, viewer] = await createTestUsers(server, 2);
     const statuses = ['published', 'uploading', 'processing', 'failed'];
     for (const status of statuses) await insertTestPost(server, author, { status });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { listIds } from '../support/collect-pages';
 import { insertTestPost } from '../support/insert-test-post';
@@ -19,7 +19,7 @@ async function saveGear({ api, handle, displayName }, gear) {
 }
 
 describe('gear', () => {
-  it('adds, renames, reorders and removes items in one request that is safe to repeat', async () => {
+  test('adds, renames, reorders and removes items in one request that is safe to repeat', async () => {
     const user = await createTestUser(server, { gear: GEAR });
     const [guitar, , amp] = user.gear;
     const gear = [amp, { type: 'other', name: 'Capo' }, { ...guitar, name: 'Esquire' }];
@@ -30,12 +30,12 @@ describe('gear', () => {
     expect(await saveGear(user, gear)).toEqual(savedGear);
   });
 
-  it('keeps two items of the same name apart', async () => {
+  test('keeps two items of the same name apart', async () => {
     const user = await createTestUser(server, { gear: [GEAR[1]] });
     expect(new Set(listIds(await saveGear(user, [GEAR[1], GEAR[1]]))).size).toBe(2);
   });
 
-  it('refuses the id of another user’s item and changes nothing', async () => {
+  test('refuses the id of another user’s item and changes nothing', async () => {
     const owner = await createTestUser(server, { gear: GEAR });
     const nonOwner = await createTestUser(server, { skillLevel: 'beginner' });
 
@@ -47,7 +47,7 @@ describe('gear', () => {
     expect((await nonOwner.api.getCurrentUser()).user.skillLevel).toBe('beginner');
   });
 
-  it('lists the published posts of an item, also after its removal from the profile', async () => {
+  test('lists the published posts of an item, also after its removal from the profile', async () => {
     const user = await createTestUser(server, { gear: GEAR });
     const [guitar, pedal] = user.gear;
     const post = await insertTestPost(server, user, { gearIds: [guitar.id, pedal.id] });
@@ -60,7 +60,7 @@ describe('gear', () => {
     expect(items).toMatchObject([{ id: post.id, gearItems: [guitar, pedal] }]);
   });
 
-  it('completes a name from the items that other users list most often', async () => {
+  test('completes a name from the items that other users list most often', async () => {
     for (const name of ['Höfner 500/1', 'Höfner 500/1', 'hofner 500/1', 'Hofner Club']) {
       await createTestUser(server, { gear: [{ type: 'instrument', name }] });
     }

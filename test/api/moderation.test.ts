@@ -150,5 +150,5 @@ test('rejects a report of oneself, an unpublished post or an unknown target', as
 test('explains an unknown command, a malformed argument and a missing target', async () => {
   await expect(runCommand('ban')).rejects.toThrow('Usage: npm run operator');
   await expect(runCommand('remove-post', '12')).rejects.toThrow('"12" is not a valid post-id');
-  await expect(runCommand('suspend-user', 'nobody')).rejects.toThrow('user @nobody does not exist');
+  await expect(runCommand('suspend-user', 'nobody')).rejects.toThrow('User @nobody does not exist');
 });

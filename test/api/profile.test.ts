@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { useTestServer } from '../support/test-server';
 import { createTestAccount, createTestUser, createTestUsers } from '../support/test-users';
@@ -14,7 +14,7 @@ const PROFILE = {
 };
 
 describe('profile', () => {
-  it('has no profile until setup is saved, and normalizes typed input', async () => {
+  test('has no profile until setup is saved, and normalizes typed input', async () => {
     const { api, id, email } = await createTestAccount(server);
     expect((await api.getCurrentUser()).user).toEqual({
       id,
@@ -39,7 +39,7 @@ describe('profile', () => {
     });
   });
 
-  it('gives a contested handle to exactly one account', async () => {
+  test('gives a contested handle to exactly one account', async () => {
     const accounts = await Promise.all([createTestAccount(server), createTestAccount(server)]);
     const results = await Promise.allSettled(
       accounts.map(({ api }) => api.updateProfile({ body: { ...PROFILE, handle: 'contested' } })),
@@ -50,7 +50,7 @@ describe('profile', () => {
     ]);
   });
 
-  it('reports a handle as available to its owner, and to others after a handle change', async () => {
+  test('reports a handle as available to its owner, and to others after a handle change', async () => {
     const owner = await createTestUser(server, { handle: 'first.name' });
     const other = await createTestAccount(server);
     const request = { query: { handle: 'First.Name' } };
@@ -62,7 +62,7 @@ describe('profile', () => {
     expect(await other.api.checkHandle(request)).toEqual({ isAvailable: true });
   });
 
-  it('keeps an omitted bio and gear list, and counts the bio in code points', async () => {
+  test('keeps an omitted bio and gear list, and counts the bio in code points', async () => {
     const bio = '🎸'.repeat(160);
     const { api, handle, gear } = await createTestUser(server, {
       bio,
@@ -74,7 +74,7 @@ describe('profile', () => {
     expect(user).toMatchObject({ bio, gear });
   });
 
-  it('names the invalid field in a 422', async () => {
+  test('names the invalid field in a 422', async () => {
     const { api } = await createTestAccount(server);
     const invalidValues = [
       ['handle', 'ab'],
@@ -95,7 +95,7 @@ describe('profile', () => {
     }
   });
 
-  it('sends no account field to another user', async () => {
+  test('sends no account field to another user', async () => {
     const [owner, viewer] = await createTestUsers(server, 2);
     const response = await fetch(`${server.url}/users/${owner.id}`, {
       headers: { Authorization: `Bearer ${viewer.token}` },
@@ -106,7 +106,7 @@ describe('profile', () => {
     expect(body).not.toMatch(/email|password/i);
   });
 
-  it('answers 404 for an unknown id and for an account without a profile', async () => {
+  test('answers 404 for an unknown id and for an account without a profile', async () => {
     const [account, viewer] = await Promise.all([
       createTestAccount(server),
       createTestUser(server),

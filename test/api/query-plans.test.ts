@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it, vi } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { generateBulkData } from '../support/bulk-data';
 import { useTestServer } from '../support/test-server';
@@ -66,7 +66,7 @@ async function checkPagePlans(fetchPage, maxRowCount) {
 }
 
 describe('query plans with 100,000 posts', () => {
-  it.each([
+  test.each([
     ['listFollowingFeed', 'heavyFollower'],
     ['listFollowingFeed', 'quietFollower'],
     ['listDiscoverFeed', 'heavyFollower'],
@@ -85,7 +85,7 @@ describe('query plans with 100,000 posts', () => {
     expect(itemCount).toBeGreaterThan(40);
   });
 
-  it.each([
+  test.each([
     [{ instrument: 'drums', category: 'lesson' }, true],
     [{ instrument: 'bass', category: 'jam', difficulty: 'pro', hasTab: true }, true],
     [{ instrument: 'drums', tuning: 'DADGAD' }, false],
@@ -103,7 +103,7 @@ describe('query plans with 100,000 posts', () => {
     expect(itemCount > 0).toBe(hasResults);
   });
 
-  it.each(['a', 'zoe', 'fender', 'nord m7', 'zq'])(
+  test.each(['a', 'zoe', 'fender', 'nord m7', 'zq'])(
     'uses indexes to search users and followers for %s',
     async (q) => {
       const { api, id } = users.popularUser;
@@ -120,7 +120,7 @@ describe('query plans with 100,000 posts', () => {
     },
   );
 
-  it('reads a bounded number of indexed rows to suggest users', async () => {
+  test('reads a bounded number of indexed rows to suggest users', async () => {
     expect(await checkPagePlans(() => users.heavyFollower.api.listSuggestedUsers(), 1_000)).toBe(
       10,
     );

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { listIds } from '../support/collect-pages';
 import { insertTestPost } from '../support/insert-test-post';
@@ -9,7 +9,7 @@ const server = useTestServer({ environment: { SERVER_ROLES: 'api' } });
 beforeEach(() => server.queryRows('DELETE FROM users'));
 
 describe('is_user_visible', () => {
-  it.each([
+  test.each([
     ['is blocked by the viewer', 'INSERT INTO blocks VALUES ($1, $2)'],
     ['blocks the viewer', 'INSERT INTO blocks VALUES ($2, $1)'],
     ['is suspended', 'UPDATE users SET suspended_at = now() WHERE id = $2 AND id <> $1'],
@@ -58,7 +58,7 @@ describe('is_user_visible', () => {
 });
 
 describe('suggested users', () => {
-  it('ranks a shared instrument first, then the nearest level, and omits followees', async () => {
+  test('ranks a shared instrument first, then the nearest level, and omits followees', async () => {
     const profiles = [
       ['drums', 'beginner'],
       ['drums', 'intermediate'],
@@ -86,7 +86,7 @@ describe('suggested users', () => {
 });
 
 describe('share pages', () => {
-  it('links a guest into the app and shows nothing of the post or user', async () => {
+  test('links a guest into the app and shows nothing of the post or user', async () => {
     const author = await createTestUser(server);
     const post = await insertTestPost(server, author, { caption: 'Members only' });
 
@@ -98,7 +98,7 @@ describe('share pages', () => {
     }
   });
 
-  it('answers 404 for a malformed id without echoing it', async () => {
+  test('answers 404 for a malformed id without echoing it', async () => {
     const response = await fetch(`${server.url}/share/posts/${encodeURIComponent('<b>x')}`);
     expect(response.status).toBe(404);
     expect(await response.text()).not.toContain('<b>');

@@ -5,7 +5,7 @@ export const MARKER_RGB = [208, 64, 48];
 /** An aevalsrc expression: an 880 Hz tone during the first 100 ms of each second. */
 export const BEEP_EXPRESSION = '0.4*cos(2*PI*880*t)*lt(mod(t,1),0.1)';
 
-export interface TestVideoOptions {
+interface TestVideoOptions {
   durationMs?: number;
   widthPx?: number;
   heightPx?: number;

@@ -31,7 +31,7 @@ const resetCodeSchema = z
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`), `Enter the ${RESET_CODE_LENGTH}-digit code`);
 
-export const sessionSchema = z.object({ token: z.string(), user: currentUserSchema });
+const sessionSchema = z.object({ token: z.string(), user: currentUserSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
 export const authEndpoints = {

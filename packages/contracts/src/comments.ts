@@ -12,7 +12,7 @@ import {
 import { createMultilineSchema } from './text';
 import { userSummarySchema } from './users';
 
-export const commentSchema = z.object({
+const commentSchema = z.object({
   id: idSchema,
   postId: idSchema,
   authorId: idSchema,

@@ -7,7 +7,7 @@ import { idParamsSchema, pageQuerySchema, searchTextSchema } from './primitives'
 import { tuningSchema } from './tuning';
 import { userPageSchema } from './users';
 
-export const exploreFiltersSchema = z
+const exploreFiltersSchema = z
   .object({
     q: searchTextSchema,
     instrument: instrumentSchema,

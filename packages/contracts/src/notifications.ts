@@ -9,7 +9,7 @@ export const NOTIFICATION_TYPES = ['follow', 'like', 'comment', 'live'] as const
 const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id: idSchema,
   type: notificationTypeSchema,
   actorId: idSchema,
@@ -24,7 +24,7 @@ export const notificationSchema = z.object({
 });
 export type Notification = z.infer<typeof notificationSchema>;
 
-export const notificationSettingsSchema = z.record(notificationTypeSchema, z.boolean());
+const notificationSettingsSchema = z.record(notificationTypeSchema, z.boolean());
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
 export interface NotificationServerEvents {

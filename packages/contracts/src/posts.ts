@@ -19,14 +19,14 @@ import { getTuningError, tuningSchema } from './tuning';
 import { fileSizeSchema } from './uploads';
 import { userSummarySchema } from './users';
 
-export const postStatusSchema = z.enum(['uploading', 'processing', 'published', 'failed']);
+const postStatusSchema = z.enum(['uploading', 'processing', 'published', 'failed']);
 export type PostStatus = z.infer<typeof postStatusSchema>;
 
 /**
  * `processing_failed` is retried through `retryPost` and `upload_expired` by uploading the file
  * again. Every other code needs a different file or trim range.
  */
-export const postFailureCodeSchema = z.enum([
+const postFailureCodeSchema = z.enum([
   'not_a_video',
   'no_video_track',
   'unsupported_codec',
@@ -39,7 +39,7 @@ export const postFailureCodeSchema = z.enum([
 ]);
 export type PostFailureCode = z.infer<typeof postFailureCodeSchema>;
 
-export const capoFretSchema = z.int().min(0).max(MAX_CAPO_FRET);
+const capoFretSchema = z.int().min(0).max(MAX_CAPO_FRET);
 
 /** The media fields are null, and waveformPeaks is empty, until status is `published`. */
 export const postSchema = z.object({
@@ -128,7 +128,7 @@ export const createPostSchema = postContentSchema
 export type CreatePostInput = z.infer<typeof createPostSchema>;
 
 /** The server merges these fields into the post and validates the result as it does on creation. */
-export const updatePostSchema = postContentSchema.partial();
+const updatePostSchema = postContentSchema.partial();
 export type UpdatePostInput = z.infer<typeof updatePostSchema>;
 
 const postResponseSchema = z.object({ post: postSchema });

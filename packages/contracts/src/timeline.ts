@@ -12,7 +12,7 @@ import { limitText, normalizeLineBreaks } from './text';
 export const CHORD_FORMAT_HINT = 'Start with A to G, like Am, F#m7 or G/B';
 
 /** Accepts a chord as typed and outputs its stored symbol. */
-export const chordSymbolSchema = z
+const chordSymbolSchema = z
   .string()
   .refine((text) => parseChordSymbol(text) !== null, CHORD_FORMAT_HINT)
   .overwrite((text) => parseChordSymbol(text)?.symbol ?? text);

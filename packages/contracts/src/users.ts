@@ -43,7 +43,7 @@ export const userSummarySchema = z.object({
 export type UserSummary = z.infer<typeof userSummarySchema>;
 export const userPageSchema = createPageSchema(userSummarySchema);
 
-export const userSchema = userSummarySchema.extend({
+const userSchema = userSummarySchema.extend({
   bio: z.string(),
   gear: z.array(gearItemSchema),
   followerCount: z.int(),

@@ -8,7 +8,7 @@ export type Actors = Awaited<ReturnType<typeof createActors>>;
 export const OWNER_SEARCH_TEXT = 'owner';
 
 /** Returns an owner with content, a non-owner, a user whom the owner blocked, and a follower. */
-export async function createActors(server: TestServer) {
+async function createActors(server: TestServer) {
   const owner = await createTestUser(server, {
     displayName: OWNER_SEARCH_TEXT,
     gear: [{ type: 'amp', name: 'Owner amp' }],

@@ -1,12 +1,7 @@
 import type { Actors } from './actors';
 
 /** A socket event's status is 200, or the HTTP status of its error code. */
-export type ExpectedStatuses = [
-  guest: number,
-  nonOwner: number,
-  blockedUser: number,
-  owner: number,
-];
+type ExpectedStatuses = [guest: number, nonOwner: number, blockedUser: number, owner: number];
 
 export interface AuthorizationRow<Input> {
   expected: ExpectedStatuses;

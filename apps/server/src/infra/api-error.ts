@@ -30,6 +30,11 @@ export class ApiError extends Error {
   }
 }
 
+/** Also used for a resource that the caller may not see, so that its existence stays private. */
+export function createNotFoundError(resourceName: string, id: string): ApiError {
+  return new ApiError('not_found', `${resourceName} ${id} does not exist`);
+}
+
 export function createValidationError(fields: FieldMessages): ApiError {
   const message = `Invalid fields: ${Object.keys(fields).join(', ')}`;
   return new ApiError('validation_failed', message, { fields });

@@ -7,9 +7,7 @@ interface MediaRequest extends TrimRange {
   signal: AbortSignal;
 }
 
-export type TranscodeRequest = MediaRequest;
-
-export interface DecodeAudioRequest extends MediaRequest {
+interface DecodeAudioRequest extends MediaRequest {
   sampleRateHz: number;
 }
 
@@ -29,12 +27,12 @@ export interface TranscodeResult {
 export interface MediaProcessor {
   /** Rejects with a StartupError that names the missing program or component. */
   checkPrerequisites(): Promise<void>;
-  transcodeVideo(request: TranscodeRequest): Promise<TranscodeResult>;
+  transcodeVideo(request: MediaRequest): Promise<TranscodeResult>;
   /** Resolves to mono samples on the same time base as transcodeVideo's output for the range. */
   decodeAudio(request: DecodeAudioRequest): Promise<Float32Array>;
 }
 
-export type InvalidMediaCode = Exclude<PostFailureCode, 'upload_expired' | 'processing_failed'>;
+type InvalidMediaCode = Exclude<PostFailureCode, 'upload_expired' | 'processing_failed'>;
 
 export class InvalidMediaError extends Error {
   override readonly name = 'InvalidMediaError';

@@ -1,14 +1,14 @@
 import { idSchema, type Page } from '@riffcue/contracts';
 import { z } from 'zod';
 
-import { createValidationError } from './api-error';
+import { type ApiError, createValidationError } from './api-error';
 
 export const PAGE_SIZE = 20;
 /** The extra row tells buildPage that another page follows. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 
 /** PostgreSQL rejects year 0, offsets past 15:59 and long fractions, which ISO 8601 allows. */
-export const cursorTimestampSchema = z.iso
+const cursorTimestampSchema = z.iso
   .datetime({ offset: true })
   .regex(/^[1-9].{18}(\.\d{1,6})?(Z|[+-](0\d|1[0-5]):\d\d)$/);
 
@@ -19,6 +19,10 @@ const FIRST_PAGE_CURSOR: TimeCursor = {
   createdAt: 'infinity',
   id: 'ffffffff-ffff-ffff-ffff-ffffffffffff',
 };
+
+export function createCursorError(): ApiError {
+  return createValidationError({ cursor: 'Refresh the list and try again' });
+}
 
 export function encodeCursor(value: unknown): string {
   return Buffer.from(JSON.stringify(value)).toString('base64url');
@@ -32,7 +36,7 @@ export function decodeCursor<Value>(
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw createValidationError({ cursor: 'Refresh the list and try again' });
+    throw createCursorError();
   }
 }
 

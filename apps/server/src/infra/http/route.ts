@@ -13,7 +13,7 @@ import { z } from 'zod';
 import type { AuthenticatedAccess, AuthenticatedSession } from '../access';
 import { parseInput } from '../api-error';
 
-export type RouteInput<Name extends EndpointName> = ParsedEndpointInput<Endpoints[Name]> &
+type RouteInput<Name extends EndpointName> = ParsedEndpointInput<Endpoints[Name]> &
   (Endpoints[Name]['access'] extends 'public' ? unknown : AuthenticatedSession) & {
     idempotencyKey: string | undefined;
   };

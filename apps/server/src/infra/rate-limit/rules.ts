@@ -1,6 +1,6 @@
 import type { EndpointName } from '@riffcue/contracts';
 
-export interface RateLimitRule {
+interface RateLimitRule {
   maxCount: number;
   windowSeconds: number;
 }

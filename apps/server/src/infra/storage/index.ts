@@ -1,6 +1,6 @@
-export { downloadObject } from './download-object';
+export { downloadObject, readRequiredObject } from './download-object';
 export { createMediaUrlSigner, MEDIA_PATH, type MediaUrlSigner } from './media-url-signer';
-export { type ByteRange, type ObjectStorage, StorageUnavailableError } from './object-storage';
+export type { ByteRange, ObjectStorage } from './object-storage';
 export { createS3Client } from './s3-storage';
 export { createStorageDeletionHandler, enqueueStorageDeletion } from './storage-deletion';
 export { getAvatarPrefix, getPostPrefix, getUploadPrefix, getUserPrefix } from './storage-keys';

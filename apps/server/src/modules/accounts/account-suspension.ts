@@ -1,5 +1,5 @@
-import { findUserIdByHandle, updateSuspension } from './accounts.queries';
-import { ApiError } from '../../infra/api-error';
+import { selectUserIdByHandle, updateSuspension } from './accounts.queries';
+import { createNotFoundError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import { deleteUserSessions, disconnectSessions } from '../auth';
 import { endHostSession } from '../live';
@@ -8,8 +8,8 @@ export async function loadUserIdByHandle(
   { database }: ServerContext,
   handle: string,
 ): Promise<string> {
-  const userId = await findUserIdByHandle(database.read, handle);
-  if (!userId) throw new ApiError('not_found', `user @${handle} does not exist`);
+  const userId = await selectUserIdByHandle(database.read, handle);
+  if (!userId) throw createNotFoundError('User', `@${handle}`);
   return userId;
 }
 

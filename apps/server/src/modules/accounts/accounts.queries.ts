@@ -43,7 +43,7 @@ export async function deleteUser(transaction: Queryable, userId: string): Promis
   await transaction.query('DELETE FROM users WHERE id = $1', [userId]);
 }
 
-export async function findUserIdByHandle(
+export async function selectUserIdByHandle(
   queryable: Queryable,
   handle: string,
 ): Promise<string | undefined> {

@@ -1,14 +1,14 @@
-import { createAccountDeletionHandler, requestAccountDeletion } from './account-deletion';
+import { createAccountDeletionHandler } from './account-deletion';
+import { createAccountRoutes } from './accounts.routes';
 import type { ServerContext } from '../../infra/context';
-import { defineRoute } from '../../infra/http/route';
 import type { ServerModule } from '../../infra/server-module';
 
-export { requestAccountDeletion };
+export { requestAccountDeletion } from './account-deletion';
 export { loadUserIdByHandle, suspendAccount, unsuspendAccount } from './account-suspension';
 
 export function createAccountsModule(context: ServerContext): ServerModule {
   return {
-    routes: [defineRoute('deleteAccount', ({ userId }) => requestAccountDeletion(context, userId))],
+    routes: createAccountRoutes(context),
     jobHandlers: [createAccountDeletionHandler(context)],
   };
 }

@@ -2,7 +2,7 @@ import type { Session } from '@riffcue/contracts';
 
 import {
   type Credentials,
-  findCredentials,
+  selectCredentials,
   insertUser,
   lockCredentials,
 } from './credentials.queries';
@@ -60,7 +60,7 @@ export async function signIn(
   { email, password }: PasswordLogin,
 ): Promise<Session> {
   await context.rateLimiter.consume('signInByEmail', email);
-  const credentials = await findCredentials(context.database.read, { email });
+  const credentials = await selectCredentials(context.database.read, { email });
   const isPasswordValid = await verifyPassword(credentials?.passwordHash, password);
   if (!credentials || !isPasswordValid) {
     throw new ApiError('invalid_credentials', 'email and password match no account');
@@ -74,7 +74,7 @@ export async function signInWithGoogle(context: ServerContext, idToken: string):
   const { email, googleSubject } = await verifyGoogleIdToken(context, idToken);
   const credentials =
     (await insertUser(database.write, { email, googleSubject })) ??
-    (await findCredentials(database.read, { googleSubject }));
+    (await selectCredentials(database.read, { googleSubject }));
   if (!credentials) throw createEmailInUseError();
   return startSession(context, credentials);
 }

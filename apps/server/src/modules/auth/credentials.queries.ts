@@ -24,7 +24,7 @@ export async function insertUser(
 }
 
 /** Looks a user up by whichever property of key is set. */
-export async function findCredentials(
+export async function selectCredentials(
   queryable: Queryable,
   key: { userId?: string; email?: string; googleSubject?: string },
 ): Promise<Credentials | undefined> {

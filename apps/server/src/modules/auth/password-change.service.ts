@@ -1,5 +1,5 @@
 import { lockVerifiedAccount } from './auth.service';
-import { type Credentials, findCredentials, updatePasswordHash } from './credentials.queries';
+import { type Credentials, selectCredentials, updatePasswordHash } from './credentials.queries';
 import { hashPassword, verifyPassword } from './password-hash';
 import { deleteResetCode } from './password-resets.queries';
 import { deleteUserSessions } from './sessions.queries';
@@ -32,7 +32,7 @@ export async function changePassword(
   { userId, sessionId }: AuthenticatedSession,
   { currentPassword, newPassword }: { currentPassword: string; newPassword: string },
 ): Promise<void> {
-  const credentials = await findCredentials(context.database.read, { userId });
+  const credentials = await selectCredentials(context.database.read, { userId });
   if (!credentials || !(await verifyPassword(credentials.passwordHash, currentPassword))) {
     throw createValidationError({ currentPassword: 'Wrong password' });
   }

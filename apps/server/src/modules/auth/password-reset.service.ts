@@ -9,7 +9,7 @@ import {
 import { z } from 'zod';
 
 import { startSession } from './auth.service';
-import { findCredentials } from './credentials.queries';
+import { selectCredentials } from './credentials.queries';
 import { replacePassword } from './password-change.service';
 import { attemptResetCode, upsertResetCode } from './password-resets.queries';
 import { ApiError } from '../../infra/api-error';
@@ -36,7 +36,7 @@ function hashResetCode({ config }: ServerContext, userId: string, code: string):
 
 async function sendResetCode(context: ServerContext, userId: string | undefined): Promise<void> {
   const { clock, database } = context;
-  const credentials = await findCredentials(database.read, { userId });
+  const credentials = await selectCredentials(database.read, { userId });
   if (!credentials) return;
 
   const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, '0');
@@ -65,7 +65,7 @@ export function createResetCodeJobHandler(context: ServerContext): JobHandler {
 export async function requestPasswordReset(context: ServerContext, email: string): Promise<void> {
   requireMailer(context);
   await context.rateLimiter.consume('passwordResetByEmail', email);
-  const credentials = await findCredentials(context.database.read, { email });
+  const credentials = await selectCredentials(context.database.read, { email });
   await enqueueJob(context.database.write, sendResetCodeJob, { userId: credentials?.userId });
 }
 
@@ -75,7 +75,7 @@ export async function confirmPasswordReset(
 ): Promise<Session> {
   const { clock, database, rateLimiter } = context;
   await rateLimiter.consume('resetCodeByEmail', email);
-  const credentials = await findCredentials(database.read, { email });
+  const credentials = await selectCredentials(database.read, { email });
   const isCodeValid =
     credentials &&
     (await attemptResetCode(database.write, {

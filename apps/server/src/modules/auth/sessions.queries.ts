@@ -13,13 +13,13 @@ export async function insertSession(
   );
 }
 
-export async function findActiveSession(
+export async function selectActiveSession(
   queryable: Queryable,
   tokenHash: Buffer,
   now: Date,
 ): Promise<(AuthenticatedSession & { expiresAt: string }) | undefined> {
   const { rows } = await queryable.query<AuthenticatedSession & { expiresAt: string }>({
-    name: 'find_active_session',
+    name: 'select_active_session',
     text: `SELECT sessions.id AS "sessionId", user_id AS "userId",
              handle IS NOT NULL AS "hasProfile", expires_at AS "expiresAt"
            FROM sessions JOIN users ON users.id = user_id

@@ -3,7 +3,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import {
   deleteExpiredSessions,
   deleteSession,
-  findActiveSession,
+  selectActiveSession,
   insertSession,
   updateSessionExpiry,
 } from './sessions.queries';
@@ -41,7 +41,7 @@ export async function authenticateSession(
 ): Promise<AuthenticatedSession> {
   const now = clock.now();
   const row =
-    typeof token === 'string' && (await findActiveSession(database.read, hashToken(token), now));
+    typeof token === 'string' && (await selectActiveSession(database.read, hashToken(token), now));
   if (!row)
     throw new ApiError('unauthenticated', 'The bearer token is missing, revoked or expired');
 

@@ -1,7 +1,7 @@
 import type { Page, UserSummary } from '@riffcue/contracts';
 
 import { insertBlock, selectBlockedUserIds } from './blocks.queries';
-import { ApiError, createValidationError } from '../../infra/api-error';
+import { createNotFoundError, createValidationError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import { buildIdPage, decodeTimeCursor } from '../../infra/paging';
 import { loadUserPage } from '../users';
@@ -16,7 +16,7 @@ export async function blockUser(
   const isBlocked = await context.database.runTransaction((transaction) =>
     insertBlock(transaction, blockerId, blockedId),
   );
-  if (!isBlocked) throw new ApiError('not_found', `user ${blockedId} does not exist`);
+  if (!isBlocked) throw createNotFoundError('User', blockedId);
 }
 
 export async function listBlockedUsers(

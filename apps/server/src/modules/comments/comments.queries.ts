@@ -52,7 +52,7 @@ export async function insertComment(
 }
 
 /** Returns the comment that an identical earlier request created. */
-export async function findReplayedComment(
+export async function selectReplayedComment(
   transaction: Queryable,
   { postId, authorId, text, idempotencyKey }: NewComment,
 ): Promise<CommentRow | undefined> {
@@ -64,7 +64,7 @@ export async function findReplayedComment(
   return rows[0];
 }
 
-export async function findCommentOwnership(
+export async function selectCommentOwnership(
   queryable: Queryable,
   viewerId: string,
   commentId: string,

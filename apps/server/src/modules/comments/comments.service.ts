@@ -3,31 +3,32 @@ import type { Comment, Page } from '@riffcue/contracts';
 import {
   type CommentRow,
   deleteComment,
-  findCommentOwnership,
-  findReplayedComment,
+  selectCommentOwnership,
+  selectReplayedComment,
   hideComment,
   insertComment,
   type NewComment,
   selectComments,
 } from './comments.queries';
-import { ApiError } from '../../infra/api-error';
+import { ApiError, createNotFoundError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import { buildTimePage, decodeTimeCursor } from '../../infra/paging';
 import { createNotification, deleteCommentNotification } from '../notifications';
-import { assertPostVisible, lockVisiblePost } from '../reactions';
-import { loadUserSummaries } from '../users';
+import { assertPostVisible, lockVisiblePost } from '../posts';
+import { joinUserSummaries } from '../users';
 
-async function attachAuthors(
+function attachAuthors(
   context: ServerContext,
   viewerId: string,
   rows: CommentRow[],
 ): Promise<Comment[]> {
-  const authorIds = rows.map(({ authorId }) => authorId);
-  const authorById = await loadUserSummaries(context, viewerId, authorIds);
-  return rows.flatMap((row) => {
-    const author = authorById.get(row.authorId);
-    return author ? [{ ...row, author }] : [];
-  });
+  return joinUserSummaries(
+    context,
+    viewerId,
+    rows,
+    (row) => row.authorId,
+    (row, author) => ({ ...row, author }),
+  );
 }
 
 /** Returns a page of a post's comments, newest first. */
@@ -49,7 +50,7 @@ export async function createComment(context: ServerContext, input: NewComment): 
   const row = await context.database.runTransaction(async (transaction) => {
     const postAuthorId = await lockVisiblePost(transaction, authorId, postId);
     const insertedRow = await insertComment(transaction, input, context.clock.now());
-    if (!insertedRow) return findReplayedComment(transaction, input);
+    if (!insertedRow) return selectReplayedComment(transaction, input);
     await createNotification(transaction, {
       type: 'comment',
       userId: postAuthorId,
@@ -62,7 +63,7 @@ export async function createComment(context: ServerContext, input: NewComment): 
   if (!row) throw new ApiError('invalid_state', 'idempotencyKey belongs to a different comment');
 
   const [comment] = await attachAuthors(context, authorId, [row]);
-  if (!comment) throw new ApiError('not_found', `user ${authorId} does not exist`);
+  if (!comment) throw createNotFoundError('User', authorId);
   return comment;
 }
 
@@ -73,16 +74,16 @@ export function removeComment(
   commentId: string,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    const ownership = await findCommentOwnership(transaction, userId, commentId);
+    const ownership = await selectCommentOwnership(transaction, userId, commentId);
     if (ownership?.authorId === userId) {
       await deleteComment(transaction, commentId);
     } else if (ownership?.postAuthorId === userId) {
       await hideComment(transaction, commentId);
       await deleteCommentNotification(transaction, commentId);
     } else if (ownership?.isVisible) {
-      throw new ApiError('forbidden', `user ${userId} wrote neither the comment nor its post`);
+      throw new ApiError('forbidden', `User ${userId} wrote neither the comment nor its post`);
     } else {
-      throw new ApiError('not_found', `comment ${commentId} does not exist`);
+      throw createNotFoundError('Comment', commentId);
     }
   });
 }

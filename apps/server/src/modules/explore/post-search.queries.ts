@@ -3,7 +3,7 @@ import type { ExploreFilters } from '@riffcue/contracts';
 import type { Queryable } from '../../infra/database/database';
 import { PAGE_QUERY_LIMIT, type TimeCursor } from '../../infra/paging';
 
-export interface PostSearch extends ExploreFilters {
+interface PostSearch extends ExploreFilters {
   /** The chord symbols that `q` spells, or none when `q` is not a progression. */
   chords: string[];
 }
@@ -29,13 +29,13 @@ const SORTED_MATCHES_BY_STRATEGY = {
 };
 
 export async function selectMatchingPosts(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   search: PostSearch,
   cursor: TimeCursor,
   strategy: keyof typeof SORTED_MATCHES_BY_STRATEGY,
 ): Promise<TimeCursor[]> {
-  const { rows } = await database.query<TimeCursor>(
+  const { rows } = await queryable.query<TimeCursor>(
     // OFFSET 0 keeps the visibility check above the sort, so it runs for one page of rows.
     `SELECT post_id AS id, published_at AS "createdAt"
      FROM (

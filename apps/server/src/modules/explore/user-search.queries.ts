@@ -1,7 +1,7 @@
 import type { Queryable } from '../../infra/database/database';
 import { PAGE_QUERY_LIMIT } from '../../infra/paging';
 
-export interface UserSearchCursor {
+interface UserSearchCursor {
   /** 0 for the exact handle, 1 for a match in the handle or display name, 2 for a match in gear. */
   rank: number;
   sortKey: string;
@@ -23,13 +23,13 @@ const MATCHES_BY_SOURCE = {
 
 /** Returns matches after cursor in (rank, sortKey) order. */
 export async function selectMatchingUsers(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   searchText: string,
   cursor: UserSearchCursor,
   source: keyof typeof MATCHES_BY_SOURCE,
 ): Promise<(UserSearchCursor & { id: string })[]> {
-  const { rows } = await database.query<UserSearchCursor & { id: string }>(
+  const { rows } = await queryable.query<UserSearchCursor & { id: string }>(
     // MATERIALIZED keeps the planner from walking all handles in order for a rare prefix.
     // OFFSET 0 keeps the visibility check above the sort, so it runs for one page of rows.
     `WITH matches (id, rank, "sortKey") AS MATERIALIZED (${MATCHES_BY_SOURCE[source]})

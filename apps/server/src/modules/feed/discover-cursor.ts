@@ -1,4 +1,4 @@
-import { createValidationError } from '../../infra/api-error';
+import { createCursorError } from '../../infra/paging';
 
 const OFFSET_BYTE_COUNT = 3;
 const UUID_BYTE_COUNT = 16;
@@ -25,7 +25,7 @@ export function decodeDiscoverCursor(cursor: string): DiscoverCursor {
   const [snapshotId, ...seedPostIds] =
     bytes.toString('hex', OFFSET_BYTE_COUNT).match(/.{32}/g) ?? [];
   if (!snapshotId || bytes.length % UUID_BYTE_COUNT !== OFFSET_BYTE_COUNT) {
-    throw createValidationError({ cursor: 'Refresh the list and try again' });
+    throw createCursorError();
   }
   return { snapshotId, offset: bytes.readUIntBE(0, OFFSET_BYTE_COUNT), seedPostIds };
 }

@@ -6,14 +6,14 @@ import { PAGE_QUERY_LIMIT } from '../../infra/paging';
 const SNAPSHOT_EXTENSION_SIZE = 200;
 const RANK_ORDER = 'score DESC, published_at DESC, post_id DESC';
 
-export interface SnapshotEntry {
+interface SnapshotEntry {
   id: string;
   /** The 1-based position in the snapshot. */
   entryNumber: number;
 }
 
-export async function selectTopPostIds(database: Queryable, viewerId: string): Promise<string[]> {
-  const { rows } = await database.query<{ id: string }>(
+export async function selectTopPostIds(queryable: Queryable, viewerId: string): Promise<string[]> {
+  const { rows } = await queryable.query<{ id: string }>(
     `SELECT post_id AS id FROM post_stats WHERE is_user_visible($1, author_id)
      ORDER BY ${RANK_ORDER} LIMIT $2`,
     [viewerId, PAGE_QUERY_LIMIT],
@@ -23,11 +23,11 @@ export async function selectTopPostIds(database: Queryable, viewerId: string): P
 
 /** Returns the entries after offset whose posts still exist and are visible. */
 export async function selectSnapshotEntries(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   { snapshotId, offset }: DiscoverCursor,
 ): Promise<SnapshotEntry[]> {
-  const { rows } = await database.query<SnapshotEntry>(
+  const { rows } = await queryable.query<SnapshotEntry>(
     `SELECT id, $3 + entry_number AS "entryNumber"
      FROM unnest((
        SELECT post_ids[$3::integer + 1:] FROM discover_snapshots WHERE id = $2 AND viewer_id = $1
@@ -41,11 +41,11 @@ export async function selectSnapshotEntries(
 }
 
 export async function insertSnapshot(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   { snapshotId, seedPostIds }: DiscoverCursor,
 ): Promise<void> {
-  await database.query(
+  await queryable.query(
     `INSERT INTO discover_snapshots (viewer_id, id, post_ids) VALUES ($1, $2, $3)
      ON CONFLICT DO NOTHING`,
     [viewerId, snapshotId, seedPostIds],
@@ -54,11 +54,11 @@ export async function insertSnapshot(
 
 /** Appends the highest-ranked posts that the snapshot does not hold yet. */
 export async function extendSnapshot(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   snapshotId: string,
 ): Promise<void> {
-  await database.query(
+  await queryable.query(
     `UPDATE discover_snapshots AS snapshot
      SET updated_at = now(), post_ids = post_ids || ARRAY(
        SELECT post_id FROM post_stats
@@ -70,18 +70,18 @@ export async function extendSnapshot(
   );
 }
 
-export async function deleteSnapshotsBefore(database: Queryable, cutoff: Date): Promise<void> {
-  await database.query('DELETE FROM discover_snapshots WHERE updated_at < $1', [cutoff]);
+export async function deleteSnapshotsBefore(queryable: Queryable, cutoff: Date): Promise<void> {
+  await queryable.query('DELETE FROM discover_snapshots WHERE updated_at < $1', [cutoff]);
 }
 
 /** Removes up to batchSize rows created before cutoff from the score and returns their number. */
 export async function unscoreReactions(
-  database: Queryable,
+  queryable: Queryable,
   table: 'likes' | 'comments',
   cutoff: Date,
   batchSize: number,
 ): Promise<number> {
-  const { rowCount } = await database.query(
+  const { rowCount } = await queryable.query(
     `UPDATE ${table} SET is_scored = false
      WHERE ctid = ANY (ARRAY(
        SELECT ctid FROM ${table} WHERE is_scored AND created_at < $1

@@ -1,15 +1,18 @@
 import { deleteSnapshotsBefore, unscoreReactions } from './discover.queries';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../infra/clock';
 import type { ServerContext } from '../../infra/context';
 import type { RecurringJob } from '../../infra/jobs/job';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SCORE_WINDOW_MS = 7 * DAY_MS;
+/** A like or comment must leave the score at most a minute after SCORE_WINDOW_MS. */
+const SCORE_EXPIRY_INTERVAL_MS = 20_000;
 const SNAPSHOT_LIFETIME_MS = DAY_MS;
+const SNAPSHOT_EXPIRY_INTERVAL_MS = 10 * MINUTE_MS;
 /** Each batch commits on its own, which keeps the locks on post_stats short. */
 const EXPIRY_BATCH_SIZE = 500;
 
 async function expireScores({ database, clock }: ServerContext): Promise<void> {
-  const cutoff = new Date(clock.now().getTime() - SCORE_WINDOW_MS);
+  const cutoff = addMilliseconds(clock.now(), -SCORE_WINDOW_MS);
   for (const table of ['likes', 'comments'] as const) {
     let rowCount;
     do {
@@ -19,15 +22,20 @@ async function expireScores({ database, clock }: ServerContext): Promise<void> {
 }
 
 function expireSnapshots({ database, clock }: ServerContext): Promise<void> {
-  return deleteSnapshotsBefore(
-    database.write,
-    new Date(clock.now().getTime() - SNAPSHOT_LIFETIME_MS),
-  );
+  return deleteSnapshotsBefore(database.write, addMilliseconds(clock.now(), -SNAPSHOT_LIFETIME_MS));
 }
 
 export function createFeedRecurringJobs(context: ServerContext): RecurringJob[] {
   return [
-    { name: 'expire_scores', intervalMs: 20_000, run: () => expireScores(context) },
-    { name: 'expire_discover_snapshots', intervalMs: 600_000, run: () => expireSnapshots(context) },
+    {
+      name: 'expire_scores',
+      intervalMs: SCORE_EXPIRY_INTERVAL_MS,
+      run: () => expireScores(context),
+    },
+    {
+      name: 'expire_discover_snapshots',
+      intervalMs: SNAPSHOT_EXPIRY_INTERVAL_MS,
+      run: () => expireSnapshots(context),
+    },
   ];
 }

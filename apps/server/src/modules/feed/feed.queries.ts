@@ -6,11 +6,11 @@ import { PAGE_QUERY_LIMIT, type TimeCursor } from '../../infra/paging';
  * early for a viewer who follows many active users. A shorter result may be incomplete.
  */
 export async function scanFollowedPosts(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   cursor: TimeCursor,
 ): Promise<TimeCursor[]> {
-  const { rows } = await database.query<TimeCursor>(
+  const { rows } = await queryable.query<TimeCursor>(
     `SELECT id, published_at AS "createdAt"
      FROM (
        SELECT id, author_id, published_at FROM posts
@@ -34,7 +34,7 @@ export async function scanFollowedPosts(
  * No other author can have a post on the page.
  */
 export async function mergeFollowedPosts(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   cursor: TimeCursor,
 ): Promise<TimeCursor[]> {
@@ -42,7 +42,7 @@ export async function mergeFollowedPosts(
     SELECT id, published_at FROM posts
     WHERE author_id = followee_id AND (published_at, id) < ($2, $3)
     ORDER BY published_at DESC, id DESC`;
-  const { rows } = await database.query<TimeCursor>(
+  const { rows } = await queryable.query<TimeCursor>(
     `WITH authors AS MATERIALIZED (
        SELECT followee_id FROM follows, LATERAL (${followeePosts} LIMIT 1) AS newest
        WHERE follower_id = $1
@@ -60,12 +60,12 @@ export async function mergeFollowedPosts(
 
 /** Includes unpublished posts when viewerId is authorId. */
 export async function selectAuthorPosts(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   authorId: string,
   cursor: TimeCursor,
 ): Promise<TimeCursor[]> {
-  const { rows } = await database.query<TimeCursor>(
+  const { rows } = await queryable.query<TimeCursor>(
     `SELECT id, created_at AS "createdAt" FROM posts
      WHERE author_id = $2 AND ($1 = $2 OR published_at IS NOT NULL) AND (created_at, id) < ($3, $4)
      ORDER BY created_at DESC, id DESC
@@ -76,11 +76,11 @@ export async function selectAuthorPosts(
 }
 
 export async function isGearVisible(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   gearId: string,
 ): Promise<boolean> {
-  const { rowCount } = await database.query(
+  const { rowCount } = await queryable.query(
     'SELECT FROM gear_items WHERE id = $2 AND is_user_visible($1, user_id)',
     [viewerId, gearId],
   );
@@ -88,11 +88,11 @@ export async function isGearVisible(
 }
 
 export async function selectGearPosts(
-  database: Queryable,
+  queryable: Queryable,
   gearId: string,
   cursor: TimeCursor,
 ): Promise<TimeCursor[]> {
-  const { rows } = await database.query<TimeCursor>(
+  const { rows } = await queryable.query<TimeCursor>(
     `SELECT id, published_at AS "createdAt" FROM post_gear JOIN posts ON posts.id = post_id
      WHERE gear_id = $1 AND (published_at, id) < ($2, $3)
        AND author_id = (SELECT user_id FROM gear_items WHERE id = $1)

@@ -7,7 +7,7 @@ import {
   selectAuthorPosts,
   selectGearPosts,
 } from './feed.queries';
-import { ApiError } from '../../infra/api-error';
+import { createNotFoundError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import { buildIdPage, decodeTimeCursor, PAGE_QUERY_LIMIT } from '../../infra/paging';
 import { loadPostPage } from '../posts';
@@ -48,7 +48,7 @@ export async function listGearPosts(
 ): Promise<Page<Post>> {
   const { read } = context.database;
   if (!(await isGearVisible(read, viewerId, gearId))) {
-    throw new ApiError('not_found', `gear item ${gearId} does not exist`);
+    throw createNotFoundError('Gear item', gearId);
   }
   const rows = await selectGearPosts(read, gearId, decodeTimeCursor(cursor));
   return loadPostPage(context, viewerId, buildIdPage(rows));

@@ -7,7 +7,7 @@ const SUGGESTED_USER_COUNT = 10;
 /** Rows read from each source of suggestions. */
 const CANDIDATE_COUNT = 200;
 
-export type FollowListType = 'followers' | 'following';
+type FollowListType = 'followers' | 'following';
 
 export interface FollowListFilter {
   listType: FollowListType;
@@ -26,11 +26,11 @@ export async function lockUserPair(
 
 /** Returns false when the follow already exists. */
 export async function insertFollow(
-  database: Queryable,
+  queryable: Queryable,
   followerId: string,
   followeeId: string,
 ): Promise<boolean> {
-  const { rowCount } = await database.query(
+  const { rowCount } = await queryable.query(
     'INSERT INTO follows (follower_id, followee_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
     [followerId, followeeId],
   );
@@ -38,11 +38,11 @@ export async function insertFollow(
 }
 
 export async function deleteFollow(
-  database: Queryable,
+  queryable: Queryable,
   followerId: string,
   followeeId: string,
 ): Promise<void> {
-  await database.query('DELETE FROM follows WHERE follower_id = $1 AND followee_id = $2', [
+  await queryable.query('DELETE FROM follows WHERE follower_id = $1 AND followee_id = $2', [
     followerId,
     followeeId,
   ]);
@@ -50,7 +50,7 @@ export async function deleteFollow(
 
 /** Returns user ids, most recent follow first. */
 export async function selectFollowList(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   { listType, ownerId, searchText }: FollowListFilter,
   cursor: TimeCursor,
@@ -59,7 +59,7 @@ export async function selectFollowList(
     listType === 'followers' ? ['followee_id', 'follower_id'] : ['follower_id', 'followee_id'];
   // The planner overestimates the matches of a rare prefix and would probe the whole list in order.
   const materialization = searchText ? 'MATERIALIZED' : 'NOT MATERIALIZED';
-  const { rows } = await database.query<TimeCursor>(
+  const { rows } = await queryable.query<TimeCursor>(
     `WITH matches AS ${materialization} (
        SELECT ${itemColumn} AS id, follows.created_at AS "createdAt"
        FROM follows LEFT JOIN users ON users.id = ${itemColumn}
@@ -79,10 +79,10 @@ export async function selectFollowList(
  * instrument, then by having posts, then by nearness in level.
  */
 export async function selectSuggestedUserIds(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
 ): Promise<string[]> {
-  const { rows } = await database.query<{ id: string }>(
+  const { rows } = await queryable.query<{ id: string }>(
     `SELECT candidate.id
      FROM users AS viewer,
        LATERAL (

@@ -8,11 +8,11 @@ const SUGGESTION_SAMPLE_SIZE = 500;
 
 /** Returns the user's items, removed ones included, that share an id or a name with inputs. */
 export async function selectMatchingGear(
-  database: Queryable,
+  queryable: Queryable,
   userId: string,
   inputs: readonly GearItemInput[],
 ): Promise<GearItem[]> {
-  const { rows } = await database.query<GearItem>(
+  const { rows } = await queryable.query<GearItem>(
     `SELECT id, type, name FROM gear_items
      WHERE user_id = $1 AND (id = ANY ($2) OR name = ANY ($3))
      ORDER BY sort_index`,
@@ -23,11 +23,11 @@ export async function selectMatchingGear(
 
 /** Makes items the profile's list. Other items keep their rows for the posts that list them. */
 export async function upsertProfileGear(
-  database: Queryable,
+  queryable: Queryable,
   userId: string,
   items: readonly GearItem[],
 ): Promise<void> {
-  await database.query(
+  await queryable.query(
     `WITH removed AS (
        UPDATE gear_items SET sort_index = NULL
        WHERE user_id = $1 AND sort_index IS NOT NULL AND id <> ALL ($2)
@@ -48,12 +48,12 @@ export async function upsertProfileGear(
 
 /** Returns the names that other users list most often, each in its most frequent spelling. */
 export async function selectGearSuggestions(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   searchText: string,
   type: GearType | undefined,
 ): Promise<Omit<GearItem, 'id'>[]> {
-  const { rows } = await database.query<Omit<GearItem, 'id'>>(
+  const { rows } = await queryable.query<Omit<GearItem, 'id'>>(
     `SELECT mode() WITHIN GROUP (ORDER BY type) AS type,
        mode() WITHIN GROUP (ORDER BY name COLLATE "C") AS name
      FROM (

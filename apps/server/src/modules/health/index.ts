@@ -1,26 +1,7 @@
+import { createHealthRoutes } from './health.routes';
 import type { ServerContext } from '../../infra/context';
-import { pingDatabase } from '../../infra/database/database.queries';
 import type { ServerModule } from '../../infra/server-module';
 
-/** `/health` is the readiness check and `/health/live` the liveness check. Every role serves both. */
-export function createHealthModule({ database }: ServerContext): ServerModule {
-  return {
-    rawRoutes: [
-      {
-        methods: ['GET'],
-        path: '/health',
-        access: 'public',
-        async handle(_request, response) {
-          await pingDatabase(database.read);
-          response.json({ status: 'ready' });
-        },
-      },
-      {
-        methods: ['GET'],
-        path: '/health/live',
-        access: 'public',
-        handle: (_request, response) => response.json({ status: 'live' }),
-      },
-    ],
-  };
+export function createHealthModule(context: ServerContext): ServerModule {
+  return { rawRoutes: createHealthRoutes(context) };
 }

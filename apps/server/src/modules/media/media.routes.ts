@@ -5,7 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 
-import { ApiError } from '../../infra/api-error';
+import { ApiError, createNotFoundError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import { getErrorCode } from '../../infra/error-code';
 import type { RawRoute } from '../../infra/http/route';
@@ -36,7 +36,7 @@ async function sendMedia(
   }
 
   const sizeBytes = await storage.getObjectSize(key);
-  if (sizeBytes === null) throw new ApiError('not_found', `Media ${key} does not exist`);
+  if (sizeBytes === null) throw createNotFoundError('Media', key);
   const range = parseRangeHeader(request, sizeBytes);
   if (range === 'unsatisfiable') {
     response.status(416).set('Content-Range', `bytes */${sizeBytes}`).end();

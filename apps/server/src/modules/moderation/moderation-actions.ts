@@ -49,7 +49,7 @@ async function endSessionIfLive(
 
 async function dismissReport({ database }: ServerContext, reportId: string): Promise<string> {
   const reportCount = await resolveReports(database.write, { reportId }, 'dismissed');
-  if (reportCount === 0) throw new ApiError('not_found', `report ${reportId} is not open`);
+  if (reportCount === 0) throw new ApiError('not_found', `Report ${reportId} is not open`);
   return `Dismissed report ${reportId}.`;
 }
 

@@ -8,7 +8,7 @@ import {
   type NewNotification,
   selectFollowerBatch,
 } from './delivery.queries';
-import { findNotification } from './notifications.queries';
+import { selectNotification } from './notifications.queries';
 import { buildNotifications } from './notifications.service';
 import type { ServerContext } from '../../infra/context';
 import type { Queryable } from '../../infra/database/database';
@@ -63,7 +63,8 @@ async function emitNotification(
   userIds: string[],
 ): Promise<void> {
   const [viewerId] = userIds;
-  const row = viewerId && (await findNotification(context.database.read, viewerId, notificationId));
+  const row =
+    viewerId && (await selectNotification(context.database.read, viewerId, notificationId));
   if (!row) return;
   const [notification] = await buildNotifications(context, viewerId, [row]);
   if (notification) context.io.to(userIds.map(getUserRoom)).emit('notification', notification);

@@ -40,13 +40,13 @@ export async function selectNotifications(
   return rows;
 }
 
-export async function findNotification(
+export async function selectNotification(
   queryable: Queryable,
   userId: string,
   notificationId: string,
 ): Promise<NotificationRow | undefined> {
   const { rows } = await queryable.query<NotificationRow>({
-    name: 'find_notification',
+    name: 'select_notification',
     text: `${SELECT_VISIBLE_NOTIFICATIONS} AND notifications.id = $2`,
     values: [userId, notificationId],
   });

@@ -1,30 +1,40 @@
-import type { Notification, NotificationSettings, Page } from '@riffcue/contracts';
+import type { Notification, NotificationSettings, Page, UserSummary } from '@riffcue/contracts';
 
 import {
-  findNotification,
+  countUnreadNotifications,
   type NotificationRow,
   selectDisabledTypes,
+  selectNotification,
   selectNotifications,
+  updateDisabledTypes,
   updateReadState,
 } from './notifications.queries';
-import { ApiError } from '../../infra/api-error';
+import { createNotFoundError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import { buildTimePage, decodeTimeCursor } from '../../infra/paging';
-import { loadUserSummaries } from '../users';
+import { joinUserSummaries } from '../users';
 
-export async function buildNotifications(
+function buildNotification(
+  { mediaUrlSigner }: ServerContext,
+  { postCategory, postThumbnailKey, ...fields }: NotificationRow,
+  actor: UserSummary,
+): Notification {
+  const thumbnailUrl = postThumbnailKey && mediaUrlSigner.signUrl(postThumbnailKey);
+  return { ...fields, actor, post: postCategory && { category: postCategory, thumbnailUrl } };
+}
+
+export function buildNotifications(
   context: ServerContext,
   userId: string,
   rows: NotificationRow[],
 ): Promise<Notification[]> {
-  const actorIds = rows.map(({ actorId }) => actorId);
-  const actorById = await loadUserSummaries(context, userId, actorIds);
-  return rows.flatMap(({ postCategory, postThumbnailKey, ...fields }) => {
-    const actor = actorById.get(fields.actorId);
-    const thumbnailUrl = postThumbnailKey && context.mediaUrlSigner.signUrl(postThumbnailKey);
-    const post = postCategory && { category: postCategory, thumbnailUrl };
-    return actor ? [{ ...fields, actor, post }] : [];
-  });
+  return joinUserSummaries(
+    context,
+    userId,
+    rows,
+    (row) => row.actorId,
+    (row, actor) => buildNotification(context, row, actor),
+  );
 }
 
 export async function listNotifications(
@@ -37,14 +47,16 @@ export async function listNotifications(
   return { ...page, items: await buildNotifications(context, userId, page.items) };
 }
 
+/** Returns the number of notifications that remain unread. */
 export async function markNotificationsRead(
   { database }: ServerContext,
   userId: string,
   throughId: string,
-): Promise<void> {
-  const newest = await findNotification(database.read, userId, throughId);
-  if (!newest) throw new ApiError('not_found', `notification ${throughId} does not exist`);
+): Promise<number> {
+  const newest = await selectNotification(database.read, userId, throughId);
+  if (!newest) throw createNotFoundError('Notification', throughId);
   await updateReadState(database.write, userId, newest);
+  return countUnreadNotifications(database.read, userId);
 }
 
 export async function loadNotificationSettings(
@@ -55,4 +67,13 @@ export async function loadNotificationSettings(
   const settings = { follow: true, like: true, comment: true, live: true };
   for (const type of disabledTypes) settings[type] = false;
   return settings;
+}
+
+export async function updateNotificationSettings(
+  context: ServerContext,
+  userId: string,
+  changes: Partial<NotificationSettings>,
+): Promise<NotificationSettings> {
+  await updateDisabledTypes(context.database.write, userId, changes);
+  return loadNotificationSettings(context, userId);
 }

@@ -3,7 +3,8 @@ import { createPostRoutes } from './posts.routes';
 import type { ServerContext } from '../../infra/context';
 import type { ServerModule } from '../../infra/server-module';
 
-export { createPostNotFoundError, downloadPostVideo, loadPost, loadPostPage } from './post-loader';
+export { assertPostVisible, lockVisiblePost } from './post-access';
+export { downloadPostVideo, loadPost, loadPostPage } from './post-loader';
 export { postUploadListener } from './post-state';
 export { removePost } from './posts.service';
 

@@ -2,16 +2,11 @@ import path from 'node:path';
 
 import type { Page, Post, UserSummary } from '@riffcue/contracts';
 
-import { ApiError } from '../../infra/api-error';
+import { createNotFoundError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import { downloadObject } from '../../infra/storage';
-import { loadUserSummaries } from '../users';
+import { joinUserSummaries } from '../users';
 import { type PostRow, selectVisiblePosts } from './post-loader.queries';
-
-/** Also used for a post that the viewer may not see, so that its existence stays private. */
-export function createPostNotFoundError(postId: string): ApiError {
-  return new ApiError('not_found', `Post ${postId} does not exist`);
-}
 
 function buildPost({ mediaUrlSigner }: ServerContext, row: PostRow, author: UserSummary): Post {
   const { videoKey, thumbnailKey, waveformPeaks, ...fields } = row;
@@ -33,17 +28,15 @@ async function loadPosts(
 ): Promise<Post[]> {
   if (postIds.length === 0) return [];
   const rows = await selectVisiblePosts(context.database.read, viewerId, postIds);
-  const authorById = await loadUserSummaries(
+  const rowById = new Map(rows.map((row) => [row.id, row]));
+  const sortedRows = postIds.flatMap((postId) => rowById.get(postId) ?? []);
+  return joinUserSummaries(
     context,
     viewerId,
-    rows.map((row) => row.authorId),
+    sortedRows,
+    (row) => row.authorId,
+    (row, author) => buildPost(context, row, author),
   );
-  const rowById = new Map(rows.map((row) => [row.id, row]));
-  return postIds.flatMap((postId) => {
-    const row = rowById.get(postId);
-    const author = row && authorById.get(row.authorId);
-    return row && author ? buildPost(context, row, author) : [];
-  });
 }
 
 export async function loadPostPage(
@@ -60,7 +53,7 @@ export async function loadPost(
   postId: string,
 ): Promise<Post> {
   const [post] = await loadPosts(context, viewerId, [postId]);
-  if (!post) throw createPostNotFoundError(postId);
+  if (!post) throw createNotFoundError('Post', postId);
   return post;
 }
 
@@ -72,7 +65,7 @@ export async function downloadPostVideo(
   directory: string,
 ): Promise<string> {
   const [row] = await selectVisiblePosts(database.read, viewerId, [postId]);
-  if (!row?.videoKey) throw createPostNotFoundError(postId);
+  if (!row?.videoKey) throw createNotFoundError('Post', postId);
   const filePath = path.join(directory, path.basename(row.videoKey));
   await downloadObject(storage, row.videoKey, filePath);
   return filePath;

@@ -10,7 +10,7 @@
 import { idSchema, type PostFailureCode } from '@riffcue/contracts';
 import { z } from 'zod';
 
-import { ApiError } from '../../infra/api-error';
+import { ApiError, createNotFoundError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import type { Queryable } from '../../infra/database/database';
 import { defineJob, enqueueJob } from '../../infra/jobs/job';
@@ -21,7 +21,6 @@ import {
   type UploadListener,
   type UploadRow,
 } from '../uploads';
-import { createPostNotFoundError } from './post-loader';
 import { selectVisiblePosts } from './post-loader.queries';
 import {
   lockPostState,
@@ -60,7 +59,7 @@ export async function lockOwnPost(
   const post = await lockPost(transaction, postId);
   if (post?.authorId === userId) return post;
   const [visiblePost] = await selectVisiblePosts(transaction, userId, [postId]);
-  if (!visiblePost) throw createPostNotFoundError(postId);
+  if (!visiblePost) throw createNotFoundError('Post', postId);
   throw new ApiError('forbidden', `Post ${postId} belongs to another user`);
 }
 

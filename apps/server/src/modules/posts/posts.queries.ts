@@ -2,7 +2,7 @@ import type { ChordMark, CreatePostInput, Post, PostDetails } from '@riffcue/con
 
 import type { Queryable } from '../../infra/database/database';
 
-export interface NewPost extends CreatePostInput {
+interface NewPost extends CreatePostInput {
   id: string;
   authorId: string;
   uploadId: string;

@@ -9,7 +9,7 @@ import {
   type UpdatePostInput,
 } from '@riffcue/contracts';
 
-import { createValidationError } from '../../infra/api-error';
+import { createNotFoundError, createValidationError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import type { Queryable } from '../../infra/database/database';
 import { acquireTransactionLock } from '../../infra/database/database.queries';
@@ -22,7 +22,7 @@ import {
   releaseUpload,
   type UploadRow,
 } from '../uploads';
-import { createPostNotFoundError, loadPost } from './post-loader';
+import { loadPost } from './post-loader';
 import { type PostRow, selectVisiblePosts } from './post-loader.queries';
 import { lockOwnPost, retryProcessing, startProcessing } from './post-state';
 import {
@@ -123,7 +123,7 @@ export async function updatePost(
   await context.database.runTransaction(async (transaction) => {
     await lockOwnPost(transaction, userId, postId);
     const [storedPost] = await selectVisiblePosts(transaction, userId, [postId]);
-    if (!storedPost) throw createPostNotFoundError(postId);
+    if (!storedPost) throw createNotFoundError('Post', postId);
     validateChanges(storedPost, changes);
     await updatePostDetails(transaction, normalizeDetails({ ...storedPost, ...changes }));
     await savePostLists(transaction, postId, changes);

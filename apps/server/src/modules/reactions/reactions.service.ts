@@ -1,6 +1,5 @@
 import type { Page, Post } from '@riffcue/contracts';
 
-import { assertPostVisible, lockVisiblePost } from './post-access';
 import {
   deleteLike,
   deleteSave,
@@ -11,7 +10,7 @@ import {
 import type { ServerContext } from '../../infra/context';
 import { buildIdPage, decodeTimeCursor } from '../../infra/paging';
 import { createNotification } from '../notifications';
-import { loadPostPage } from '../posts';
+import { assertPostVisible, loadPostPage, lockVisiblePost } from '../posts';
 
 export function likePost(
   { clock, database }: ServerContext,

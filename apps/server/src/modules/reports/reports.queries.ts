@@ -30,7 +30,7 @@ const TARGET_QUERY_BY_TYPE: Record<ReportTargetType, string> = {
 };
 
 /** Ignores blocks, so that blocking a user prevents no report by either side. */
-export async function findReportTarget(
+export async function selectReportTarget(
   queryable: Queryable,
   targetType: ReportTargetType,
   targetId: string,

@@ -1,12 +1,12 @@
 import type { ReportInput } from '@riffcue/contracts';
 
 import {
-  findReportTarget,
+  selectReportTarget,
   type ReportTarget,
   type ReportTargetType,
   upsertReport,
 } from './reports.queries';
-import { ApiError, createValidationError } from '../../infra/api-error';
+import { createNotFoundError, createValidationError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 
 export async function loadReportTarget(
@@ -14,8 +14,8 @@ export async function loadReportTarget(
   targetType: ReportTargetType,
   targetId: string,
 ): Promise<ReportTarget> {
-  const target = await findReportTarget(database.read, targetType, targetId);
-  if (!target) throw new ApiError('not_found', `${targetType} ${targetId} does not exist`);
+  const target = await selectReportTarget(database.read, targetType, targetId);
+  if (!target) throw createNotFoundError(`The ${targetType}`, targetId);
   return target;
 }
 

@@ -5,8 +5,8 @@ import { DataStore, ERRORS, type Locker, Server, Upload } from '@tus/server';
 
 import { appendToUpload } from './upload-writer';
 import { selectUpload, type UploadRow } from './uploads.queries';
-import { createUploadNotFoundError, type UploadListener, UPLOADS_PATH } from './uploads.service';
-import { toApiError } from '../../infra/api-error';
+import { type UploadListener, UPLOADS_PATH } from './uploads.service';
+import { createNotFoundError, toApiError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 
 /** How long a request may go on writing after another one asks for its lock. */
@@ -26,7 +26,7 @@ class ChunkedUploadStore extends DataStore {
 
   private async loadUpload(uploadId: string): Promise<UploadRow> {
     const upload = await selectUpload(this.context.database.read, uploadId);
-    if (!upload) throw createUploadNotFoundError(uploadId);
+    if (!upload) throw createNotFoundError('Upload', uploadId);
     // A complete upload still reports its offset, so a client that missed the last response stops.
     if (!upload.hasFile && !upload.isComplete) throw ERRORS.FILE_NO_LONGER_EXISTS;
     return upload;

@@ -23,7 +23,7 @@ interface LockSession {
   close(): void;
 }
 
-export interface UploadLocker extends Locker {
+interface UploadLocker extends Locker {
   close(): Promise<void>;
 }
 

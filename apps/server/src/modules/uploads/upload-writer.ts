@@ -2,14 +2,10 @@ import { buffer as readToBuffer } from 'node:stream/consumers';
 
 import { CHUNK_SIZE_BYTES, getChunkKey } from './upload-chunks';
 import { advanceUploadOffset, selectUpload, type UploadRow } from './uploads.queries';
-import {
-  computeUploadExpiry,
-  createUploadNotFoundError,
-  type UploadListener,
-} from './uploads.service';
-import { ApiError } from '../../infra/api-error';
+import { computeUploadExpiry, type UploadListener } from './uploads.service';
+import { ApiError, createNotFoundError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
-import { getUploadPrefix, StorageUnavailableError } from '../../infra/storage';
+import { getUploadPrefix, readRequiredObject } from '../../infra/storage';
 
 /** A request body that pauses this long has its buffered bytes stored. */
 const IDLE_FLUSH_TIMEOUT_MS = 500;
@@ -30,9 +26,7 @@ async function isSettledWithin(promise: Promise<unknown>, timeoutMs: number): Pr
 async function loadChunkBuffer({ storage }: ServerContext, upload: UploadRow): Promise<Buffer> {
   const chunkBuffer = Buffer.alloc(CHUNK_SIZE_BYTES);
   if (upload.receivedBytes % CHUNK_SIZE_BYTES > 0) {
-    const key = getChunkKey(upload, upload.receivedBytes);
-    const content = await storage.readObject(key);
-    if (!content) throw new StorageUnavailableError(`Storage has no object ${key}`);
+    const content = await readRequiredObject(storage, getChunkKey(upload, upload.receivedBytes));
     (await readToBuffer(content)).copy(chunkBuffer);
   }
   return chunkBuffer;
@@ -70,7 +64,7 @@ async function commitChunk(
       );
     }
     await storage.deletePrefix(getUploadPrefix(upload.ownerId, upload.id));
-    throw createUploadNotFoundError(upload.id);
+    throw createNotFoundError('Upload', upload.id);
   }
   if (upload.receivedBytes % CHUNK_SIZE_BYTES > 0) {
     await storage.deleteObject(getChunkKey(upload, upload.receivedBytes));

@@ -2,14 +2,8 @@ import { idParamsSchema } from '@riffcue/contracts';
 import type { Server as TusServer } from '@tus/server';
 
 import { selectUpload } from './uploads.queries';
-import {
-  createUpload,
-  createUploadNotFoundError,
-  deleteUpload,
-  getUploadUrl,
-  UPLOADS_PATH,
-} from './uploads.service';
-import { parseInput } from '../../infra/api-error';
+import { createUpload, deleteUpload, getUploadUrl, UPLOADS_PATH } from './uploads.service';
+import { createNotFoundError, parseInput } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import { defineRoute, type RawRoute, type Route } from '../../infra/http/route';
 
@@ -33,7 +27,7 @@ export function createTusRoute({ database }: ServerContext, tusServer: TusServer
     async handle(request, response, { userId }) {
       const { id } = parseInput(idParamsSchema, request.params, 'params');
       const upload = await selectUpload(database.read, id);
-      if (upload?.ownerId !== userId) throw createUploadNotFoundError(id);
+      if (upload?.ownerId !== userId) throw createNotFoundError('Upload', id);
       // tus takes the id from the end of the URL, where a query string could name another upload.
       request.url = request.originalUrl = `${UPLOADS_PATH}/${id}`;
       await tusServer.handle(request, response);

@@ -8,7 +8,7 @@ import {
   updateUploadExpiry,
   type UploadRow,
 } from './uploads.queries';
-import { ApiError } from '../../infra/api-error';
+import { ApiError, createNotFoundError } from '../../infra/api-error';
 import { addMilliseconds, DAY_MS } from '../../infra/clock';
 import type { ServerContext } from '../../infra/context';
 import type { Queryable } from '../../infra/database/database';
@@ -34,10 +34,6 @@ export function computeUploadExpiry({ clock }: ServerContext): Date {
   return addMilliseconds(clock.now(), UPLOAD_IDLE_TIMEOUT_MS);
 }
 
-export function createUploadNotFoundError(uploadId: string): ApiError {
-  return new ApiError('not_found', `Upload ${uploadId} does not exist or has expired`);
-}
-
 export async function createUpload(
   context: ServerContext,
   transaction: Queryable,
@@ -61,7 +57,7 @@ export async function getCompleteUpload(
   uploadId: string,
 ): Promise<UploadRow> {
   const upload = await selectUpload(database.read, uploadId);
-  if (upload?.ownerId !== ownerId || !upload.hasFile) throw createUploadNotFoundError(uploadId);
+  if (upload?.ownerId !== ownerId || !upload.hasFile) throw createNotFoundError('Upload', uploadId);
   if (upload.isComplete) return upload;
   const message = `Upload ${uploadId} has ${upload.receivedBytes} of ${upload.fileSizeBytes} bytes`;
   throw new ApiError('invalid_state', message);
@@ -74,7 +70,7 @@ export async function lockUnattachedUpload(
   uploadId: string,
 ): Promise<UploadRow> {
   const upload = await lockUpload(transaction, uploadId);
-  if (upload?.ownerId !== ownerId || !upload.hasFile) throw createUploadNotFoundError(uploadId);
+  if (upload?.ownerId !== ownerId || !upload.hasFile) throw createNotFoundError('Upload', uploadId);
   if (await isUploadAttached(transaction, uploadId)) {
     throw new ApiError('invalid_state', `Upload ${uploadId} belongs to a post`);
   }

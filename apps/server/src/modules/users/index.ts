@@ -4,6 +4,7 @@ import type { ServerModule } from '../../infra/server-module';
 
 export {
   assertUserVisible,
+  joinUserSummaries,
   loadCurrentUser,
   loadUserPage,
   loadUserSummaries,

@@ -2,7 +2,7 @@ import type { ProfileInput, User, UserSummary } from '@riffcue/contracts';
 
 import type { Queryable } from '../../infra/database/database';
 
-export type WithAvatarKey<Item> = Omit<Item, 'avatarUrl'> & { avatarKey: string | null };
+type WithAvatarKey<Item> = Omit<Item, 'avatarUrl'> & { avatarKey: string | null };
 
 interface AccountRow {
   id: string;
@@ -20,11 +20,11 @@ const SUMMARY_COLUMNS = `
   (SELECT true FROM follows WHERE follower_id = users.id AND followee_id = $1) IS TRUE AS "isFollower"`;
 
 export async function selectUserSummaries(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   userIds: readonly string[],
 ): Promise<WithAvatarKey<UserSummary>[]> {
-  const { rows } = await database.query<WithAvatarKey<UserSummary>>(
+  const { rows } = await queryable.query<WithAvatarKey<UserSummary>>(
     `SELECT ${SUMMARY_COLUMNS} FROM users WHERE id = ANY ($2)`,
     [viewerId, userIds],
   );
@@ -32,11 +32,11 @@ export async function selectUserSummaries(
 }
 
 export async function selectVisibleUser(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   userId: string,
 ): Promise<WithAvatarKey<User> | undefined> {
-  const { rows } = await database.query<WithAvatarKey<User>>(
+  const { rows } = await queryable.query<WithAvatarKey<User>>(
     `SELECT ${SUMMARY_COLUMNS}, bio, created_at AS "createdAt", post_count AS "postCount",
        follower_count AS "followerCount", following_count AS "followingCount",
        (
@@ -53,11 +53,11 @@ export async function selectVisibleUser(
 }
 
 export async function isUserVisible(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   userId: string,
 ): Promise<boolean> {
-  const { rowCount } = await database.query('SELECT WHERE is_user_visible($1, $2)', [
+  const { rowCount } = await queryable.query('SELECT WHERE is_user_visible($1, $2)', [
     viewerId,
     userId,
   ]);
@@ -65,10 +65,10 @@ export async function isUserVisible(
 }
 
 export async function selectAccount(
-  database: Queryable,
+  queryable: Queryable,
   userId: string,
 ): Promise<AccountRow | undefined> {
-  const { rows } = await database.query<AccountRow>(
+  const { rows } = await queryable.query<AccountRow>(
     `SELECT id, email, password_hash IS NOT NULL AS "hasPassword"
      FROM users WHERE id = $1 AND deleted_at IS NULL`,
     [userId],
@@ -78,11 +78,11 @@ export async function selectAccount(
 
 /** Returns true when handle is unused or already belongs to userId. */
 export async function isHandleAvailable(
-  database: Queryable,
+  queryable: Queryable,
   userId: string,
   handle: string,
 ): Promise<boolean> {
-  const { rowCount } = await database.query('SELECT FROM users WHERE handle = $2 AND id <> $1', [
+  const { rowCount } = await queryable.query('SELECT FROM users WHERE handle = $2 AND id <> $1', [
     userId,
     handle,
   ]);
@@ -90,11 +90,11 @@ export async function isHandleAvailable(
 }
 
 export async function updateProfileFields(
-  database: Queryable,
+  queryable: Queryable,
   userId: string,
   profile: ProfileInput,
 ): Promise<void> {
-  await database.query(
+  await queryable.query(
     `UPDATE users
      SET handle = $2, display_name = $3, instruments = $4, skill_level = $5, bio = coalesce($6, bio)
      WHERE id = $1`,
@@ -114,11 +114,11 @@ export async function updateProfileFields(
  * itself when the account is being deleted.
  */
 export async function swapAvatarKey(
-  database: Queryable,
+  queryable: Queryable,
   userId: string,
   avatarKey: string | null,
 ): Promise<string | null> {
-  const { rows } = await database.query<{ previousKey: string | null }>(
+  const { rows } = await queryable.query<{ previousKey: string | null }>(
     `UPDATE users SET avatar_key = $2
      FROM (SELECT avatar_key FROM users WHERE id = $1 FOR NO KEY UPDATE) AS previous
      WHERE id = $1 AND deleted_at IS NULL

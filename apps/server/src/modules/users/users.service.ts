@@ -6,7 +6,7 @@ import {
   selectUserSummaries,
   selectVisibleUser,
 } from './users.queries';
-import { ApiError } from '../../infra/api-error';
+import { createNotFoundError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import type { Queryable } from '../../infra/database/database';
 
@@ -17,17 +17,14 @@ function signAvatar<Row extends { avatarKey: string | null }>(
   return { ...fields, avatarUrl: avatarKey && context.mediaUrlSigner.signUrl(avatarKey) };
 }
 
-function createUserNotFoundError(userId: string): ApiError {
-  return new ApiError('not_found', `user ${userId} does not exist`);
-}
-
 /** Throws `not_found` unless viewerId may see userId. */
 export async function assertUserVisible(
-  database: Queryable,
+  queryable: Queryable,
   viewerId: string,
   userId: string,
 ): Promise<void> {
-  if (!(await isUserVisible(database, viewerId, userId))) throw createUserNotFoundError(userId);
+  if (!(await isUserVisible(queryable, viewerId, userId)))
+    throw createNotFoundError('User', userId);
 }
 
 /** Returns summaries by user id. The query that selects userIds applies the visibility rule. */
@@ -39,6 +36,21 @@ export async function loadUserSummaries(
   if (userIds.length === 0) return new Map();
   const rows = await selectUserSummaries(context.database.read, viewerId, userIds);
   return new Map(rows.map((row) => [row.id, signAvatar(context, row)]));
+}
+
+/** Builds an item from each row and its user's summary. Omits a row whose user no longer exists. */
+export async function joinUserSummaries<Row, Item>(
+  context: ServerContext,
+  viewerId: string,
+  rows: readonly Row[],
+  getUserId: (row: Row) => string,
+  buildItem: (row: Row, user: UserSummary) => Item,
+): Promise<Item[]> {
+  const userById = await loadUserSummaries(context, viewerId, rows.map(getUserId));
+  return rows.flatMap((row) => {
+    const user = userById.get(getUserId(row));
+    return user ? [buildItem(row, user)] : [];
+  });
 }
 
 /** Replaces each user id in idPage with its summary. */
@@ -57,7 +69,7 @@ export async function loadUser(
   userId: string,
 ): Promise<User> {
   const row = await selectVisibleUser(context.database.read, viewerId, userId);
-  if (!row) throw createUserNotFoundError(userId);
+  if (!row) throw createNotFoundError('User', userId);
   return signAvatar(context, row);
 }
 
@@ -69,7 +81,7 @@ export async function loadCurrentUser(
     selectAccount(context.database.read, userId),
     selectVisibleUser(context.database.read, userId, userId),
   ]);
-  if (!account) throw createUserNotFoundError(userId);
+  if (!account) throw createNotFoundError('User', userId);
   return profile
     ? { ...account, ...signAvatar(context, profile), hasProfile: true }
     : { ...account, hasProfile: false };
@@ -77,6 +89,6 @@ export async function loadCurrentUser(
 
 export async function loadOwnProfile(context: ServerContext, userId: string): Promise<OwnProfile> {
   const user = await loadCurrentUser(context, userId);
-  if (!user.hasProfile) throw createUserNotFoundError(userId);
+  if (!user.hasProfile) throw createNotFoundError('User', userId);
   return user;
 }

@@ -16,7 +16,7 @@ const MAX_OUTPUT_BYTES = 32 * 1024 * 1024;
 /** Added to the nice value, so that requests on the same machine are served first. */
 const NICE_INCREMENT = 10;
 
-export interface ProcessOutput {
+interface ProcessOutput {
   stdout: Buffer;
   stderr: string;
 }

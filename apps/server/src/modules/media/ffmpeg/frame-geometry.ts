@@ -5,7 +5,7 @@ export interface FrameSize {
   heightPx: number;
 }
 
-export interface FrameSizeLimit {
+interface FrameSizeLimit {
   shortSidePx: number;
   longSidePx: number;
 }

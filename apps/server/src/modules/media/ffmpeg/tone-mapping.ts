@@ -32,7 +32,7 @@ function convertPqToNits(signal: number): number {
 
 /** Keyed by ffmpeg's name of the transfer function. Phones' Dolby Vision has an HLG base layer. */
 const EOTF_BY_TRANSFER = { 'arib-std-b67': convertHlgToNits, smpte2084: convertPqToNits };
-export type HdrTransfer = keyof typeof EOTF_BY_TRANSFER;
+type HdrTransfer = keyof typeof EOTF_BY_TRANSFER;
 
 export function isHdrTransfer(transfer: string): transfer is HdrTransfer {
   return Object.hasOwn(EOTF_BY_TRANSFER, transfer);

@@ -1,6 +1,6 @@
-import { isPostVisible, selectPostAuthorForKeyShare } from './reactions.queries';
+import { isPostVisible, selectPostAuthorForKeyShare } from './post-access.queries';
+import { createNotFoundError } from '../../infra/api-error';
 import type { Queryable } from '../../infra/database/database';
-import { createPostNotFoundError } from '../posts';
 
 /** Throws `not_found` unless postId is published and viewerId may see its author. */
 export async function assertPostVisible(
@@ -8,7 +8,8 @@ export async function assertPostVisible(
   viewerId: string,
   postId: string,
 ): Promise<void> {
-  if (!(await isPostVisible(queryable, viewerId, postId))) throw createPostNotFoundError(postId);
+  if (!(await isPostVisible(queryable, viewerId, postId)))
+    throw createNotFoundError('Post', postId);
 }
 
 /** Checks as assertPostVisible does, defers the post's deletion, and returns its author's id. */
@@ -18,6 +19,6 @@ export async function lockVisiblePost(
   postId: string,
 ): Promise<string> {
   const authorId = await selectPostAuthorForKeyShare(transaction, viewerId, postId);
-  if (!authorId) throw createPostNotFoundError(postId);
+  if (!authorId) throw createNotFoundError('Post', postId);
   return authorId;
 }
