@@ -1,8 +1,16 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 
-import { connectClient, type Environment, getErrorCode, StartupError } from '@riffcue/server';
+import {
+  connectClient,
+  type Environment,
+  isMissingDatabase,
+  isPermissionDenied,
+  StartupError,
+} from '@riffcue/server';
 import pg from 'pg';
+
+import { runCreateDatabase, runDropDatabase } from './local-database.queries';
 
 /** Where Debian's and Homebrew's psql look for the server's Unix socket. */
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
@@ -21,28 +29,26 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return databaseUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${databaseName}`);
 }
 
-/** Runs a statement about the database at databaseUrl from the server's maintenance database. */
-async function runMaintenanceStatement(
+/** Calls callback with a client of the server's maintenance database and databaseUrl's database name. */
+async function withMaintenanceClient(
   databaseUrl: string,
-  buildStatement: (quotedName: string) => string,
+  callback: (client: pg.Client, databaseName: string) => Promise<void>,
 ): Promise<void> {
-  const { database = '', user } = new pg.Client(databaseUrl);
   const client = await connectClient(replaceDatabaseName(databaseUrl, 'postgres'));
-  try {
-    await client.query(buildStatement(pg.escapeIdentifier(database)));
-  } catch (error) {
-    if (!(
-      error instanceof pg.DatabaseError &&
-      error.routine === 'createdb' &&
-      error.code === '42501'
-    ))
-      throw error;
-    throw new StartupError(
-      `The PostgreSQL role "${user}" may not create databases. Allow it with: sudo -u postgres psql -c 'ALTER ROLE "${user}" CREATEDB'`,
-    );
-  } finally {
-    await client.end();
-  }
+  await callback(client, String(new pg.Client(databaseUrl).database)).finally(() => client.end());
+}
+
+export function createDatabase(databaseUrl: string, templateName = 'template0'): Promise<void> {
+  return withMaintenanceClient(databaseUrl, async (client, databaseName) => {
+    try {
+      await runCreateDatabase(client, databaseName, templateName);
+    } catch (error) {
+      if (!isPermissionDenied(error)) throw error;
+      throw new StartupError(
+        `The PostgreSQL role "${client.user}" may not create databases. Allow it with: sudo -u postgres psql -c 'ALTER ROLE "${client.user}" CREATEDB'`,
+      );
+    }
+  });
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
@@ -50,21 +56,19 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     const client = await connectClient(databaseUrl);
     await client.end();
   } catch (error) {
-    const isMissing = error instanceof StartupError && getErrorCode(error.cause) === '3D000';
-    if (!isMissing) throw error;
-    await runMaintenanceStatement(
-      databaseUrl,
-      (name) => `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`,
-    );
+    if (!(error instanceof StartupError && isMissingDatabase(error.cause))) throw error;
+    await createDatabase(databaseUrl);
   }
 }
 
-export async function dropDatabase(databaseUrl: string): Promise<void> {
-  try {
-    await runMaintenanceStatement(databaseUrl, (name) => `DROP DATABASE IF EXISTS ${name} (FORCE)`);
-  } catch (error) {
-    // FORCE may not end an autovacuum worker without superuser rights; a plain DROP does.
-    if (getErrorCode(error) !== '42501') throw error;
-    await runMaintenanceStatement(databaseUrl, (name) => `DROP DATABASE IF EXISTS ${name}`);
-  }
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  return withMaintenanceClient(databaseUrl, async (client, databaseName) => {
+    try {
+      await runDropDatabase(client, databaseName, { isForced: true });
+    } catch (error) {
+      // FORCE may not end an autovacuum worker without superuser rights; a plain DROP does.
+      if (!isPermissionDenied(error)) throw error;
+      await runDropDatabase(client, databaseName, { isForced: false });
+    }
+  });
 }

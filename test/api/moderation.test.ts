@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ReportInput } from '@riffcue/contracts';
-import { execaNode } from 'execa';
 import { beforeEach, expect, test } from 'vitest';
 
-import { getEntryPoint } from '../../apps/server/src/infra/entry-points';
 import { parseOperatorCommand } from '../../apps/server/src/modules/moderation';
 import { insertLiveSession } from '../support/insert-live-session';
 import { insertTestPost } from '../support/insert-test-post';
+import { runEntryPoint } from '../support/server-process';
 import { joinTestSession } from '../support/test-live';
 import { publishTestPost } from '../support/test-posts';
 import { useTestServer } from '../support/test-server';
@@ -25,18 +24,6 @@ beforeEach(async () => {
 
 async function runCommand(...commandArguments: string[]) {
   return parseOperatorCommand(commandArguments)(server.context);
-}
-
-function runOperatorProcess(...commandArguments: string[]) {
-  const { path, execArgv } = getEntryPoint('operator');
-  const { config } = server.context;
-  const env = {
-    DATABASE_URL: config.databaseUrl,
-    PUBLIC_URL: config.publicUrl,
-    STORAGE_URL: config.storageUrl,
-    SIGNING_SECRET: config.signingSecret,
-  };
-  return execaNode(path, commandArguments, { nodeOptions: execArgv, env });
 }
 
 function createReport(targetType: ReportInput['targetType'], targetId: string, details?: string) {
@@ -115,7 +102,10 @@ test('suspends a user from the operator process, and restores them', async () =>
   const disconnection = waitForDisconnect(await connectTestSocket(server, reportedUser));
   await createReport('user', reportedUser.id);
 
-  const { stdout } = await runOperatorProcess('suspend-user', `@${reportedUser.handle}`);
+  const { stdout } = await runEntryPoint('operator', server.context.config, [
+    'suspend-user',
+    `@${reportedUser.handle}`,
+  ]);
 
   expect(stdout).toBe(`Suspended @${reportedUser.handle}. Reports resolved: 1.`);
   await Promise.all([disconnection, endEvent]);

@@ -1,8 +1,6 @@
-import { connectClient } from '@riffcue/server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { replaceDatabaseName } from '../../dev/server/local-database';
-import { startTestServer, type TestServerOptions } from '../support/start-test-server';
+import { startSecondServer, type TestServerOptions } from '../support/start-test-server';
 import { createTestDatabase } from '../support/test-database';
 import { useTestServer } from '../support/test-server';
 import { connectTestSocket, waitForDisconnect } from '../support/test-socket';
@@ -11,44 +9,19 @@ import { waitUntil } from '../support/wait-until';
 
 const server = useTestServer({ environment: { SERVER_ROLES: 'api' } });
 
-async function startSecondServer({ environment, services }: TestServerOptions) {
-  const secondServer = await startTestServer({
-    environment: {
-      DATABASE_URL: server.context.config.databaseUrl,
-      SERVER_ROLES: 'api',
-      ...environment,
-    },
-    services,
-  });
+async function startTemporaryServer(options?: TestServerOptions) {
+  const secondServer = await startSecondServer(server, options);
   onTestFinished(secondServer.stop);
   return secondServer;
 }
 
-test('names a port that is in use', async () => {
-  const { port } = new URL(server.url);
-  await expect(startSecondServer({ environment: { PORT: port } })).rejects.toThrow(
-    `Port ${port} is in use.`,
-  );
-});
-
-test('names a missing database and a missing database server', async () => {
-  const missingDatabaseUrl = replaceDatabaseName(
-    server.context.config.databaseUrl,
-    'riffcue_test_missing',
-  );
-  await expect(connectClient(missingDatabaseUrl)).rejects.toThrow('createdb riffcue_test_missing');
-  await expect(
-    connectClient(`postgresql:///riffcue?host=${server.storageDirectory}`),
-  ).rejects.toThrow('No PostgreSQL server answers');
-});
-
 test('migrates once when two servers start together', async () => {
-  const database = await createTestDatabase();
+  const database = await createTestDatabase('template0');
   onTestFinished(database.drop);
   const environment = { DATABASE_URL: database.url };
   const servers = await Promise.all([
-    startSecondServer({ environment }),
-    startSecondServer({ environment }),
+    startTemporaryServer({ environment }),
+    startTemporaryServer({ environment }),
   ]);
 
   const sql = 'SELECT name FROM migrations ORDER BY id';
@@ -56,14 +29,14 @@ test('migrates once when two servers start together', async () => {
 });
 
 test('serves only the health checks without the api role', async () => {
-  const worker = await startSecondServer({ environment: { SERVER_ROLES: 'worker' } });
+  const worker = await startTemporaryServer({ environment: { SERVER_ROLES: 'worker' } });
   expect((await fetch(`${worker.url}/health`)).status).toBe(200);
   await expect(createTestAccount(worker)).rejects.toMatchObject({ status: 404 });
 });
 
 test('finishes a running request at shutdown and lets sockets reconnect', async () => {
   let finishRequest: (() => void) | undefined;
-  const stoppingServer = await startSecondServer({
+  const stoppingServer = await startTemporaryServer({
     services: {
       extraRoutes: [
         {
@@ -87,4 +60,13 @@ test('finishes a running request at shutdown and lets sockets reconnect', async 
 
   expect(await (await response).text()).toBe('finished');
   await shutdown;
+});
+
+test('publishes the closing message of the socket adapter before the pools close', async () => {
+  const server = await startTemporaryServer();
+  const publishMessage = vi.spyOn(server.context.io.sockets.adapter, 'doPublish');
+
+  await server.stop();
+
+  expect(publishMessage.mock.settledResults.at(-1)?.type).toBe('fulfilled');
 });

@@ -12,7 +12,7 @@ import {
   uploadFile,
 } from '../../dev/upload-client';
 import { downloadMedia } from '../support/inspect-media';
-import { startTestServer } from '../support/start-test-server';
+import { startSecondServer } from '../support/start-test-server';
 import { buildPostInput, uploadTestFile, waitForPostStatus } from '../support/test-posts';
 import { useTestServer } from '../support/test-server';
 import { listStoredKeys } from '../support/test-storage';
@@ -58,9 +58,7 @@ describe('resuming', () => {
   let secondServer;
 
   beforeAll(async () => {
-    const { databaseUrl, storageUrl } = server.context.config;
-    const environment = { DATABASE_URL: databaseUrl, STORAGE_URL: storageUrl, SERVER_ROLES: 'api' };
-    secondServer = await startTestServer({ environment });
+    secondServer = await startSecondServer(server);
   });
   afterAll(() => secondServer.stop());
 

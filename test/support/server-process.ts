@@ -6,10 +6,33 @@ import { waitUntil } from './wait-until';
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
+type SharedConfig = Pick<ServerConfig, 'databaseUrl' | 'storageUrl' | 'signingSecret'> &
+  Partial<Pick<ServerConfig, 'relayUrl'>>;
+
+function buildEnvironment(config: SharedConfig, publicUrl: string) {
+  return {
+    DATABASE_URL: config.databaseUrl,
+    STORAGE_URL: config.storageUrl,
+    SIGNING_SECRET: config.signingSecret,
+    RELAY_URL: config.relayUrl,
+    PUBLIC_URL: publicUrl,
+  };
+}
+
+/** Runs an entry point with config's settings until it exits. Rejects for a non-zero exit code. */
+export function runEntryPoint(
+  name: 'main' | 'operator',
+  config: ServerConfig,
+  commandArguments: string[] = [],
+) {
+  const { path, execArgv } = getEntryPoint(name);
+  const env = buildEnvironment(config, config.publicUrl);
+  return execaNode(path, commandArguments, { nodeOptions: execArgv, env });
+}
+
 /** Runs the production entry as a child process that shares config's database, storage and relay. */
 export async function startServerProcess(
-  config: Pick<ServerConfig, 'databaseUrl' | 'storageUrl' | 'signingSecret'> &
-    Partial<Pick<ServerConfig, 'relayUrl'>>,
+  config: SharedConfig,
   environment: Environment & { SERVER_ROLES: string },
 ) {
   const port = await findFreePort();
@@ -21,13 +44,9 @@ export async function startServerProcess(
     ipc: false,
     reject: false,
     env: {
-      DATABASE_URL: config.databaseUrl,
-      STORAGE_URL: config.storageUrl,
-      SIGNING_SECRET: config.signingSecret,
-      RELAY_URL: config.relayUrl,
+      ...buildEnvironment(config, url),
       HOST: '127.0.0.1',
       PORT: String(port),
-      PUBLIC_URL: url,
       ...environment,
     },
   });

@@ -114,3 +114,20 @@ export async function startTestServer({ services, environment }: TestServerOptio
     },
   };
 }
+
+/** Starts another server, by default with the api role alone, on the database and storage of server. */
+export function startSecondServer(
+  server: TestServer,
+  { services, environment }: TestServerOptions = {},
+) {
+  const { databaseUrl, storageUrl } = server.context.config;
+  return startTestServer({
+    services,
+    environment: {
+      DATABASE_URL: databaseUrl,
+      STORAGE_URL: storageUrl,
+      SERVER_ROLES: 'api',
+      ...environment,
+    },
+  });
+}

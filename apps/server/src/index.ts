@@ -5,6 +5,7 @@ export { type Environment, parseConfig, readEnvironment, type ServerConfig } fro
 export type { ServerContext } from './infra/context';
 export { connectClient } from './infra/database/connect-client';
 export { acquireTransactionLock } from './infra/database/database.queries';
+export { isMissingDatabase, isPermissionDenied } from './infra/database/errors';
 export { getEntryPoint } from './infra/entry-points';
 export { getErrorCode } from './infra/error-code';
 export type { RawRoute } from './infra/http/route';
@@ -15,6 +16,7 @@ export type { ServerServices } from './infra/services';
 export { stopOnSignals } from './infra/shutdown';
 export { exitWithError, StartupError } from './infra/startup-error';
 export { createS3Client } from './infra/storage';
+export { migrateDatabase } from './migrate-database';
 export {
   createFfmpegProcessor,
   type FfmpegRunner,

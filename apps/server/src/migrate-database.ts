@@ -3,10 +3,13 @@ import { fileURLToPath } from 'node:url';
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner as runMigrations } from 'node-pg-migrate';
 
-import { connectClient } from './infra/database/connect-client';
+import { addDefaultRole, connectClient } from './infra/database/connect-client';
+import { checkDatabasePrerequisites } from './infra/database/database-prerequisites';
 import { acquireSessionLock } from './infra/database/database.queries';
+import { isPermissionDenied } from './infra/database/errors';
 import { createQueueLogger } from './infra/jobs/queue-logger';
 import type { Logger } from './infra/logger';
+import { StartupError } from './infra/startup-error';
 
 /** Resolves to the same directory from src/ and from dist/. */
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
@@ -15,8 +18,12 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
   const client = await connectClient(databaseUrl);
   try {
+    await checkDatabasePrerequisites(client);
     await acquireSessionLock(client, 'migrations');
-    await migrateJobQueue({ connectionString: databaseUrl, logger: createQueueLogger(logger) });
+    await migrateJobQueue({
+      connectionString: addDefaultRole(databaseUrl),
+      logger: createQueueLogger(logger),
+    });
     const migrations = await runMigrations({
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,
@@ -29,6 +36,11 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
       log: (message) => logger.debug(message),
     });
     for (const { name } of migrations) logger.info({ migration: name }, 'Migration applied');
+  } catch (error) {
+    if (!isPermissionDenied(error)) throw error;
+    throw new StartupError(
+      `The PostgreSQL role "${client.user}" may not migrate the database "${client.database}". Make it the owner with: sudo -u postgres psql -c 'ALTER DATABASE "${client.database}" OWNER TO "${client.user}"'`,
+    );
   } finally {
     await client.end();
   }

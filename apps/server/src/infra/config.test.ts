@@ -43,6 +43,12 @@ test('names every missing variable', () => {
   );
 });
 
+test('requires RELAY_URL for a relay that runs apart from the API', () => {
+  expect(() => parseConfig({ ...REQUIRED_VARIABLES, SERVER_ROLES: 'relay' })).toThrow(
+    'RELAY_URL: is required',
+  );
+});
+
 test.each([
   ['DATABASE_URL', 'mysql://user:hunter2@db'],
   ['DATABASE_URL', 'postgresql://user:hunter#2@db/riffcue'],
@@ -52,6 +58,7 @@ test.each([
   ['PORT', '70000'],
   ['SERVER_ROLES', 'api,web'],
   ['TRUST_PROXY', 'nginx'],
+  ['RELAY_URL', 'https://relay.example.com'],
 ])('rejects %s=%s without printing the value', (name, value) => {
   const parseInvalidConfig = () => parseConfig({ ...REQUIRED_VARIABLES, [name]: value });
   expect(parseInvalidConfig).toThrow(`${name}: `);

@@ -70,6 +70,13 @@ const configSchema = z
     FFMPEG_PATH: z.string().default('ffmpeg'),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
+  .superRefine(({ SERVER_ROLES: roles, RELAY_URL: relayUrl }, context) => {
+    // Without RELAY_URL the relay takes a random port, which only its own process knows.
+    const isRelayReachable = relayUrl ? /^http:/i.test(relayUrl) : roles.includes('api');
+    if (!roles.includes('relay') || isRelayReachable) return;
+    const message = 'must be an http:// address, since the relay role listens there without TLS';
+    context.addIssue({ code: 'custom', path: ['RELAY_URL'], message });
+  })
   .transform((settings) => ({
     databaseUrl: settings.DATABASE_URL,
     databasePoolSize: settings.DATABASE_POOL_SIZE,

@@ -4,6 +4,7 @@ import pg from 'pg';
 
 import { getErrorCode } from '../error-code';
 import { StartupError } from '../startup-error';
+import { isAuthorizationFailure, isMissingDatabase } from './errors';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
@@ -14,17 +15,25 @@ export function addDefaultRole(databaseUrl: string): string {
   return `${databaseUrl}${separator}user=${encodeURIComponent(userInfo().username)}`;
 }
 
+/** Names the encoding, because a server installed without a locale defaults to SQL_ASCII. */
+export function formatCreatedbCommand({ database, user }: pg.Client): string {
+  return `createdb --template=template0 --encoding=UTF8 --owner="${user}" ${database}`;
+}
+
 function describeConnectionFailure(client: pg.Client, error: unknown): string {
   const { host, port, user, database } = client;
   const reason = (error instanceof Error && error.message) || getErrorCode(error);
-  if (getErrorCode(error) === '3D000') {
-    return `The database "${database}" does not exist. Create it with: createdb ${database}`;
+  if (isMissingDatabase(error)) {
+    return `The database "${database}" does not exist. Create it with: ${formatCreatedbCommand(client)}`;
   }
-  if (error instanceof pg.DatabaseError && error.routine === 'InitializeSessionUserId') {
+  if (isAuthorizationFailure(error) && error.routine === 'InitializeSessionUserId') {
     return `PostgreSQL has no login role "${user}". Create it with: sudo -u postgres createuser --createdb "${user}"`;
   }
-  if (error instanceof pg.DatabaseError || reason.startsWith('SASL')) {
+  if (isAuthorizationFailure(error) || reason.startsWith('SASL')) {
     return `PostgreSQL refused role "${user}" (${reason}). Check the role and password in DATABASE_URL.`;
+  }
+  if (error instanceof pg.DatabaseError) {
+    return `PostgreSQL at ${host}, port ${port} refused the connection: ${reason}.`;
   }
   return `No PostgreSQL server answers at ${host}, port ${port} (${reason}). Start PostgreSQL 15 or later, or set DATABASE_URL.`;
 }

@@ -24,6 +24,18 @@ export function isDeadlock(error: unknown): boolean {
   return getErrorCode(error) === '40P01';
 }
 
+export function isMissingDatabase(error: unknown): boolean {
+  return getErrorCode(error) === '3D000';
+}
+
+export function isPermissionDenied(error: unknown): boolean {
+  return getErrorCode(error) === '42501';
+}
+
+export function isAuthorizationFailure(error: unknown): error is pg.DatabaseError {
+  return error instanceof pg.DatabaseError && getErrorCode(error).startsWith('28');
+}
+
 export function isTransientDatabaseError(error: unknown): boolean {
   if (error instanceof pg.DatabaseError)
     return TRANSIENT_SQLSTATE_PATTERN.test(getErrorCode(error));

@@ -7,7 +7,8 @@ import { ApiError, toApiError } from '../api-error';
 function mapRequestError(error: unknown): ApiError | undefined {
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 0;
   if (status === 413) return new ApiError('payload_too_large', 'The request body is too large');
-  if (status < 400 || status >= 500) return undefined;
+  const isClientError = status >= 400 && status < 500;
+  if (!isClientError) return undefined;
   return new ApiError('malformed_request', 'The request URL or JSON body cannot be decoded');
 }
 
