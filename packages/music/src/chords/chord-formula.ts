@@ -74,6 +74,7 @@ export function formatChordSuffix(formula: ChordFormula): string {
   }
   // A suffix cannot start with an accidental, which would be read as part of the root.
   stem = { no3: '5', '#5': 'aug', b5: '(b5)' }[stem] ?? stem;
+  if (tensions.size === 0) return stem;
 
   const additions = [...SEMITONES_BY_TENSION.keys()]
     .filter((degree) => tensions.has(degree))
@@ -85,7 +86,7 @@ export function formatChordSuffix(formula: ChordFormula): string {
 export function listChordIntervals(formula: ChordFormula): number[] {
   const { third, fifth, seventh, tensions } = formula;
   // By convention a dominant chord omits the note a semitone below its 11 or its b13.
-  const suffix = formatChordSuffix(formula);
+  const suffix = tensions.size > 0 ? formatChordSuffix(formula) : '';
   const hasThird = third !== null && !suffix.startsWith('11');
   const hasFifth = fifth !== null && suffix !== '7b13';
   return [

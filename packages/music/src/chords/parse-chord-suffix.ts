@@ -39,6 +39,7 @@ interface ParserState extends ChordFormula {
 }
 
 function normalizeSuffix(suffix: string): string {
+  if (/^m?\d?$/.test(suffix)) return suffix;
   return SYNONYMS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
     suffix.replace(/maj(?:or)?|min(?:or)?|dim|aug|sus|add/gi, (keyword) => keyword.toLowerCase()),

@@ -26,6 +26,9 @@ function expandDashes(row: string, { em, en }: DashWidths): string {
 function restoreHyphens(rows: string[]): string[] {
   const content = rows.join('\n');
   if (!/[–—]/.test(content)) return rows;
+  const isAligned = rows.every((row) => row.length === rows[0]?.length);
+  if (isAligned && content.includes('--'))
+    return rows.map((row) => expandDashes(row, TYPED_DASHES));
   const collapsedWidths = content.includes('–')
     ? [BLOG_DASHES, WORD_PROCESSOR_DASHES, PHONE_DASHES]
     : [PHONE_DASHES, BLOG_DASHES];

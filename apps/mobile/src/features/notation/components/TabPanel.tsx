@@ -20,6 +20,7 @@ export const TabPanel = memo(function TabPanel({
       tab={tab}
       activeEventIndex={activeEventIndex}
       onEventPress={seekToEvent}
+      isNestedScrollEnabled={false}
       className="flex-1"
     />
   );

@@ -22,6 +22,8 @@ interface TabScoreProps {
   /** The highlighted event, which the score keeps in view; -1 for none. */
   activeEventIndex?: DerivedValue<number>;
   onEventPress?: (eventIndex: number) => void;
+  /** On Android this also hands leftover scrolling to the parent, even a disabled pager. */
+  isNestedScrollEnabled?: boolean;
   className?: string;
 }
 
@@ -30,6 +32,7 @@ export const TabScore = memo(function TabScore({
   tab,
   activeEventIndex,
   onEventPress,
+  isNestedScrollEnabled = true,
   className,
 }: TabScoreProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
@@ -70,7 +73,7 @@ export const TabScore = memo(function TabScore({
         role="group"
         aria-label="Tab staff"
         tabIndex={0}
-        nestedScrollEnabled
+        nestedScrollEnabled={isNestedScrollEnabled}
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={50}
         contentContainerStyle={{ paddingHorizontal: HORIZONTAL_PADDING, paddingVertical: 4 }}
