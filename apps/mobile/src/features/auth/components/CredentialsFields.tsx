@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FormTextField, InlineError } from '@/components/ui';
 
 import { PasswordField } from './PasswordField';
-import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../field-props';
+import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../model/field-props';
 import type { CredentialsForm } from '../hooks/useCredentialsForm';
 
 interface CredentialsFieldsProps extends CredentialsForm {

@@ -16,7 +16,7 @@ import {
 import type { ScreenProps } from '@/lib/navigation';
 
 import { PasswordField } from '../components/PasswordField';
-import { NEW_PASSWORD_FIELD_PROPS } from '../field-props';
+import { NEW_PASSWORD_FIELD_PROPS } from '../model/field-props';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const form = useForm({

@@ -8,7 +8,7 @@ import { Button, FormTextField, InlineError } from '@/components/ui';
 import type { ScreenProps } from '@/lib/navigation';
 
 import { AuthLayout } from '../components/AuthLayout';
-import { EMAIL_FIELD_PROPS } from '../field-props';
+import { EMAIL_FIELD_PROPS } from '../model/field-props';
 
 export function ForgotPasswordScreen({
   navigation,

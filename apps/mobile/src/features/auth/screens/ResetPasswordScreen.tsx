@@ -12,7 +12,7 @@ import type { ScreenProps } from '@/lib/navigation';
 import { AuthLayout } from '../components/AuthLayout';
 import { AuthLink } from '../components/AuthLink';
 import { PasswordField } from '../components/PasswordField';
-import { NEW_PASSWORD_FIELD_PROPS } from '../field-props';
+import { NEW_PASSWORD_FIELD_PROPS } from '../model/field-props';
 
 const formSchema = endpoints.confirmPasswordReset.body.omit({ email: true });
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui';
 
-import { splitCommentText } from '../comment-segments';
+import { splitCommentText } from '../model/comment-segments';
 
 interface CommentTextProps {
   text: string;

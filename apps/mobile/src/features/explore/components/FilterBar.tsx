@@ -14,7 +14,7 @@ import {
 import { CustomTuningField } from './CustomTuningField';
 import { FilterSelect } from './FilterSelect';
 import { InstrumentTiles } from './InstrumentTiles';
-import { canFilterByTuning, type PostFilters } from '../explore-filters';
+import { canFilterByTuning, type PostFilters } from '../model/explore-filters';
 
 const CATEGORY_FILTER_OPTIONS = [
   { value: undefined, label: 'All' },

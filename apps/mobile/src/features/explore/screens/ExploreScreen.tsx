@@ -12,7 +12,7 @@ import type { TabScreenProps } from '@/lib/navigation';
 import { ExploreEmptyState } from '../components/ExploreEmptyState';
 import { FilterBar } from '../components/FilterBar';
 import { UserResults } from '../components/UserResults';
-import { hasActiveFilter, mergeFilters, type PostFilters } from '../explore-filters';
+import { hasActiveFilter, mergeFilters, type PostFilters } from '../model/explore-filters';
 
 /** Each pause in typing creates a query, so unused search results are dropped early. */
 const SEARCH_QUERY_OPTIONS = { gcTime: 60_000 };

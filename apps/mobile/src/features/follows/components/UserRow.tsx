@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/lib/navigation';
 
 import { FollowButton } from './FollowButton';
 import { FollowerTag } from './FollowerTag';
-import { formatUserSubtitle } from '../user-subtitle';
+import { formatUserSubtitle } from '../model/user-subtitle';
 
 interface UserRowProps {
   user: UserSummary;

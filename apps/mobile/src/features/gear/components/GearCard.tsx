@@ -7,7 +7,7 @@ import { cn } from '@/lib/class-names';
 import { useAppNavigation } from '@/lib/navigation';
 
 import { GearSummary } from './GearSummary';
-import { GEAR_TYPE_LABELS } from '../gear-types';
+import { GEAR_TYPE_LABELS } from '../model/gear-types';
 
 interface GearCardProps {
   item: GearItem;

@@ -8,7 +8,7 @@ import { useApiQuery } from '@/api';
 import { Chip, Text } from '@/components/ui';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
-import { GEAR_TYPE_ICONS } from '../gear-types';
+import { GEAR_TYPE_ICONS } from '../model/gear-types';
 
 interface GearNameSuggestionsProps {
   name: string;

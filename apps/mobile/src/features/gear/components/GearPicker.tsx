@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Chip, MultiChipGroup } from '@/components/ui';
 import { useAppNavigation } from '@/lib/navigation';
 
-import { GEAR_TYPE_ICONS } from '../gear-types';
+import { GEAR_TYPE_ICONS } from '../model/gear-types';
 
 interface GearPickerProps {
   gearItems: readonly GearItem[];

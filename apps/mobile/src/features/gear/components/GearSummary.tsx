@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { IconTile, Text } from '@/components/ui';
 
-import { GEAR_TYPE_ICONS, GEAR_TYPE_LABELS } from '../gear-types';
+import { GEAR_TYPE_ICONS, GEAR_TYPE_LABELS } from '../model/gear-types';
 
 /** An item's icon, name and type. */
 export function GearSummary({ item }: { item: GearItemInput }): ReactElement {

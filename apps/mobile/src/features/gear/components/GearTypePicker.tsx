@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, RadioCard, Text } from '@/components/ui';
 
-import { GEAR_TYPE_ICONS, GEAR_TYPE_LABELS } from '../gear-types';
+import { GEAR_TYPE_ICONS, GEAR_TYPE_LABELS } from '../model/gear-types';
 
 interface GearTypePickerProps {
   value: GearType;

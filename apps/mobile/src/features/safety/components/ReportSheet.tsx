@@ -7,7 +7,7 @@ import { useAnnouncement } from '@/lib/useAnnouncement';
 
 import { ReportFields } from './ReportFields';
 import { useReportForm } from '../hooks/useReportForm';
-import { REPORT_LABELS, type ReportTarget } from '../report-target';
+import { REPORT_LABELS, type ReportTarget } from '../model/report-target';
 
 const SENT_TITLE = 'Thanks for telling us';
 

@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/lib/navigation';
 
 import { ReportSheet } from './ReportSheet';
 import { blockUser } from '../api/block-requests';
-import { REPORT_LABELS, type ReportTarget } from '../report-target';
+import { REPORT_LABELS, type ReportTarget } from '../model/report-target';
 
 interface SafetyActionSheetProps {
   title: string;

@@ -5,7 +5,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { callApi, useFormSubmit } from '@/api';
 
-import type { ReportTarget } from '../report-target';
+import type { ReportTarget } from '../model/report-target';
 
 const formSchema = reportInputSchema.pick({ reason: true, details: true });
 

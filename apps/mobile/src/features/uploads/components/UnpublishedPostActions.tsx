@@ -6,7 +6,7 @@ import { getErrorMessage, invalidateEndpoints, useApiMutation } from '@/api';
 import { Button, showToast, Text } from '@/components/ui';
 
 import { useUploadJobs } from '../hooks/useUploadJobs';
-import { getPostFailure } from '../queue/upload-failures';
+import { getPostFailure } from '../model/upload-failures';
 
 /** Explains an unpublished post that has no job on this device, and so no UploadJobCard. */
 export function UnpublishedPostActions({ post }: { post: Post }): ReactElement | null {

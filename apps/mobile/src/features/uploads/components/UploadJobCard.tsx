@@ -9,7 +9,7 @@ import { Button, ProgressBar, Spinner, Text } from '@/components/ui';
 
 import { StatusCard } from './StatusCard';
 import { useJobActions } from '../hooks/useJobActions';
-import type { UploadFailure, UploadJob } from '../store/upload-job';
+import type { UploadFailure, UploadJob } from '../model/upload-job';
 import { useUploadStore } from '../store/upload-store';
 
 const RECOVERY_LABELS: Record<UploadFailure['recovery'], string> = {

@@ -3,7 +3,7 @@ import { useAppNavigation } from '@/lib/navigation';
 
 import { confirmDraftReplacement } from '../components/confirm-draft-replacement';
 import { discardJob, restoreJobDraft, retryJob } from '../queue/upload-queue';
-import type { UploadFailure, UploadJob } from '../store/upload-job';
+import type { UploadFailure, UploadJob } from '../model/upload-job';
 
 interface JobActions {
   confirmDiscard: () => Promise<void>;

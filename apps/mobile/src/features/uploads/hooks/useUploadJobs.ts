@@ -1,6 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { isJobVisible, type UploadJob } from '../store/upload-job';
+import { isJobVisible, type UploadJob } from '../model/upload-job';
 import { useUploadStore } from '../store/upload-store';
 
 export function useUploadJobs(): UploadJob[] {

@@ -5,10 +5,10 @@ import { buildPostInput } from '@/features/drafts';
 import { removeCachedPost, updateCachedPost } from '@/features/posts';
 
 import { releaseVideo } from './release-video';
-import { getPostFailure } from './upload-failures';
+import { getPostFailure } from '../model/upload-failures';
 import { transferVideo } from '../api/tus-client';
 import { deleteDraftUpload } from '../api/upload-draft-video';
-import { createUploadJob, type UploadJob } from '../store/upload-job';
+import { createUploadJob, type UploadJob } from '../model/upload-job';
 import {
   removeJob,
   saveJobs,

@@ -1,8 +1,8 @@
 import { getAuthToken, getIsOnline, hasErrorCode, isTransientError } from '@/api';
 
 import { advanceJob, completeJob } from './advance-job';
-import { getRequestFailure } from './upload-failures';
-import { isJobRunnable, type UploadJob } from '../store/upload-job';
+import { getRequestFailure } from '../model/upload-failures';
+import { isJobRunnable, type UploadJob } from '../model/upload-job';
 import { getJob, listJobs, saveJobs } from '../store/upload-store';
 
 const POLL_INTERVAL_MS = 1000;

@@ -1,7 +1,7 @@
 import { getDraft, type LocalVideo } from '@/features/drafts';
 import { getServices } from '@/services';
 
-import { isJobVisible, type UploadJob } from '../store/upload-job';
+import { isJobVisible, type UploadJob } from '../model/upload-job';
 import { listJobs } from '../store/upload-store';
 
 export function findVisibleJob(video: LocalVideo): UploadJob | undefined {

@@ -5,7 +5,7 @@ import { getServices } from '@/services';
 
 import { runJobs, stopJob } from './job-runner';
 import { findVisibleJob } from './release-video';
-import { isJobRunnable, type UploadJob } from '../store/upload-job';
+import { isJobRunnable, type UploadJob } from '../model/upload-job';
 import { listJobs, loadJobs, removeAllJobs, useUploadStore } from '../store/upload-store';
 
 /** The server publishes a post that has all of its bytes, whatever becomes of the job. */

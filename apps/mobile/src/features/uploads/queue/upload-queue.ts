@@ -3,7 +3,7 @@ import { getDraft, type PostDraft, useDraftStore } from '@/features/drafts';
 import { runJobs, stopJob } from './job-runner';
 import { findVisibleJob, releaseVideo } from './release-video';
 import { deleteDraftUpload } from '../api/upload-draft-video';
-import { createUploadJob, type UploadJob } from '../store/upload-job';
+import { createUploadJob, type UploadJob } from '../model/upload-job';
 import { removeJob, saveJobs } from '../store/upload-store';
 
 /** Sets the current draft, and frees the file and the private upload of the one it replaces. */

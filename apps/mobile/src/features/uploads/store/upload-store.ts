@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Post } from '@riffcue/contracts';
 import { create } from 'zustand';
 
-import type { UploadJob } from './upload-job';
+import type { UploadJob } from '../model/upload-job';
 
 /** Each job has its own key, since Android cannot read back a value past about 2 MB. */
 const STORAGE_KEY_PREFIX = 'riffcue.upload-job.v1.';

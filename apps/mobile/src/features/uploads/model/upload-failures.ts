@@ -2,7 +2,7 @@ import { MIN_DURATION_MS, type PostFailureCode } from '@riffcue/contracts';
 
 import { getErrorMessage, hasErrorCode } from '@/api';
 
-import type { UploadFailure } from '../store/upload-job';
+import type { UploadFailure } from './upload-job';
 
 const MESSAGE_BY_FAILURE_CODE: Record<PostFailureCode, string> = {
   not_a_video: 'This file isn’t a video.',
