@@ -1,3 +1,4 @@
+import { waitForDelay } from '@/lib/delay';
 import type { GoogleSignIn } from '@/services/google-sign-in';
 
 import { FAKE_GOOGLE_AUTHORIZATION_PATH } from '../google-issuer-settings';
@@ -24,7 +25,7 @@ async function requestIdToken(apiUrl: string): Promise<string | null> {
 
   let idToken: string | null = null;
   while (!idToken && !popup.closed) {
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await waitForDelay(POLL_INTERVAL_MS);
     idToken = readIdToken(popup);
   }
   popup.close();

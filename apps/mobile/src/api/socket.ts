@@ -7,7 +7,7 @@ import { callApi } from './client';
 
 const RECONNECT_DELAY_MS = 3000;
 
-export type AppSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
+type AppSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
 let sharedSocket: AppSocket | undefined;
 let socketToken: string | null = null;

@@ -68,7 +68,7 @@ export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenPro
   ScreenProps<'Tabs'>
 >;
 
-export type AppNavigation = NativeStackNavigationProp<RootStackParamList>;
+type AppNavigation = NativeStackNavigationProp<RootStackParamList>;
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();

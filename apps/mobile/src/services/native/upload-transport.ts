@@ -1,5 +1,7 @@
 import { type File, FileMode } from 'expo-file-system';
 
+import { waitForDelay } from '@/lib/delay';
+
 import type { UploadTransport } from '../upload-transport';
 import { deleteIfExists, getRemainderFile, getVideoFile } from './video-files';
 
@@ -18,7 +20,7 @@ async function copyFromOffset(source: File, destination: File, offsetBytes: numb
     ) {
       writer.writeBytes(reader.readBytes(Math.min(remainingBytes, COPY_CHUNK_SIZE_BYTES)));
       // File handles are synchronous, so the copy yields to touches and renders between chunks.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await waitForDelay(0);
     }
   } finally {
     reader.close();

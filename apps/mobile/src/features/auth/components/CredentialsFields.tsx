@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { FormTextField, InlineError } from '@/components/ui';
 
 import { PasswordField } from './PasswordField';
-import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../model/field-props';
 import type { CredentialsForm } from '../hooks/useCredentialsForm';
+import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../model/field-props';
 
 interface CredentialsFieldsProps extends CredentialsForm {
   isNewAccount?: boolean;

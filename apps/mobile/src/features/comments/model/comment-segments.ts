@@ -1,4 +1,4 @@
-export interface CommentSegment {
+interface CommentSegment {
   text: string;
   /** The position that text names, or null for plain text. */
   positionMs: number | null;

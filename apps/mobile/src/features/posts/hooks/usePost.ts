@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { hasErrorCode, queryClient, useApiQuery } from '@/api';
 
-import { findCachedPost, removeCachedPost } from '../api/entity-cache';
+import { findCachedPost, removeCachedPost, updateCachedPost } from '../api/entity-cache';
 
 const STATUS_POLL_INTERVAL_MS = 2_000;
 
@@ -16,7 +16,10 @@ export function getStatusPollInterval(posts: readonly Post[]): number | false {
   return isInProgress && STATUS_POLL_INTERVAL_MS;
 }
 
-/** Starts from any cached copy of the post. A deleted post has no data and a `not_found` error. */
+/**
+ * Starts from any cached copy of the post, and updates all of them from the response. A deleted
+ * post has no data and a `not_found` error.
+ */
 export function usePost(postId: string): UseQueryResult<{ post: Post }> {
   const query = useApiQuery(
     'getPost',
@@ -35,6 +38,12 @@ export function usePost(postId: string): UseQueryResult<{ post: Post }> {
   useEffect(() => {
     if (isDeleted) removeCachedPost(queryClient, postId);
   }, [isDeleted, postId]);
+
+  const fetchTimeMs = query.isFetchedAfterMount && query.isSuccess ? query.dataUpdatedAt : null;
+  useEffect(() => {
+    const newestPost = fetchTimeMs === null ? undefined : findCachedPost(queryClient, postId);
+    if (newestPost) updateCachedPost(queryClient, postId, () => newestPost);
+  }, [fetchTimeMs, postId]);
 
   return query;
 }

@@ -4,7 +4,7 @@ import { useApiQuery } from '@/api';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 /** `unknown` covers an invalid or unchanged handle and a failed check. The server checks on save. */
-export type HandleStatus = 'unknown' | 'checking' | 'available' | 'taken';
+type HandleStatus = 'unknown' | 'checking' | 'available' | 'taken';
 
 export function useHandleStatus(text: string, currentHandle: string | undefined): HandleStatus {
   const handle = handleSchema.safeParse(text).data;

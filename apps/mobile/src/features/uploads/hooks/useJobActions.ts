@@ -2,8 +2,8 @@ import { confirmAction } from '@/components/ui';
 import { useAppNavigation } from '@/lib/navigation';
 
 import { confirmDraftReplacement } from '../components/confirm-draft-replacement';
-import { discardJob, restoreJobDraft, retryJob } from '../queue/upload-queue';
 import type { UploadFailure, UploadJob } from '../model/upload-job';
+import { discardJob, restoreJobDraft, retryJob } from '../queue/upload-queue';
 
 interface JobActions {
   confirmDiscard: () => Promise<void>;

@@ -5,9 +5,9 @@ import { buildPostInput } from '@/features/drafts';
 import { removeCachedPost, updateCachedPost } from '@/features/posts';
 
 import { releaseVideo } from './release-video';
-import { getPostFailure } from '../model/upload-failures';
 import { transferVideo } from '../api/tus-client';
 import { deleteDraftUpload } from '../api/upload-draft-video';
+import { getPostFailure } from '../model/upload-failures';
 import { createUploadJob, type UploadJob } from '../model/upload-job';
 import {
   removeJob,

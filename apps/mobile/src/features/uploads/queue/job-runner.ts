@@ -1,4 +1,5 @@
 import { getAuthToken, getIsOnline, hasErrorCode, isTransientError } from '@/api';
+import { waitForDelay } from '@/lib/delay';
 
 import { advanceJob, completeJob } from './advance-job';
 import { getRequestFailure } from '../model/upload-failures';
@@ -9,18 +10,6 @@ const POLL_INTERVAL_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 const runByJobId = new Map<string, { controller: AbortController; completion: Promise<void> }>();
-
-function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    const finish = (): void => {
-      clearTimeout(timer);
-      signal.removeEventListener('abort', finish);
-      resolve();
-    };
-    const timer = setTimeout(finish, delayMs);
-    signal.addEventListener('abort', finish);
-  });
-}
 
 function canAdvance(job: UploadJob | undefined): job is UploadJob {
   return job !== undefined && isJobRunnable(job) && getIsOnline() && getAuthToken() !== null;
