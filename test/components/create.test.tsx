@@ -1,5 +1,5 @@
 import { MAX_FILE_SIZE_BYTES } from '@riffcue/contracts';
-import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
@@ -81,6 +81,17 @@ describe('CaptureScreen', () => {
     await pressButton('Stop recording');
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('Trim'));
     expect(getDraft()?.video.isRecording).toBe(true);
+  });
+
+  it('keeps one camera view through a flip, and releases it under another screen', async () => {
+    const { services } = await renderScreen(CaptureScreen, { routeNames: ['Player'] });
+    const { Preview } = services.videoRecorder;
+    const initialPreview = screen.UNSAFE_getByType(Preview);
+    await pressButton('Flip camera');
+    expect(screen.UNSAFE_getByType(Preview) === initialPreview).toBe(true);
+
+    await act(async () => screen.UNSAFE_getByType(CaptureScreen).props.navigation.push('Player'));
+    expect(screen.UNSAFE_queryAllByType(Preview)).toHaveLength(0);
   });
 
   it('explains a denied permission and links to Settings', async () => {

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 
-import { renderAsync, screen } from '@testing-library/react-native';
+import { act, renderAsync, screen } from '@testing-library/react-native';
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { Camera, CameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { defineTask } from 'expo-task-manager';
 import { createVideoPlayer } from 'expo-video';
@@ -22,6 +23,7 @@ jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },
   requestPermissionsAsync: jest.fn(),
 }));
+jest.mock('expo-keep-awake');
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
@@ -183,5 +185,15 @@ describe('VideoRecorder', () => {
       videoQuality: '720p',
       videoBitrate: 5_000_000,
     });
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
+  it('reports readiness after a change of facing without a second onCameraReady', async () => {
+    const props = { ref: createRef(), onReady: jest.fn(), onError: jest.fn() };
+    await renderAsync(<NativeRecorderPreview {...props} facing="back" />);
+    expect(props.onReady).not.toHaveBeenCalled();
+    await act(async () => screen.UNSAFE_getByType(CameraView).props.onCameraReady());
+    await screen.rerenderAsync(<NativeRecorderPreview {...props} facing="front" />);
+    expect(props.onReady).toHaveBeenCalledTimes(2);
   });
 });

@@ -6,10 +6,10 @@ import { useLatestCallback } from '@/lib/useLatestCallback';
 import type { UploadRequest } from '@/services/upload-transport';
 import type { RecorderPreviewProps } from '@/services/video-recorder';
 
-function FakeRecorderPreview({ ref, onReady }: RecorderPreviewProps) {
+function FakeRecorderPreview({ ref, facing, onReady }: RecorderPreviewProps) {
   const resolveRef = useRef<(uri: string) => void>(null);
   const reportReady = useLatestCallback(onReady);
-  useEffect(reportReady, [reportReady]);
+  useEffect(reportReady, [facing, reportReady]);
   useImperativeHandle(ref, () => ({
     recordVideo: () => new Promise((resolve) => (resolveRef.current = resolve)),
     stopRecording: () => resolveRef.current?.('file:///cache/recording.mov'),

@@ -13,7 +13,9 @@ export interface RecorderHandle {
 
 export interface RecorderPreviewProps {
   ref: Ref<RecorderHandle>;
+  /** Change it without a remount: on Android, the old view can unbind the new view's camera. */
   facing: CameraFacing;
+  /** Called after the mount and after each change of facing. */
   onReady: () => void;
   onError: () => void;
 }

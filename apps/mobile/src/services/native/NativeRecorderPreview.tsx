@@ -1,7 +1,10 @@
 import { MAX_FILE_SIZE_BYTES } from '@riffcue/contracts';
 import { CameraView } from 'expo-camera';
-import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { useKeepAwake } from 'expo-keep-awake';
+import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+
+import { useLatestCallback } from '@/lib/useLatestCallback';
 
 import { type RecorderPreviewProps, RECORDING_BITS_PER_SECOND } from '../video-recorder';
 
@@ -12,6 +15,15 @@ export function NativeRecorderPreview({
   onError,
 }: RecorderPreviewProps): ReactElement {
   const cameraRef = useRef<CameraView>(null);
+  const [hasStarted, setHasStarted] = useState(false);
+  const reportReady = useLatestCallback(onReady);
+  // expo-camera leaves the idle timer running, and the screen lock would end a recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  // iOS fires onCameraReady once per view, and not after a change of facing.
+  useEffect(() => {
+    if (hasStarted) reportReady();
+  }, [facing, hasStarted, reportReady]);
 
   useImperativeHandle(ref, () => ({
     async recordVideo(maxDurationMs) {
@@ -36,7 +48,7 @@ export function NativeRecorderPreview({
       videoQuality="720p"
       videoBitrate={RECORDING_BITS_PER_SECOND}
       responsiveOrientationWhenOrientationLocked
-      onCameraReady={onReady}
+      onCameraReady={() => setHasStarted(true)}
       onMountError={onError}
     />
   );

@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { MAX_DURATION_MS } from '@riffcue/contracts';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { EmptyState, RailButton, Text } from '@/components/ui';
 import { formatClockTime } from '@/lib/format';
+import { useAnnouncement } from '@/lib/useAnnouncement';
 import { useBottomInset } from '@/lib/useBottomInset';
 import { useServices } from '@/services';
 import type { CameraFacing } from '@/services/video-recorder';
@@ -31,7 +32,10 @@ export function Recorder({ isDisabled, onRecorded }: RecorderProps): ReactElemen
   const { state, recorderRef, startCountdown, stopRecording } = useRecording(onRecorded);
   const isIdle = state.status === 'idle';
   const countdownLabel = countdownSeconds > 0 ? `${countdownSeconds} s` : 'Off';
+  const isCameraOpen = useIsFocused() || !isIdle;
+  if (!isCameraOpen && cameraStatus === 'ready') setCameraStatus('starting');
   usePreventRemove(!isIdle, stopRecording);
+  useAnnouncement(state.status === 'countdown' ? String(state.remainingSeconds) : null);
 
   function flipCamera(): void {
     setCameraStatus('starting');
@@ -51,18 +55,18 @@ export function Recorder({ isDisabled, onRecorded }: RecorderProps): ReactElemen
 
   return (
     <View className="flex-1 bg-black">
-      <Preview
-        key={facing}
-        ref={recorderRef}
-        facing={facing}
-        onReady={() => setCameraStatus('ready')}
-        onError={() => setCameraStatus('failed')}
-      />
+      {isCameraOpen && (
+        <Preview
+          ref={recorderRef}
+          facing={facing}
+          onReady={() => setCameraStatus('ready')}
+          onError={() => setCameraStatus('failed')}
+        />
+      )}
       <View className="flex-1 items-center justify-center">
         {state.status === 'countdown' && (
           <View className="mt-24 h-40 w-40 items-center justify-center rounded-full bg-black/60">
             <Text
-              aria-live="assertive"
               allowFontScaling={false}
               className="font-display text-[88px] leading-[104px] text-primary"
             >

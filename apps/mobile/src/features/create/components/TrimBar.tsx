@@ -43,7 +43,8 @@ export function TrimBar({
   }));
 
   return (
-    <View className="mx-4 h-16" onLayout={onLayout}>
+    // The margin keeps the handles out of the edge area of Android's back gesture.
+    <View className="mx-8 h-16" onLayout={onLayout}>
       <Filmstrip frames={frames} />
       <View className="absolute inset-0 flex-row">
         <View className="bg-black/70" style={{ flex: trimStartMs }} />
