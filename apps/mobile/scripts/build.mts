@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { cp, readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 
 const projectDirectory = path.resolve(import.meta.dirname, '..');
 const outputDirectory = path.join(projectDirectory, 'dist');
@@ -10,16 +11,42 @@ const PRODUCTION_SOURCE_PATTERN = /^\/(apps\/mobile|packages)\//;
 const EXTERNAL_SOURCE_PATTERN = /^[^/]|\/node_modules\//;
 const PREBUILD_INPUT_NAMES = ['app.json', 'assets', 'package.json', 'plugins'];
 
+const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const INFO_PLIST_PATH = 'ios/Riffcue/Info.plist';
+
+/** The first groups of the matches of each pattern must be exactly expectedNames, in any order. */
+const CAPABILITY_CHECKS = [
+  {
+    filePath: ANDROID_MANIFEST_PATH,
+    pattern: /<uses-permission android:name="[\w.]+\.(\w+)"(?![^>]*"remove")/g,
+    expectedNames: [
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'RECORD_AUDIO',
+      'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  {
+    filePath: INFO_PLIST_PATH,
+    pattern: /<key>NS(\w+)UsageDescription/g,
+    // LocalNetwork serves debug builds; a build phase removes it from a release.
+    expectedNames: ['Camera', 'LocalNetwork', 'Microphone', 'PhotoLibrary', 'PhotoLibraryAdd'],
+  },
+  {
+    filePath: INFO_PLIST_PATH,
+    pattern: /<string>(audio|fetch|location|processing|remote-notification|voip)</g,
+    expectedNames: ['processing'],
+  },
+];
+
 const EXPECTED_TEXTS_BY_NATIVE_FILE = {
-  'android/app/src/main/AndroidManifest.xml': [
-    'android.permission.CAMERA',
-    'android.permission.RECORD_AUDIO',
-    'android:scheme="riffcue"',
-    'android:scheme="app.riffcue"',
-  ],
-  'ios/Riffcue/Info.plist': [
-    'NSCameraUsageDescription',
-    'NSMicrophoneUsageDescription',
+  // A right-to-left layout would mirror the timelines but not their drawings and translations.
+  'android/app/src/main/res/values/strings.xml': ['supportsRTL" translatable="false">false<'],
+  [ANDROID_MANIFEST_PATH]: ['android:scheme="riffcue"', 'android:scheme="app.riffcue"'],
+  [INFO_PLIST_PATH]: [
     'BGTaskSchedulerPermittedIdentifiers',
     '<string>riffcue</string>',
     '<string>app.riffcue</string>',
@@ -55,6 +82,16 @@ async function checkBundleSources(platform: string): Promise<void> {
   );
 }
 
+async function checkCapabilities(directory: string): Promise<void> {
+  for (const { filePath, pattern, expectedNames } of CAPABILITY_CHECKS) {
+    const content = await readFile(path.join(directory, filePath), 'utf8');
+    const names = Array.from(content.matchAll(pattern), ([, name]) => name);
+    if (!isDeepStrictEqual(new Set(names), new Set(expectedNames))) {
+      throw new Error(`The generated ${filePath} declares ${names}; expected ${expectedNames}`);
+    }
+  }
+}
+
 /** Runs in a copy of the project, because prebuild rewrites package.json, ios/ and android/. */
 async function checkPrebuild(): Promise<void> {
   const copyDirectory = path.join(outputDirectory, 'prebuild');
@@ -70,7 +107,8 @@ async function checkPrebuild(): Promise<void> {
       const missingText = expectedTexts.find((text) => !content.includes(text));
       if (missingText) throw new Error(`The generated ${filePath} lacks ${missingText}`);
     }
-    console.log('The generated native projects declare the permissions and the URL scheme.');
+    await checkCapabilities(copyDirectory);
+    console.log('The generated native projects declare the expected permissions and no others.');
   } finally {
     await rm(copyDirectory, { recursive: true, force: true });
   }
