@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { useState } from 'react';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform, RefreshControl } from 'react-native';
 
 import { ApiError, usePagedQuery } from '@/api';
 import { PagedList, Sheet, Text } from '@/components/ui';
@@ -11,11 +11,12 @@ import { mockEndpoint, setApiReachable } from './support/fake-api';
 import { renderScreen } from './support/render-screen';
 import { pressButton } from './support/user-actions';
 
-function CaptionList() {
+function CaptionList({ scrollEnabled = true }) {
   const query = usePagedQuery('listSavedPosts');
   return (
     <PagedList
       query={query}
+      scrollEnabled={scrollEnabled}
       emptyState={<Text>Empty</Text>}
       renderItem={({ item }) => <Text>{item.caption}</Text>}
     />
@@ -58,9 +59,17 @@ test('an uncached list loads once the server is reachable', async () => {
   expect(await screen.findByText('Riff')).toBeOnTheScreen();
 });
 
+test('a list that cannot scroll cannot be pulled to refresh', async () => {
+  mockEndpoint('listSavedPosts', () => buildPage([]));
+  await renderScreen(() => <CaptionList scrollEnabled={false} />);
+  await screen.findByText('Empty');
+  expect(screen.UNSAFE_getByType(RefreshControl).props.enabled).toBe(false);
+});
+
 test('a sheet closes with the back button on Android, and its Close button on iOS', async () => {
   await renderScreen(ClosableSheet);
   expect(screen.getByText('Content')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Options')).toHaveProp('accessibilityViewIsModal', true);
   if (Platform.OS === 'ios') await pressButton('Close');
   else await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
   expect(screen.queryByText('Content')).toBeNull();

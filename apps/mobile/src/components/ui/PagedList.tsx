@@ -97,6 +97,8 @@ export function PagedList<Item extends { id: string }>({
       ref={ref}
       refreshControl={
         <RefreshControl
+          // On Android, the control would take a downward drag even while the list cannot scroll.
+          enabled={props.scrollEnabled ?? true}
           refreshing={isRefreshing && !query.isPaused}
           onRefresh={refreshList}
           progressViewOffset={props.progressViewOffset}

@@ -85,6 +85,8 @@ export function SheetSurface({
     <View
       role="dialog"
       aria-modal={isOpen && !isCovered}
+      // A native View ignores aria-modal.
+      accessibilityViewIsModal={isOpen && !isCovered}
       importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
       aria-label={title}
       aria-hidden={!isOpen}

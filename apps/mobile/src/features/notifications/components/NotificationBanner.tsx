@@ -15,6 +15,11 @@ import { getTargetRoute } from '../target-route';
 import { NotificationSummary } from './NotificationSummary';
 
 const BANNER_DURATION_MS = 6000;
+/**
+ * On the camera screens a banner would cover the controls, and a video opened from it would take
+ * the iOS audio session from the microphone.
+ */
+const SUPPRESSING_ROUTE_NAMES = ['Notifications', 'Capture', 'LiveSetup'];
 
 /** Receives notifications and shows the latest one. It has no haptic, which a recording would pick up. */
 export function NotificationBanner(): ReactElement | null {
@@ -24,7 +29,8 @@ export function NotificationBanner(): ReactElement | null {
   const [notification, setNotification] = useState<Notification | null>(null);
 
   usePushNotifications((received) => {
-    if (container?.getCurrentRoute()?.name !== 'Notifications') setNotification(received);
+    const routeName = container?.getCurrentRoute()?.name ?? '';
+    if (!SUPPRESSING_ROUTE_NAMES.includes(routeName)) setNotification(received);
   });
   useAnnouncement(notification && `${notification.actor.handle} ${describeAction(notification)}`);
   useEffect(() => {
