@@ -5,7 +5,7 @@ import { createTestUser, createTestUsers, signInAgain } from '../support/test-us
 import { generateTestVideo } from '../support/test-video';
 import { startDraft } from './support/create-flow';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, selectTab } from './support/page-helpers';
+import { expectAccessible, getButton, selectTab } from './support/page-helpers';
 import { openSetting } from './support/settings-flow';
 
 async function openGooglePopup(page: Page) {
@@ -74,7 +74,7 @@ test('a password reset signs another device out, which keeps its draft and chang
 
   await expect(otherPage.getByText('Your session has ended')).toBeVisible();
   await otherPage.getByRole('textbox', { name: 'Password' }).fill('second-password');
-  await otherPage.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await getButton(otherPage, 'Sign in').click();
   await selectTab(otherPage, 'Create');
   await expect(otherPage.getByRole('button', { name: 'Continue your draft' })).toBeVisible();
 

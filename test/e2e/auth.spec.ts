@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createApiClient } from '../../dev/api-client';
 import { createTestAccount, createTestEmail, createTestUser } from '../support/test-users';
 import { expect, test } from './support/fixtures';
-import { expectAccessible } from './support/page-helpers';
+import { expectAccessible, getButton } from './support/page-helpers';
 
 async function fillCredentials(page: Page, email: string, password: string) {
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
@@ -60,7 +60,7 @@ test('a link waits for sign-in, and a revoked session returns to sign-in', async
 }) => {
   const user = await createTestUser(server);
   const linkedUser = await createTestUser(server, { displayName: 'Low End' });
-  const signInButton = page.getByRole('button', { name: 'Sign in', exact: true });
+  const signInButton = getButton(page, 'Sign in');
   await page.goto(`/users/${linkedUser.id}`);
 
   await page.getByRole('button', { name: 'Create a free account' }).click();
@@ -78,7 +78,7 @@ test('a link waits for sign-in, and a revoked session returns to sign-in', async
   const signInResponse = page.waitForResponse('**/auth/login');
   await signInButton.click();
   await expect(page.getByRole('heading', { name: 'Low End' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
   await expect(page.getByRole('tab', { name: 'Feed', selected: true })).toBeVisible();
 
   const { token } = await (await signInResponse).json();

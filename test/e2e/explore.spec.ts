@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { expectAccessible, selectTab } from './support/page-helpers';
+import { expectAccessible, getButton, selectTab } from './support/page-helpers';
 import { publishTestPost } from '../support/test-posts';
 import { createTestUser } from '../support/test-users';
 
@@ -44,7 +44,7 @@ test('acceptance 9: Drums and Lessons show only drum lessons, or the empty state
     expect(scrolledBox.y).toBeLessThan(initialBox.y - 50);
     await tile.click();
     await expect(page.getByText('Paradiddles')).toBeVisible();
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await getButton(page, 'Back').click();
     await expect.poll(() => tile.boundingBox()).toEqual(scrolledBox);
   });
 
@@ -80,5 +80,5 @@ test('a beginner finds the easy lesson of a professional', async ({ page, server
 
   await getTiles(page).click();
   await expect(page.getByText('Beginner level')).toBeVisible();
-  await expect(page.getByRole('button', { name: '@teacher', exact: true })).toContainText('Pro');
+  await expect(getButton(page, '@teacher')).toContainText('Pro');
 });

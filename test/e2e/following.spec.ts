@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { expectAccessible, selectTab } from './support/page-helpers';
+import { expectAccessible, getButton, selectTab } from './support/page-helpers';
 import { publishTestPost } from '../support/test-posts';
 import { createTestUser } from '../support/test-users';
 
@@ -33,11 +33,11 @@ test('acceptance 7: a followed user’s post reaches the Following feed and thei
   await sheet.getByRole('button', { name: 'Close' }).click();
   await expect(authorPage.getByRole('button', { name: '1 Following' })).toBeVisible();
 
-  await page.getByRole('button', { name: '@user_a', exact: true }).click();
+  await getButton(page, '@user_a').click();
   await expect(page.getByText('Follows you')).toBeVisible();
   await page.getByRole('button', { name: 'Following @user_a' }).click();
   await expect(page.getByRole('button', { name: '0 Followers' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
   await expect(page.getByText('Follow players to fill your feed')).toBeVisible();
   expect(await getFollowerCount()).toBe(0);
 });
@@ -53,7 +53,7 @@ test('a shared link opens its post after sign-in', async ({ page, context, serve
   await openApp(recipient, `/users/${author.id}`);
   await expect(page.getByRole('heading', { name: 'Shared Author' })).toBeVisible();
   await page.getByRole('button', { name: /^Shared riff, by/ }).click();
-  await page.getByRole('button', { name: 'Share', exact: true }).click();
+  await getButton(page, 'Share').click();
   await expect(page.getByText('Link copied')).toBeVisible();
   const link = await page.evaluate(() => navigator.clipboard.readText());
   await page.evaluate(() => localStorage.clear());
@@ -70,6 +70,6 @@ test('a shared link opens its post after sign-in', async ({ page, context, serve
   await page.getByRole('button', { name: 'Sign in' }).click();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(recipient.email);
   await page.getByLabel('Password', { exact: true }).fill(recipient.password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await getButton(page, 'Sign in').click();
   await expect(page.getByText('Shared riff')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { publishTestPost } from '../support/test-posts';
 import { createTestUser } from '../support/test-users';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, selectTab } from './support/page-helpers';
+import { expectAccessible, getButton, selectTab } from './support/page-helpers';
 
 test('notifications arrive with a badge and a banner, open their targets and obey the toggles', async ({
   page,
@@ -16,7 +16,7 @@ test('notifications arrive with a badge and a banner, open their targets and obe
   });
   const params = { id: (await publishTestPost(user)).id };
   const tab = page.getByRole('tab', { name: 'Notifications' });
-  const backButton = page.getByRole('button', { name: 'Back', exact: true });
+  const backButton = getButton(page, 'Back');
   await openApp(user);
   await selectTab(page, 'Notifications');
   await expect(page.getByText('All quiet')).toBeVisible();

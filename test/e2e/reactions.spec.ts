@@ -4,7 +4,7 @@ import type { AppServer } from '../support/browser/app-server';
 import { publishTestPost } from '../support/test-posts';
 import { createTestUser } from '../support/test-users';
 import { expect, test } from './support/fixtures';
-import { selectTab } from './support/page-helpers';
+import { getButton, selectTab } from './support/page-helpers';
 
 async function createFollowedPost(server: AppServer) {
   const [author, viewer] = await Promise.all([createTestUser(server), createTestUser(server)]);
@@ -30,7 +30,7 @@ async function openSavedPosts(page: Page) {
 function getControls(page: Page) {
   return {
     likeButton: page.getByRole('button', { name: /^Like,/ }),
-    saveButton: page.getByRole('button', { name: 'Save', exact: true }),
+    saveButton: getButton(page, 'Save'),
     postTile: page.getByRole('button', { name: /, by @/ }),
     offlineBanner: page.getByText('Offline', { exact: true }),
   };
@@ -76,7 +76,7 @@ test('acceptance 8: unliking restores likeCount and the post stays in Saved', as
   await postTile.click();
   await page.getByRole('button', { name: /^(Pause|Play) video/ }).dblclick();
   await expect(likeButton).toHaveText('2');
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
   await expect(postTile).toHaveAccessibleName(/ 2 likes$/);
 });
 

@@ -5,7 +5,7 @@ import { insertLiveSession } from '../support/insert-live-session';
 import { publishTestPost } from '../support/test-posts';
 import { createTestUsers } from '../support/test-users';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, selectTab } from './support/page-helpers';
+import { expectAccessible, getButton, selectTab } from './support/page-helpers';
 import { openSetting } from './support/settings-flow';
 
 async function queryRows({ context }: AppServer, sql: string, values?: unknown[]) {
@@ -70,8 +70,8 @@ test('reports a comment and a post, blocks their authors, and unblocks one', asy
   await page.getByRole('button', { name: `Unblock @${author.handle}` }).click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Unblock' }).click();
   await expect(unblockButtons).toHaveCount(1);
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
   await selectTab(page, 'Feed');
   await expect(page.getByRole('article')).toContainText('Buy followers');
 });

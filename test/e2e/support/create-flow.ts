@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { selectTab } from './page-helpers';
+import { getButton, selectTab } from './page-helpers';
 
 const STEP_TITLES = ['Trim', 'Details', 'Add chords', 'Ready to post'] as const;
 
@@ -20,7 +20,7 @@ export async function startDraft(page: Page, video: Buffer) {
 /** Presses Next once for each title, and waits for the step that has it. */
 export async function advanceSteps(page: Page, ...titles: (typeof STEP_TITLES)[number][]) {
   for (const name of titles) {
-    await page.getByRole('button', { name: 'Next', exact: true }).click();
+    await getButton(page, 'Next').click();
     await expect(page.getByRole('heading', { name })).toBeVisible();
   }
 }
@@ -28,5 +28,5 @@ export async function advanceSteps(page: Page, ...titles: (typeof STEP_TITLES)[n
 /** Publishes the draft and opens the post in the Player. */
 export async function publishAndWatch(page: Page) {
   await page.getByRole('button', { name: 'Publish' }).click();
-  await page.getByRole('button', { name: 'Watch', exact: true }).click({ timeout: 120_000 });
+  await getButton(page, 'Watch').click({ timeout: 120_000 });
 }

@@ -1,6 +1,11 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+/** Finds a button by its whole accessible name. */
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
 export async function selectTab(
   page: Page,
   name: 'Feed' | 'Explore' | 'Create' | 'Notifications' | 'Profile',

@@ -1,10 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Screen, Text } from '@/components/ui';
 import { useSessionStore } from '@/features/session';
 import type { ScreenProps } from '@/lib/navigation';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 import { AuthLink } from '../components/AuthLink';
 import { ChordCards } from '../components/ChordCards';
@@ -12,10 +13,8 @@ import { GoogleButton } from '../components/GoogleButton';
 import { StageBackdrop } from '../components/StageBackdrop';
 import { Wordmark } from '../components/Wordmark';
 
-const MAX_COMPACT_HEIGHT_PX = 700;
-
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
-  const isCompact = useWindowDimensions().height <= MAX_COMPACT_HEIGHT_PX;
+  const isCompact = useIsCompactLayout();
   const topInset = useSafeAreaInsets().top;
   const hasSessionExpired = useSessionStore((state) => state.expiredEmail !== null);
   useEffect(() => {
