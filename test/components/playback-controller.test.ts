@@ -104,6 +104,15 @@ it('waits for a count-in before each pass of a loop range', async () => {
   }
 });
 
+it('restarts a loop range before the player reaches endMs', async () => {
+  const { controller, player } = createFixture();
+  controller.play();
+  controller.setLoopRange({ startMs: 4000, endMs: 6000 });
+  await advanceTime(1980);
+  expect(player.currentTime).toBeCloseTo(4, 1);
+  expect(player.playing).toBe(true);
+});
+
 it('keeps the loop range for a seek inside it and clears it for one outside', () => {
   const { controller, getState } = createFixture();
   controller.setLoopRange({ startMs: 4000, endMs: 6000 });

@@ -1,7 +1,7 @@
 import type { CDPSession } from '@playwright/test';
 
 const TOUCH_X = 280;
-const TOUCH_YS = [560, 520, 400, 240, 80];
+const TOUCH_YS = [560, 520, 360, 180, 10];
 
 /** Drags a finger up over more than half of a phone-sized page and lifts it. */
 export async function swipeUp(session: CDPSession) {

@@ -14,7 +14,7 @@ export const BlurredThumbnail = memo(function BlurredThumbnail({
       accessibilityLabel=""
       placeholder={{ thumbhash }}
       placeholderContentFit="cover"
-      style={[StyleSheet.absoluteFill, { opacity: 0.7 }]}
+      style={[StyleSheet.absoluteFill, { opacity: 0.55 }]}
     />
   );
 });

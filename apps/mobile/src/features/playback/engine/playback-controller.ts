@@ -4,32 +4,24 @@ import { createStore } from 'zustand/vanilla';
 import { clamp } from '@/lib/clamp';
 
 import { createPlaybackClock } from './playback-clock';
-import type {
-  LoopRange,
-  PlaybackController,
-  PlaybackSettings,
-  PlaybackState,
+import {
+  INITIAL_PLAYBACK_STATE,
+  type LoopRange,
+  type PlaybackController,
+  type PlaybackSettings,
+  type PlaybackState,
 } from './playback-types';
 
 const TIME_EVENT_INTERVAL_SECONDS = 0.5;
 const SCRUB_SEEK_INTERVAL_MS = 80;
 /** A file's duration differs from durationMs by up to a few frames. */
 const DURATION_TOLERANCE_MS = 150;
-
-const INITIAL_STATE: PlaybackState = {
-  isPlaying: false,
-  isBuffering: false,
-  isScrubbing: false,
-  isCountingIn: false,
-  hasEnded: false,
-  hasError: false,
-  playbackRate: 1,
-  loopRange: null,
-};
+/** Frames and audio already queued still play after a seek, so a loop range restarts this early. */
+const OUTPUT_LATENCY_MS = 30;
 
 /** Holds the position and the requested state, which outlive any one attached player. */
 export function createPlaybackController(initialSettings: PlaybackSettings): PlaybackController {
-  const stateStore = createStore(() => INITIAL_STATE);
+  const stateStore = createStore(() => INITIAL_PLAYBACK_STATE);
   const { getState, setState } = stateStore;
   let settings = initialSettings;
   let player: VideoPlayer | null = null;
@@ -68,7 +60,7 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
   function applyState(changes: Partial<PlaybackState> = {}): void {
     setState(changes);
     if (!player) return;
-    const { isPlaying, isScrubbing, isCountingIn, hasError, playbackRate } = getState();
+    const { isPlaying, isScrubbing, isCountingIn, hasError, playbackRate, loopRange } = getState();
     const shouldRun =
       isPlaying && !isScrubbing && !isCountingIn && !hasError && !settings.isSuspended;
     player.loop = canLoopNatively(player);
@@ -82,7 +74,8 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
       else player.pause();
     }
     if (shouldRun) {
-      clock.start(playbackRate, getRange().endMs);
+      const leadMs = loopRange ? OUTPUT_LATENCY_MS * playbackRate : 0;
+      clock.start(playbackRate, getRange().endMs - leadMs);
     } else {
       clock.stop();
       setState({ isBuffering: false });

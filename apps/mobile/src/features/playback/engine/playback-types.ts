@@ -32,6 +32,17 @@ export interface PlaybackState {
   loopRange: LoopRange | null;
 }
 
+export const INITIAL_PLAYBACK_STATE: PlaybackState = {
+  isPlaying: false,
+  isBuffering: false,
+  isScrubbing: false,
+  isCountingIn: false,
+  hasEnded: false,
+  hasError: false,
+  playbackRate: 1,
+  loopRange: null,
+};
+
 export interface PlaybackController {
   stateStore: StoreApi<PlaybackState>;
   anchorStore: StoreApi<ClockAnchor>;

@@ -51,7 +51,7 @@ export function ScrubArea({ playback, className, children }: ScrubAreaProps): Re
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label="Video position"
       aria-valuemin={0}
       aria-valuemax={Math.floor(durationMs / 1000)}

@@ -1,6 +1,7 @@
 import type { Post } from '@riffcue/contracts';
 import { type ReactElement, useState } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { Avatar, PressableScale, SkillBadge, Text } from '@/components/ui';
 import { FollowButton } from '@/features/follows';
@@ -43,11 +44,7 @@ function Caption({ caption }: Pick<Post, 'caption'>): ReactElement {
     </Pressable>
   );
   if (!isExpanded) return text;
-  return (
-    <ScrollView nestedScrollEnabled style={{ maxHeight: MAX_CAPTION_HEIGHT_PX }}>
-      {text}
-    </ScrollView>
-  );
+  return <ScrollView style={{ maxHeight: MAX_CAPTION_HEIGHT_PX }}>{text}</ScrollView>;
 }
 
 export function PostDetails({ post }: { post: Post }): ReactElement {
