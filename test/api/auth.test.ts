@@ -1,3 +1,4 @@
+import { DAY_MS } from '@riffcue/server';
 import { expect, test } from 'vitest';
 
 import { createApiClient } from '../../dev/api-client';
@@ -7,10 +8,10 @@ import {
   createTestAccount,
   createTestEmail,
   createTestUser,
+  createTestUsers,
   signInAgain,
 } from '../support/test-users';
 
-const DAY_MS = 86_400_000;
 const server = useTestServer();
 
 test('signs up an account without a profile', async () => {
@@ -102,6 +103,20 @@ test('sign-out revokes one session and disconnects only its socket', async () =>
   expect(otherSocket.connected).toBe(true);
 });
 
+test('disconnects a socket whose revocation event was lost, and no other socket', async () => {
+  const [account, otherAccount] = await createTestUsers(server, 2);
+  const socket = await connectTestSocket(server, account);
+  const otherSocket = await connectTestSocket(server, otherAccount);
+  await socket.emitWithAck('live:join', { sessionId: account.id });
+  const disconnection = waitForDisconnect(socket);
+
+  await server.queryRows('DELETE FROM sessions WHERE user_id = $1', [account.id]);
+  await server.runRecurringJob('disconnect_ended_sessions');
+
+  await disconnection;
+  expect(await otherSocket.emitWithAck('unknown')).toMatchObject({ error: { code: 'not_found' } });
+});
+
 test('expires a session after 60 idle days and renews one that is in use', async () => {
   const idleAccount = await createTestAccount(server);
   const activeAccount = await createTestAccount(server);
@@ -114,7 +129,11 @@ test('expires a session after 60 idle days and renews one that is in use', async
   server.clock.advanceBy(21 * DAY_MS);
 
   await expect(idleAccount.api.getCurrentUser()).rejects.toMatchObject({ status: 401 });
-  await server.runRecurringJob('expire_sessions');
+  await server.runRecurringJob('disconnect_ended_sessions');
   await disconnection;
+  await server.runRecurringJob('expire_sessions');
+  expect(await server.queryRows('SELECT user_id FROM sessions')).toEqual([
+    { user_id: activeAccount.id },
+  ]);
   expect((await activeAccount.api.getCurrentUser()).user.id).toBe(activeAccount.id);
 });

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { describe, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { useTestServer } from '../support/test-server';
 import { createTestUser } from '../support/test-users';
@@ -15,63 +15,61 @@ async function uploadAvatar(user, image) {
   return response.user.avatarUrl;
 }
 
-describe('avatar', () => {
-  test('is stored as an upright 512 px square without location data', async () => {
-    // Orientation 6 turns the red left half into the top half.
-    const photo = await createImage(600, 800, 'red')
-      .extend({ right: 600, background: 'blue' })
-      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
-      .withMetadata({ orientation: 6 })
-      .jpeg()
-      .toBuffer();
-    expect(await sharp(photo).metadata()).toMatchObject({
-      orientation: 6,
-      exif: expect.any(Buffer),
+test('is stored as an upright 512 px square without location data', async () => {
+  // Orientation 6 turns the red left half into the top half.
+  const photo = await createImage(600, 800, 'red')
+    .extend({ right: 600, background: 'blue' })
+    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+  expect(await sharp(photo).metadata()).toMatchObject({
+    orientation: 6,
+    exif: expect.any(Buffer),
+  });
+
+  const response = await fetch(await uploadAvatar(await createTestUser(server), photo));
+  const avatar = sharp(await response.arrayBuffer());
+  const metadata = await avatar.metadata();
+  const [red, , blue] = await avatar
+    .extract({ left: 500, top: 10, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
+
+  expect(metadata).toMatchObject({ format: 'jpeg', width: 512, height: 512 });
+  expect(metadata.exif).toBeUndefined();
+  expect(red - blue).toBeGreaterThan(200);
+});
+
+test('deletes the previous file on replacement and on removal', async () => {
+  const user = await createTestUser(server);
+  const firstUrl = await uploadAvatar(user, await createImage(8, 8, 'red').png().toBuffer());
+  const secondUrl = await uploadAvatar(user, await createImage(8, 8, 'red').webp().toBuffer());
+  await server.waitForJobs();
+  expect((await fetch(firstUrl)).status).toBe(404);
+  expect((await fetch(secondUrl)).status).toBe(200);
+
+  expect((await user.api.deleteAvatar()).user.avatarUrl).toBeNull();
+  await server.waitForJobs();
+  expect((await fetch(secondUrl)).status).toBe(404);
+});
+
+test('refuses a file that is not a photo and keeps the current avatar', async () => {
+  const user = await createTestUser(server);
+  const photo = await createImage(400, 400, 'red').jpeg().toBuffer();
+  const avatarUrl = await uploadAvatar(user, photo);
+  const invalidFiles = [
+    Buffer.alloc(0),
+    Buffer.from('not an image'),
+    Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>'),
+    photo.subarray(0, photo.length / 2),
+  ];
+
+  for (const file of invalidFiles) {
+    await expect(uploadAvatar(user, file)).rejects.toMatchObject({
+      status: 422,
+      fields: { imageBase64: expect.stringContaining('JPEG, PNG or WebP') },
     });
-
-    const response = await fetch(await uploadAvatar(await createTestUser(server), photo));
-    const avatar = sharp(await response.arrayBuffer());
-    const metadata = await avatar.metadata();
-    const [red, , blue] = await avatar
-      .extract({ left: 500, top: 10, width: 1, height: 1 })
-      .raw()
-      .toBuffer();
-
-    expect(metadata).toMatchObject({ format: 'jpeg', width: 512, height: 512 });
-    expect(metadata.exif).toBeUndefined();
-    expect(red - blue).toBeGreaterThan(200);
-  });
-
-  test('deletes the previous file on replacement and on removal', async () => {
-    const user = await createTestUser(server);
-    const firstUrl = await uploadAvatar(user, await createImage(8, 8, 'red').png().toBuffer());
-    const secondUrl = await uploadAvatar(user, await createImage(8, 8, 'red').webp().toBuffer());
-    await server.waitForJobs();
-    expect((await fetch(firstUrl)).status).toBe(404);
-    expect((await fetch(secondUrl)).status).toBe(200);
-
-    expect((await user.api.deleteAvatar()).user.avatarUrl).toBeNull();
-    await server.waitForJobs();
-    expect((await fetch(secondUrl)).status).toBe(404);
-  });
-
-  test('refuses a file that is not a photo and keeps the current avatar', async () => {
-    const user = await createTestUser(server);
-    const photo = await createImage(400, 400, 'red').jpeg().toBuffer();
-    const avatarUrl = await uploadAvatar(user, photo);
-    const invalidFiles = [
-      Buffer.alloc(0),
-      Buffer.from('not an image'),
-      Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>'),
-      photo.subarray(0, photo.length / 2),
-    ];
-
-    for (const file of invalidFiles) {
-      await expect(uploadAvatar(user, file)).rejects.toMatchObject({
-        status: 422,
-        fields: { imageBase64: expect.stringContaining('JPEG, PNG or WebP') },
-      });
-    }
-    expect((await user.api.getCurrentUser()).user.avatarUrl).toBe(avatarUrl);
-  });
+  }
+  expect((await user.api.getCurrentUser()).user.avatarUrl).toBe(avatarUrl);
 });

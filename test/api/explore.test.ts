@@ -1,8 +1,9 @@
 import fc from 'fast-check';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 
 import { collectPages, listIds } from '../support/collect-pages';
 import { insertTestPost } from '../support/insert-test-post';
+import { insertTestUsers } from '../support/insert-test-users';
 import { useTestServer } from '../support/test-server';
 import { createTestUser } from '../support/test-users';
 
@@ -76,130 +77,124 @@ beforeAll(async () => {
   });
 });
 
-describe('Explore', () => {
-  test.each([
-    [{}, ['groove', 'rudiments', 'heavy', 'ballad']],
-    [{ instrument: 'drums', category: 'lesson' }, ['rudiments']],
-    [{ instrument: 'piano' }, []],
-    [{ category: 'lesson', difficulty: 'beginner' }, ['ballad']],
-    [{ tuning: 'drop d' }, ['heavy']],
-    [{ hasTab: true }, ['heavy']],
-    [{ hasTab: true, category: 'lesson' }, []],
-    [{ q: 'Am F', difficulty: 'pro' }, ['heavy']],
-  ])('filters posts by %j', async (filters, expectedNames) => {
-    expect(await listPostNames(filters)).toEqual(expectedNames);
+test.each([
+  [{}, ['groove', 'rudiments', 'heavy', 'ballad']],
+  [{ instrument: 'drums', category: 'lesson' }, ['rudiments']],
+  [{ instrument: 'piano' }, []],
+  [{ category: 'lesson', difficulty: 'beginner' }, ['ballad']],
+  [{ tuning: 'drop d' }, ['heavy']],
+  [{ hasTab: true }, ['heavy']],
+  [{ hasTab: true, category: 'lesson' }, []],
+  [{ q: 'Am F', difficulty: 'pro' }, ['heavy']],
+])('filters posts by %j', async (filters, expectedNames) => {
+  expect(await listPostNames(filters)).toEqual(expectedNames);
+});
+
+test.each([
+  ['CAFE', ['ballad']],
+  ['cafe\u0301 BALL', ['ballad']],
+  ["don't", ['ballad']],
+  ['парадидл', ['rudiments']],
+  ['練習', ['groove']],
+  ['#groove', ['groove']],
+  ['🎸', ['heavy']],
+  ['@riff_cat', ['heavy', 'ballad']],
+  ['nunez', ['heavy', 'ballad']],
+  ['blues driver', ['heavy']],
+  ['100', ['rudiments', 'heavy']],
+  ['100%', ['heavy']],
+  ['%', ['heavy']],
+  ['c%e', []],
+  ['caf_', []],
+  ['?!', []],
+  ['Am F C G', ['ballad']],
+  ['am - f - c - g', ['ballad']],
+  ['Am-F-C-G', ['ballad']],
+  ['Am, F', ['heavy', 'ballad']],
+  ['A# Am', ['heavy']],
+  ['Am Dm', []],
+])('finds posts by the text %s', async (q, expectedNames) => {
+  expect(await listPostNames({ q })).toEqual(expectedNames);
+});
+
+test.each([
+  ['RIFF', ['riff_cat', 'riffxcat']],
+  ['@Riff_C', ['riff_cat']],
+  ['cat', ['riff_cat']],
+  ['zoe', ['riff_cat']],
+  ['soren', ['riffxcat']],
+  ['blues dr', ['riff_cat']],
+  ['%', []],
+  ['', []],
+])('finds users by the text %s', async (q, expectedHandles) => {
+  expect(await listHandles(q)).toEqual(expectedHandles);
+});
+
+test('pages users from the exact handle through names to gear', async () => {
+  const gearOwner = await createTestUser(server, {
+    handle: 'aaa',
+    gear: [{ type: 'amp', name: 'Vox' }],
   });
+  await createTestUser(server, { handle: 'vox', gear: [{ type: 'amp', name: 'Vox' }] });
+  const nameMatches = await insertTestUsers(server, 40, 'fan', 'Vox fan');
 
-  test.each([
-    ['CAFE', ['ballad']],
-    ['cafe\u0301 BALL', ['ballad']],
-    ["don't", ['ballad']],
-    ['парадидл', ['rudiments']],
-    ['練習', ['groove']],
-    ['#groove', ['groove']],
-    ['🎸', ['heavy']],
-    ['@riff_cat', ['heavy', 'ballad']],
-    ['nunez', ['heavy', 'ballad']],
-    ['blues driver', ['heavy']],
-    ['100', ['rudiments', 'heavy']],
-    ['100%', ['heavy']],
-    ['%', ['heavy']],
-    ['c%e', []],
-    ['caf_', []],
-    ['?!', []],
-    ['Am F C G', ['ballad']],
-    ['am - f - c - g', ['ballad']],
-    ['Am-F-C-G', ['ballad']],
-    ['Am, F', ['heavy', 'ballad']],
-    ['A# Am', ['heavy']],
-    ['Am Dm', []],
-  ])('finds posts by the text %s', async (q, expectedNames) => {
-    expect(await listPostNames({ q })).toEqual(expectedNames);
+  expect(await listHandles('@vox')).toEqual([
+    'vox',
+    ...nameMatches.map((user) => user.handle).sort(),
+    gearOwner.handle,
+  ]);
+});
+
+test('follows edits of the caption, chords, handle and gear', async () => {
+  const author = await createTestUser(server, {
+    handle: 'oldname',
+    gear: [{ type: 'amp', name: 'Oldamp' }],
   });
-
-  test.each([
-    ['RIFF', ['riff_cat', 'riffxcat']],
-    ['@Riff_C', ['riff_cat']],
-    ['cat', ['riff_cat']],
-    ['zoe', ['riff_cat']],
-    ['soren', ['riffxcat']],
-    ['blues dr', ['riff_cat']],
-    ['%', []],
-    ['', []],
-  ])('finds users by the text %s', async (q, expectedHandles) => {
-    expect(await listHandles(q)).toEqual(expectedHandles);
+  const { id } = await insertTestPost(server, author, {
+    caption: 'Oldcaption',
+    gearIds: listIds(author.gear),
+    chordMarks: buildChordMarks('E7'),
   });
+  nameByPostId.set(id, 'edited');
+  async function expectReplaced(previousText, nextText) {
+    expect(await listPostNames({ q: previousText })).toEqual([]);
+    expect(await listPostNames({ q: nextText })).toEqual(['edited']);
+  }
 
-  test('pages users from the exact handle through names to gear', async () => {
-    const gearOwner = await createTestUser(server, {
-      handle: 'aaa',
-      gear: [{ type: 'amp', name: 'Vox' }],
-    });
-    await createTestUser(server, { handle: 'vox', gear: [{ type: 'amp', name: 'Vox' }] });
-    const rows = await server.queryRows(
-      `INSERT INTO users (email, handle, display_name, skill_level, instruments)
-       SELECT n || '@example.com', 'fan' || n, 'Vox fan', 'pro', '{bass}'
-       FROM generate_series(10, 49) AS n RETURNING handle`,
-    );
-
-    expect(await listHandles('@vox')).toEqual([
-      'vox',
-      ...rows.map((row) => row.handle),
-      gearOwner.handle,
-    ]);
+  await author.api.updatePost({
+    params: { id },
+    body: { caption: 'Newcaption', chordMarks: buildChordMarks('B7') },
   });
+  await expectReplaced('oldcaption', 'newcaption');
+  await expectReplaced('E7', 'B7');
 
-  test('follows edits of the caption, chords, handle and gear', async () => {
-    const author = await createTestUser(server, {
-      handle: 'oldname',
-      gear: [{ type: 'amp', name: 'Oldamp' }],
-    });
-    const { id } = await insertTestPost(server, author, {
-      caption: 'Oldcaption',
-      gearIds: listIds(author.gear),
-      chordMarks: buildChordMarks('E7'),
-    });
-    nameByPostId.set(id, 'edited');
-    async function expectReplaced(previousText, nextText) {
-      expect(await listPostNames({ q: previousText })).toEqual([]);
-      expect(await listPostNames({ q: nextText })).toEqual(['edited']);
-    }
-
-    await author.api.updatePost({
-      params: { id },
-      body: { caption: 'Newcaption', chordMarks: buildChordMarks('B7') },
-    });
-    await expectReplaced('oldcaption', 'newcaption');
-    await expectReplaced('E7', 'B7');
-
-    const profile = {
-      handle: 'newname',
-      displayName: 'Name',
-      instruments: ['bass'],
-      skillLevel: 'pro',
-    };
-    await author.api.updateProfile({ body: profile });
-    await expectReplaced('oldname', 'newname');
-    await author.api.updateProfile({
-      body: { ...profile, gear: [{ ...author.gear[0], name: 'Newamp' }] },
-    });
-    await expectReplaced('oldamp', 'newamp');
-
-    await author.api.deletePost({ params: { id } });
-    expect(await listPostNames({ q: 'newcaption' })).toEqual([]);
+  const profile = {
+    handle: 'newname',
+    displayName: 'Name',
+    instruments: ['bass'],
+    skillLevel: 'pro',
+  };
+  await author.api.updateProfile({ body: profile });
+  await expectReplaced('oldname', 'newname');
+  await author.api.updateProfile({
+    body: { ...profile, gear: [{ ...author.gear[0], name: 'Newamp' }] },
   });
+  await expectReplaced('oldamp', 'newamp');
 
-  test('treats query syntax as text', async () => {
-    const text = fc.string({
-      unit: fc.constantFrom(...`'"\\&|!():*<->=%_@{}, aЖ\u0301ʼ＼`),
-      maxLength: 12,
-    });
-    await fc.assert(
-      fc.asyncProperty(text, async (q) => {
-        expect(await listPostNames({ q, tuning: `x${q}` })).toEqual([]);
-        expect(await listHandles(`unmatched ${q}`)).toEqual([]);
-      }),
-      { seed: 1, numRuns: 50 },
-    );
+  await author.api.deletePost({ params: { id } });
+  expect(await listPostNames({ q: 'newcaption' })).toEqual([]);
+});
+
+test('treats query syntax as text', async () => {
+  const text = fc.string({
+    unit: fc.constantFrom(...`'"\\&|!():*<->=%_@{}, aЖ\u0301ʼ＼`),
+    maxLength: 12,
   });
+  await fc.assert(
+    fc.asyncProperty(text, async (q) => {
+      expect(await listPostNames({ q, tuning: `x${q}` })).toEqual([]);
+      expect(await listHandles(`unmatched ${q}`)).toEqual([]);
+    }),
+    { seed: 1, numRuns: 50 },
+  );
 });

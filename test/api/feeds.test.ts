@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { collectPages, listIds } from '../support/collect-pages';
 import { insertTestPost } from '../support/insert-test-post';
+import { insertTestUsers } from '../support/insert-test-users';
 import { useTestServer } from '../support/test-server';
 import { createTestUser, createTestUsers } from '../support/test-users';
 
@@ -22,12 +23,7 @@ describe('Following feed', () => {
     async (followeeCount) => {
       const [viewer, nonFollowee] = await createTestUsers(server, 2);
       expect(await viewer.api.listFollowingFeed()).toEqual({ items: [], nextCursor: null });
-      const followees = await server.queryRows(
-        `INSERT INTO users (email, handle, display_name, skill_level, instruments)
-       SELECT gen_random_uuid(), left(md5(random()::text), 20), 'Followee', 'pro', '{bass}'
-       FROM generate_series(1, $1) RETURNING id`,
-        [followeeCount],
-      );
+      const followees = await insertTestUsers(server, followeeCount, `${viewer.handle}_`);
       await Promise.all(followees.map((params) => viewer.api.followUser({ params })));
       const olderIds = await insertPosts(followees, 35);
       await insertPosts([nonFollowee, viewer], 30);

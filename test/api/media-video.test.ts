@@ -216,3 +216,22 @@ test('drops chord marks past the end of a source that is shorter than trimEndMs'
   );
   expect(post).toMatchObject({ durationMs: 4000, chordMarks: chordMarks.slice(0, 1) });
 });
+
+test('keeps a chord mark and a sync point at trimEndMs when the end is rounded to a frame', async () => {
+  const buildTimeline = (endMs) => ({
+    chordMarks: [{ atMs: endMs, chord: 'G' }],
+    tabText: ['e', 'B', 'G', 'D', 'A', 'E'].map((name) => `${name}|--0--2--|`).join('\n'),
+    tabSyncPoints: [
+      { atMs: 0, eventIndex: 0 },
+      { atMs: endMs, eventIndex: 1 },
+    ],
+  });
+
+  const post = await publishTestPost(
+    author,
+    { trimStartMs: 500, trimEndMs: 3720, ...buildTimeline(3220) },
+    await generateTestVideo(),
+  );
+
+  expect(post).toMatchObject({ durationMs: 3200, ...buildTimeline(3200) });
+});

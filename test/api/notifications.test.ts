@@ -1,9 +1,10 @@
 import { beforeEach, expect, test } from 'vitest';
 
 import { enqueueLiveNotifications } from '../../apps/server/src/modules/notifications';
-import { collectPages } from '../support/collect-pages';
+import { collectPages, listIds } from '../support/collect-pages';
 import { insertLiveSession } from '../support/insert-live-session';
 import { insertTestPost } from '../support/insert-test-post';
+import { insertTestFollows, insertTestUsers } from '../support/insert-test-users';
 import { useTestServer } from '../support/test-server';
 import { connectTestSocket, waitForSocketEvent } from '../support/test-socket';
 import { createTestUsers, type TestUser } from '../support/test-users';
@@ -123,13 +124,7 @@ test('notifies each follower of a live session once, over several batches', asyn
     await api.followUser({ params: { id: host.id } });
   await host.api.followUser({ params: { id: mutualFollower.id } });
   await mutedFollower.api.updateNotificationSettings({ body: { live: false } });
-  await server.queryRows(
-    `WITH followers AS (
-       INSERT INTO users (email) SELECT n || '@example.com' FROM generate_series(1, 1100) AS n RETURNING id
-     )
-     INSERT INTO follows (follower_id, followee_id) SELECT id, $1 FROM followers`,
-    [host.id],
-  );
+  await insertTestFollows(server, listIds(await insertTestUsers(server, 1100, 'fan')), host.id);
   const sockets = await Promise.all(
     [recipient, mutualFollower].map((user) => connectTestSocket(server, user)),
   );

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { createApiClient } from '../../dev/api-client';
+import { findResetCode } from '../support/reset-code';
 import { useTestServer } from '../support/test-server';
 import { connectTestSocket, waitForDisconnect } from '../support/test-socket';
 import { createTestAccount, createTestEmail, signInAgain } from '../support/test-users';
@@ -12,7 +13,7 @@ const server = useTestServer();
 async function requestResetCode(email: string) {
   await server.guest.requestPasswordReset({ body: { email } });
   await server.waitForJobs();
-  return server.mailer.messages.findLast(({ to }) => to === email)?.text.match(/\d{6}/)?.[0];
+  return findResetCode(server, email);
 }
 
 async function createAccountWithCode() {

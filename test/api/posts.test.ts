@@ -42,6 +42,10 @@ function createPost(overrides, idempotencyKey) {
   return author.api.createPost({ body: buildPostInput(overrides), idempotencyKey });
 }
 
+function buildPositions(count, fields) {
+  return Array.from({ length: count }, (_, atMs) => ({ atMs, ...fields }));
+}
+
 function expectFieldError(request, field) {
   return expect(request).rejects.toMatchObject({
     status: 422,
@@ -83,6 +87,21 @@ describe('createPost', () => {
     });
   });
 
+  test('publishes a post with every field at its limit', async () => {
+    const fields = {
+      caption: '🎸'.repeat(300),
+      tuning: '🎸'.repeat(30),
+      capoFret: 12,
+      tabText: `${TAB_TEXT}\n\n`.padEnd(5000, 'z'),
+      chordMarks: buildPositions(200, { chord: 'C#maj7#11/G#' }),
+      tabSyncPoints: buildPositions(2000, { eventIndex: 0 }),
+    };
+
+    const post = await publishTestPost(author, { ...fields, trimEndMs: 90_000 }, FILE);
+
+    expect(post).toMatchObject({ ...fields, durationMs: 90_000 });
+  });
+
   test('stores no tuning for drums and no blank tab', async () => {
     const { post } = await createPost({ instrument: 'drums', tabText: ' \n ' });
     expect(post).toMatchObject({ tuning: '', tabText: null });
@@ -94,7 +113,17 @@ describe('createPost', () => {
     ['fileSizeBytes', { fileSizeBytes: 200 * 1024 * 1024 + 1 }],
     ['caption', { caption: '🎸'.repeat(301) }],
     ['tuning', { tuning: '' }],
+    ['tuning', { tuning: 'E'.repeat(31) }],
+    ['tabText', { tabText: '-'.repeat(5001) }],
     ['capoFret', { capoFret: 13 }],
+    ['chordMarks', { chordMarks: buildPositions(201, { chord: 'Am' }) }],
+    ['chordMarks', { chordMarks: [{ atMs: 0, chord: 'C#maj13#11/G#' }] }],
+    ['chordMarks', { chordMarks: ['C', 'G'].map((chord) => ({ atMs: 0, chord })) }],
+    [
+      'tabSyncPoints',
+      { tabText: TAB_TEXT, tabSyncPoints: buildPositions(2001, { eventIndex: 0 }) },
+    ],
+    ['tabSyncPoints', { tabText: TAB_TEXT, tabSyncPoints: TAB_SYNC_POINTS.toReversed() }],
     ['chordMarks', { chordMarks: [{ atMs: 0, chord: 'H7' }] }],
     ['chordMarks', { chordMarks: [{ atMs: 4001, chord: 'Am' }] }],
     ['tabSyncPoints', { tabText: TAB_TEXT, tabSyncPoints: [{ atMs: 0, eventIndex: 3 }] }],

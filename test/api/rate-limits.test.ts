@@ -5,8 +5,15 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { RATE_LIMIT_RULES } from '../../apps/server/src/infra/rate-limit/rules';
 import { sendRequest } from '../../dev/api-client';
+import {
+  getSignallingPath,
+  LIVE_ENVIRONMENT,
+  postOffer,
+  SESSION_INPUT,
+} from '../support/test-live';
 import { useTestServer } from '../support/test-server';
-import { createTestEmail, createTestUser } from '../support/test-users';
+import { connectTestSocket } from '../support/test-socket';
+import { createTestEmail, createTestUser, createTestUsers } from '../support/test-users';
 
 const RULE = { maxCount: 2, windowSeconds: 60 };
 const RATE_LIMITED = { status: 429, code: 'rate_limited' };
@@ -15,7 +22,7 @@ describe('by user or client address', () => {
   const rateLimitRules = Object.fromEntries(
     Object.keys(RATE_LIMIT_RULES).map((name) => [name, RULE]),
   );
-  const server = useTestServer({ services: { rateLimitRules } });
+  const server = useTestServer({ services: { rateLimitRules }, environment: LIVE_ENVIRONMENT });
   const expireWindows = () => server.queryRows('UPDATE rate_limits SET expire = 0');
   beforeEach(expireWindows);
 
@@ -28,6 +35,9 @@ describe('by user or client address', () => {
     'changePassword',
     'createUpload',
     'createPost',
+    'retryPost',
+    'updateAvatar',
+    'suggestGearNames',
     'createComment',
     'followUser',
     'explorePosts',
@@ -55,8 +65,28 @@ describe('by user or client address', () => {
     expect((await callEndpoint()).status).not.toBe(429);
   });
 
+  test.each([
+    ['live:start', SESSION_INPUT],
+    ['hearts:send', { sessionId: randomUUID(), count: 1 }],
+  ])('limits the socket event %s', async (event, payload) => {
+    const socket = await connectTestSocket(server, await createTestUser(server));
+
+    const results = await Promise.all([1, 2, 3].map(() => socket.emitWithAck(event, payload)));
+
+    expect(results.filter(({ error }) => error?.code === 'rate_limited')).toHaveLength(1);
+  });
+
+  test('limits offers to a live session', async () => {
+    const user = await createTestUser(server);
+    const path = getSignallingPath(randomUUID(), 'viewer');
+
+    const responses = await Promise.all([1, 2, 3].map(() => postOffer(server, user, path, '')));
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([404, 404, 429]);
+  });
+
   test('counts each user separately', async () => {
-    const [user, otherUser] = await Promise.all([createTestUser(server), createTestUser(server)]);
+    const [user, otherUser] = await createTestUsers(server, 2);
     const followOtherUser = () => user.api.followUser({ params: { id: otherUser.id } });
     await Promise.all([followOtherUser(), followOtherUser()]);
 

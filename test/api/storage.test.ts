@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 
-import { createProductionServices } from '@riffcue/server';
+import { createProductionServices, DAY_MS } from '@riffcue/server';
 import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { getUploadOffset, sendUploadPatch, uploadFile } from '../../dev/upload-client';
@@ -21,7 +21,7 @@ import { createTestUser } from '../support/test-users';
 import { waitUntil } from '../support/wait-until';
 
 const FILE = randomBytes(2_200_000);
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const WEEK_MS = 7 * DAY_MS;
 
 /** Returns the URL of an S3 endpoint that is full for writes and resets every other connection. */
 async function startFailingS3Server() {

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { request as createHttpRequest } from 'node:http';
 
 import { MAX_FILE_SIZE_BYTES } from '@riffcue/contracts';
+import { HOUR_MS } from '@riffcue/server';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import {
@@ -13,13 +14,17 @@ import {
 } from '../../dev/upload-client';
 import { downloadMedia } from '../support/inspect-media';
 import { startSecondServer } from '../support/start-test-server';
-import { buildPostInput, uploadTestFile, waitForPostStatus } from '../support/test-posts';
+import {
+  buildPostInput,
+  uploadTestFile,
+  uploadTestPost,
+  waitForPostStatus,
+} from '../support/test-posts';
 import { useTestServer } from '../support/test-server';
 import { listStoredKeys } from '../support/test-storage';
 import { createTestUser } from '../support/test-users';
 import { waitUntil } from '../support/wait-until';
 
-const HOUR_MS = 60 * 60 * 1000;
 const FILE = randomBytes(2_500_000);
 
 const server = useTestServer();
@@ -182,4 +187,18 @@ test('expires an upload 24 hours after its last byte', async () => {
   });
   await server.waitForJobs();
   expect(await listStoredKeys(server, user)).toEqual([]);
+});
+
+describe('while no worker runs', () => {
+  const apiServer = useTestServer({ environment: { SERVER_ROLES: 'api' } });
+
+  test('does not expire the upload of a post that waits for processing', async () => {
+    const user = await createTestUser(apiServer);
+    const { post } = await uploadTestPost(user, {}, Buffer.alloc(1000));
+
+    apiServer.clock.advanceBy(25 * HOUR_MS);
+    await apiServer.runRecurringJob('expire_uploads');
+
+    expect((await user.api.getPost({ params: { id: post.id } })).post.status).toBe('processing');
+  });
 });

@@ -88,7 +88,10 @@ export async function startTestServer({ services, environment }: TestServerOptio
 
     /** Runs a recurring job now, after any run that is in progress. */
     async runRecurringJob(name: string) {
-      const jobs = server.modules.flatMap((module) => module.recurringJobs ?? []);
+      const jobs = server.modules.flatMap(({ recurringJobs = [], apiProcessJobs = [] }) => [
+        ...recurringJobs,
+        ...apiProcessJobs,
+      ]);
       const job = jobs.find((candidate) => candidate.name === name);
       if (!job) throw new Error(`No recurring job has the name ${name}`);
       await server.context.database.runTransaction(async (transaction) => {

@@ -5,6 +5,7 @@ import { createHttpApp } from './infra/http/create-http-app';
 import { createRouter } from './infra/http/create-router';
 import { createHttpServer, drainHttpServer, startListening } from './infra/http/http-server';
 import { startJobWorkers } from './infra/jobs/job-workers';
+import { startProcessJobs } from './infra/jobs/process-jobs';
 import { startRecurringJobs } from './infra/jobs/recurring-jobs';
 import type { ServerModule } from './infra/server-module';
 import type { ServerServices } from './infra/services';
@@ -61,7 +62,11 @@ export async function createServer(
       : [healthModule];
     const router = createRouter(servedModules, authenticateToken, context.rateLimiter);
     const httpServer = createHttpServer(createHttpApp(context, router));
-    if (hasApiRole) acceptSockets(context, httpServer, modules, authenticateToken);
+    if (hasApiRole) {
+      acceptSockets(context, httpServer, modules, authenticateToken);
+      const processJobs = modules.flatMap((module) => module.apiProcessJobs ?? []);
+      stopCallbacks.push(startProcessJobs(context.logger, processJobs));
+    }
     const url = await startListening(httpServer, config);
     stopCallbacks.push(() => {
       // Closing the transports makes clients reconnect, which a socket.io disconnect does not.

@@ -1,6 +1,6 @@
 export { createServer, type RunningServer } from './create-server';
 export { parseInput } from './infra/api-error';
-export type { Clock } from './infra/clock';
+export { DAY_MS, HOUR_MS } from './infra/clock';
 export { type Environment, parseConfig, readEnvironment, type ServerConfig } from './infra/config';
 export type { ServerContext } from './infra/context';
 export { connectClient } from './infra/database/connect-client';

@@ -53,7 +53,7 @@ const VALID_CURSOR = {
   id: NIL_ID,
   createdAt: '2027-01-01T00:00:00Z',
   rank: 0,
-  handle: 'abc',
+  sortKey: 'abc',
 };
 
 const BAD_JSON_CURSORS = [
@@ -69,7 +69,7 @@ const BAD_JSON_CURSORS = [
   ...BAD_TIMESTAMPS.map((createdAt) => ({ ...VALID_CURSOR, createdAt })),
 ].map(encodeCursor);
 
-/** Discover's binary layout: a 16-byte id, a 3-byte offset, and 16 bytes for each post id. */
+/** Discover's binary layout: a 3-byte offset, a 16-byte id, and 16 bytes for each post id. */
 const BAD_BINARY_CURSORS = [19, 20, 35].flatMap((sizeBytes) =>
   [0x00, 0x7f, 0xff].map((byte) => Buffer.alloc(sizeBytes, byte).toString('base64url')),
 );

@@ -10,7 +10,10 @@ export interface ServerModule {
   socketHandlers?: SocketHandler[];
   onSocketConnection?: (socket: ClientSocket) => void;
   jobHandlers?: JobHandler[];
+  /** Each runs in one worker process at a time. */
   recurringJobs?: RecurringJob[];
+  /** Each runs in every process with the `api` role, for the state that a process holds. */
+  apiProcessJobs?: RecurringJob[];
   /** Runs with every role, after the migrations and before any request or job. */
   start?: () => Promise<void> | void;
   /** Runs after the last request and job, while the database is still open. */

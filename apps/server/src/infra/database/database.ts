@@ -29,6 +29,16 @@ export interface Database {
 const CONNECTION_TIMEOUT_MS = 10_000;
 const MAX_TRANSACTION_ATTEMPT_COUNT = 4;
 
+const SESSION_SETTINGS = [
+  // JIT compilation takes longer than the indexed queries that it would speed up.
+  'jit=off',
+  // PostgreSQL frees the locks of a machine that went offline after 25 s, not the default 2 hours.
+  'tcp_keepalives_idle=10',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=3',
+  'tcp_user_timeout=25000',
+];
+
 /** Converts PostgreSQL's text to ISO 8601. A Date would drop the microseconds that cursors need. */
 function parseTimestamp(text: string): string {
   return text.replace(' ', 'T').replace(/[+-]\d\d$/, '$&:00');
@@ -66,8 +76,7 @@ export function createDatabase(config: ServerConfig, logger: Logger): Database {
     const pool = new pg.Pool({
       connectionString: config.databaseUrl,
       application_name: 'riffcue',
-      // JIT compilation takes longer than the indexed queries that it would speed up.
-      options: '-c jit=off',
+      options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
       max: maxSize,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       keepAlive: true,

@@ -58,11 +58,20 @@ export async function deleteUserSessions(
   return rows.map(({ id }) => id);
 }
 
-/** Returns the deleted ids. */
-export async function deleteExpiredSessions(queryable: Queryable, now: Date): Promise<string[]> {
+export async function deleteExpiredSessions(queryable: Queryable, now: Date): Promise<void> {
+  await queryable.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
+}
+
+/** Returns those of sessionIds that are revoked or expired. */
+export async function selectEndedSessionIds(
+  queryable: Queryable,
+  sessionIds: string[],
+  now: Date,
+): Promise<string[]> {
   const { rows } = await queryable.query<{ id: string }>(
-    'DELETE FROM sessions WHERE expires_at <= $1 RETURNING id',
-    [now],
+    `SELECT unnest($1::uuid[]) AS id
+     EXCEPT SELECT id FROM sessions WHERE id = ANY ($1) AND expires_at > $2`,
+    [sessionIds, now],
   );
   return rows.map(({ id }) => id);
 }

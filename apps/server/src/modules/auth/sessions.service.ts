@@ -1,10 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import {
-  deleteExpiredSessions,
   deleteSession,
-  selectActiveSession,
   insertSession,
+  selectActiveSession,
+  selectEndedSessionIds,
   updateSessionExpiry,
 } from './sessions.queries';
 import type { AuthenticatedSession } from '../../infra/access';
@@ -63,7 +63,14 @@ export async function revokeSession(context: ServerContext, sessionId: string): 
   disconnectSessions(context, [sessionId]);
 }
 
-export async function revokeExpiredSessions(context: ServerContext): Promise<void> {
-  const sessionIds = await deleteExpiredSessions(context.database.write, context.clock.now());
-  disconnectSessions(context, sessionIds);
+/**
+ * Disconnects this process's sockets whose session has expired, or was revoked while the process
+ * had no database connection to receive that event.
+ */
+export async function disconnectEndedSessions(context: ServerContext): Promise<void> {
+  const { clock, database, io } = context;
+  const sessionIds = Array.from(io.sockets.sockets.values(), (socket) => socket.data.sessionId);
+  if (sessionIds.length === 0) return;
+  const endedIds = await selectEndedSessionIds(database.read, sessionIds, clock.now());
+  for (const sessionId of endedIds) io.local.in(getSessionRoom(sessionId)).disconnectSockets(true);
 }

@@ -66,23 +66,15 @@ export async function markPostFailed(
   ]);
 }
 
-/** Also drops chord marks and sync points past media.durationMs, which an edit would reject. */
 export async function markPostPublished(
   transaction: Queryable,
   postId: string,
   media: PostMedia,
 ): Promise<void> {
-  await transaction.query('DELETE FROM chord_marks WHERE post_id = $1 AND at_ms > $2', [
-    postId,
-    media.durationMs,
-  ]);
   await transaction.query(
-    `UPDATE posts SET status = 'published', published_at = now(), duration_ms = $2::integer,
+    `UPDATE posts SET status = 'published', published_at = now(), duration_ms = $2,
        video_key = $3, thumbnail_key = $4, thumbhash = $5, width_px = $6, height_px = $7,
-       waveform_peaks = $8,
-       tab_sync_points = jsonb_path_query_array(
-         tab_sync_points, '$[*] ? (@.atMs <= $endMs)', jsonb_build_object('endMs', $2::integer)
-       )
+       waveform_peaks = $8
      WHERE id = $1`,
     [
       postId,

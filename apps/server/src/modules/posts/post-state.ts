@@ -5,7 +5,7 @@
  *   processing → published    the video and thumbnail are stored
  *   processing → failed       the file is invalid, or every attempt fails
  *   failed     → processing   the author retries after processing_failed
- *   unpublished → failed      the upload expires
+ *   uploading  → failed       the upload expires, which also ends the retries of a failed post
  */
 import { idSchema, type PostFailureCode } from '@riffcue/contracts';
 import { z } from 'zod';
@@ -32,6 +32,7 @@ import {
   type PostState,
   selectPostState,
 } from './post-state.queries';
+import { shortenTimeline } from './post-timeline';
 
 export const transcodePostJob = defineJob(
   'transcode_post',
@@ -80,6 +81,7 @@ export function publishPost(
   return database.runTransaction(async (transaction) => {
     const post = await lockPost(transaction, postId);
     if (post?.status !== 'processing') return;
+    await shortenTimeline(transaction, post, media.durationMs);
     await markPostPublished(transaction, postId, media);
     if (post.upload) await releaseUpload(transaction, post.upload);
   });

@@ -39,12 +39,15 @@ export async function lockUpload(
   return rows[0];
 }
 
+/** Skips the file of a post that waits for a worker, however long the workers were stopped. */
 export async function lockNextExpiredUpload(
   transaction: Queryable,
   now: Date,
 ): Promise<UploadRow | undefined> {
   const { rows } = await transaction.query<UploadRow>(
-    `SELECT ${UPLOAD_COLUMNS} FROM uploads WHERE expires_at <= $1
+    `SELECT ${UPLOAD_COLUMNS} FROM uploads
+     WHERE expires_at <= $1
+       AND NOT EXISTS (SELECT FROM posts WHERE upload_id = uploads.id AND status = 'processing')
      ORDER BY expires_at LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED`,
     [now],
   );
