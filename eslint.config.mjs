@@ -46,6 +46,57 @@ const importZones = [
   ...createIndexOnlyZones('apps/server/src', 'modules'),
 ];
 
+const NATIVE_RUNTIME_MESSAGE = 'Browsers and Node have this, but Hermes or React Native may not.';
+
+const nonNativeGlobals = [
+  'Buffer',
+  'crypto',
+  'document',
+  'Iterator',
+  'localStorage',
+  'location',
+  'navigator',
+  'window',
+].map((name) => ({ name, message: NATIVE_RUNTIME_MESSAGE }));
+
+const nonNativeProperties = [
+  ...['toSorted', 'toSpliced', 'throwIfAborted', 'isSubsetOf', 'symmetricDifference'].map(
+    (property) => ({ property }),
+  ),
+  ...Object.entries({
+    AbortSignal: ['abort', 'any', 'timeout'],
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+    ],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+    Promise: ['try', 'withResolvers'],
+  }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+].map((restriction) => ({ ...restriction, message: NATIVE_RUNTIME_MESSAGE }));
+
+const nonNativeAttributes = [
+  {
+    selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+    message: 'iOS gives role="slider" no trait. Use accessibilityRole="adjustable".',
+  },
+  {
+    selector:
+      'JSXOpeningElement:has(> JSXAttribute[name.name="aria-modal"]):not(:has(> JSXAttribute[name.name="accessibilityViewIsModal"]))',
+    message: 'A native View ignores aria-modal. Set accessibilityViewIsModal too.',
+  },
+  {
+    selector: 'JSXOpeningElement[name.name="Text"] > JSXAttribute[name.name="aria-live"]',
+    message: 'A native Text ignores aria-live. Use useAnnouncement.',
+  },
+];
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.data/', '**/test-results/', '**/*-env.d.ts']),
   javascript.configs.recommended,
@@ -106,6 +157,15 @@ export default defineConfig(
     files: ['{apps/mobile,dev/app,test/components}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['{apps/mobile,packages/contracts,packages/music}/src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.ts'],
+    rules: {
+      'no-restricted-globals': ['error', ...nonNativeGlobals],
+      'no-restricted-properties': ['error', ...nonNativeProperties],
+      'no-restricted-syntax': ['error', ...nonNativeAttributes],
+    },
   },
   {
     files: ['test/**', '**/*.test.{ts,tsx}'],

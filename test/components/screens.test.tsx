@@ -193,6 +193,8 @@ it('renders the practice panel and the tab track of the editor', async () => {
   await openRoute('Player');
   await pressButton('Chords and tab');
   await assertScreenShows('Left hand');
+  // On Android, nested scrolling would move the feed pager even while that is locked.
+  expect(screen.getByLabelText('Tab staff')).toHaveProp('nestedScrollEnabled', false);
 
   await openRoute('ChordEditor');
   await pressControl('radio', 'Tab');
