@@ -13,11 +13,11 @@ import {
   PublishScreen,
   TrimScreen,
 } from '@/features/create';
-import { createDraft, getDraft, type PostDraft, useDraftStore } from '@/features/drafts';
-import { startSession } from '@/features/session';
+import { getDraft } from '@/features/drafts';
 
-import { buildOwnProfile, buildPost } from './support/builders';
+import { buildPost } from './support/builders';
 import { mockEndpoint } from './support/fake-api';
+import { renderDraftStep } from './support/render-draft-step';
 import { renderScreen } from './support/render-screen';
 import { pressButton } from './support/user-actions';
 
@@ -28,14 +28,6 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 const PICKER_RESULT = { canceled: false, assets: [{ uri: 'file:///cache/picked.mov' }] };
-
-async function renderStep(Step, overrides: Partial<PostDraft> = {}) {
-  const user = buildOwnProfile();
-  await startSession({ token: 'test-token', user });
-  const video = { id: 'video', fileSizeBytes: 1000, durationMs: 100_000, isRecording: true };
-  useDraftStore.setState({ draft: { ...createDraft(video, user, null), ...overrides } });
-  return renderScreen(Step, { user, routeNames: ['ChordEditor', 'Publish'] });
-}
 
 describe('CreateScreen', () => {
   it('starts a draft from the original file in Photos', async () => {
@@ -108,7 +100,7 @@ describe('CaptureScreen', () => {
 });
 
 it('trims by button and saves a recording to the library', async () => {
-  const { services } = await renderStep(TrimScreen);
+  const { services } = await renderDraftStep(TrimScreen);
   await pressButton('End 1 second later');
   expect(screen.getByRole('alert')).toHaveTextContent('Max 90 seconds');
   await pressButton('Start 1 second later');
@@ -120,7 +112,7 @@ it('trims by button and saves a recording to the library', async () => {
 });
 
 it('keeps a caption past the limit in the draft, and blocks Next', async () => {
-  const { getCurrentRoute } = await renderStep(DetailsScreen);
+  const { getCurrentRoute } = await renderDraftStep(DetailsScreen);
   const caption = '🎸'.repeat(301);
   await fireEventAsync.changeText(screen.getByLabelText('Caption'), caption);
   await pressButton('Next');
@@ -130,7 +122,7 @@ it('keeps a caption past the limit in the draft, and blocks Next', async () => {
 });
 
 it('clears tuning and capo for an instrument without strings', async () => {
-  await renderStep(DetailsScreen);
+  await renderDraftStep(DetailsScreen);
   await pressButton('Capo up');
   expect(getDraft()?.details.capoFret).toBe(1);
   await userEvent.press(screen.getByRole('radio', { name: 'Drums' }));
@@ -139,14 +131,14 @@ it('clears tuning and capo for an instrument without strings', async () => {
 });
 
 it('goes from the chord editor to Publish without uploading', async () => {
-  const { getCurrentRoute, services } = await renderStep(ChordEditorScreen);
+  const { getCurrentRoute, services } = await renderDraftStep(ChordEditorScreen);
   await pressButton('Next');
   expect(getCurrentRoute()?.name).toBe('Publish');
   expect(services.uploadTransport.sendVideo).not.toHaveBeenCalled();
 });
 
 it('disables Publish for a trim range below the minimum duration', async () => {
-  await renderStep(PublishScreen, { trimEndMs: 2000 });
+  await renderDraftStep(PublishScreen, { trimEndMs: 2000 });
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
   expect(screen.getByRole('alert')).toHaveTextContent('Min 3 seconds');
 });

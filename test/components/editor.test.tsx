@@ -11,7 +11,7 @@ import { pressButton, pressControl } from './support/user-actions';
 const TAB_TEXT = 'G|1-2-|3-4-|\nD|----|----|\nA|----|----|\nE|----|----|';
 const TIMELINE_WIDTH = 400;
 
-async function renderEditor({ chordMarks = [], analysis = undefined } = {}) {
+async function renderEditor({ chordMarks = [], analysis = {} } = {}) {
   const onChange = jest.fn();
   await renderScreen(() => (
     <TimelineEditor
@@ -22,9 +22,7 @@ async function renderEditor({ chordMarks = [], analysis = undefined } = {}) {
       tuning="Bass standard"
       tabText={TAB_TEXT}
       initialTimeline={{ chordMarks, tabSyncPoints: [] }}
-      analysis={
-        analysis && { waveformPeaks: null, onsetTimesMs: null, progress: null, ...analysis }
-      }
+      analysis={{ waveformPeaks: null, onsetTimesMs: null, progress: null, ...analysis }}
       submitLabel="Next"
       onChange={onChange}
       onSubmit={jest.fn()}
@@ -71,6 +69,17 @@ describe('TimelineEditor', () => {
     );
     await dragTimeline(TIMELINE_WIDTH / 2 + 10, 20, 100);
     expect(getTimeline().chordMarks).toEqual([{ atMs: 1000, chord: 'Am' }]);
+  });
+
+  it('keeps a typed progression when its sheet is closed', async () => {
+    await renderEditor();
+    await pressButton('Progression');
+    fireEvent.changeText(screen.getByLabelText('Chord or progression'), 'Am F C G');
+
+    await pressButton('Close');
+    await pressButton('Progression');
+
+    expect(screen.getByLabelText('Chord or progression')).toHaveDisplayValue('Am F C G');
   });
 
   it('clears a track after a confirmation', async () => {

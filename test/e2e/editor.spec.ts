@@ -3,7 +3,7 @@ import { CHORD_FORMAT_HINT } from '@riffcue/contracts';
 
 import { advanceSteps, publishAndWatch, startDraft } from './support/create-flow';
 import { expect, test } from './support/fixtures';
-import { expectAccessible } from './support/page-helpers';
+import { expectAccessible, getButton } from './support/page-helpers';
 import { createTestUser } from '../support/test-users';
 import { generateTestVideo } from '../support/test-video';
 
@@ -16,10 +16,6 @@ const STAFF = [
   'A|-0--|----|-3--|----|',
   'E|----|-3--|----|----|',
 ].join('\n');
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function clickButtons(page: Page, ...names: string[]) {
   for (const name of names) await getButton(page, name).click();

@@ -15,7 +15,7 @@ const MISTYPED_CHORD_PATTERN = /^[A-H](?:m*$|[a-z]{0,4}[#\d/])/;
 /** A line whose note names are not chords: a tuning, a key or an empty row of a staff. */
 const NOTE_LIST_PATTERN = /^\s*(?:tuning|key)\b|^\s*[A-G][#b]?[ |]*[–—-]{2}[ |–—-]*$/i;
 
-export interface ChordToken {
+interface ChordToken {
   column: number;
   text: string;
   /** The stored symbol, or null when text is not a chord. */

@@ -4,7 +4,7 @@ import { toPitchClass } from '../pitch';
 /** With open strings, the first four frets of strings in fourths hold every pitch class. */
 const FIRST_POSITION_FRETS = [0, 1, 2, 3, 4];
 
-export interface BassChordTone {
+interface BassChordTone {
   /** Counted from the bass side. */
   stringIndex: number;
   fret: number;

@@ -11,7 +11,7 @@ const HEADING_PATTERN =
   /^\s*(?:[[{#/]|.*:|(?:intro|verse|pre-?chorus|chorus|bridge|solo|outro|riff|part|capo|tuning)\b)/i;
 
 /** The columns of the source lines that a staff covers. */
-export interface StaffExtent {
+interface StaffExtent {
   startColumn: number;
   endColumn: number;
 }

@@ -63,7 +63,7 @@ export interface TabStaff {
   annotations: TabAnnotation[];
 }
 
-export interface TabTextBlock {
+interface TabTextBlock {
   type: 'text';
   lines: string[];
 }

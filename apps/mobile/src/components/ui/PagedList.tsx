@@ -7,7 +7,7 @@ import { colors, sizes } from '@/lib/theme';
 import { useBottomInset } from '@/lib/useBottomInset';
 
 import { Button } from './Button';
-import { QueryFallback } from './ErrorState';
+import { QueryFallback } from './QueryFallback';
 import { IsInSheetContext } from './sheet-context';
 import { RowListSkeleton } from './Skeleton';
 import { Spinner } from './Spinner';

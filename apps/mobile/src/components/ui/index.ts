@@ -7,7 +7,7 @@ export { CATEGORY_OPTIONS, INSTRUMENT_OPTIONS, SKILL_LEVEL_OPTIONS } from './chi
 export { ChipGroup, type ChipOption, MultiChipGroup } from './ChipGroup';
 export { confirmAction } from './ConfirmDialog';
 export { EmptyState } from './EmptyState';
-export { QueryFallback } from './ErrorState';
+export { QueryFallback } from './QueryFallback';
 export { FadeInView } from './FadeInView';
 export { Field, InlineError } from './Field';
 export { FormLayout } from './FormLayout';

@@ -5,4 +5,4 @@ export { TabScore } from './components/TabScore';
 export { TabStrip } from './components/TabStrip';
 export { TabTextButton } from './components/TabTextButton';
 export { useParsedTab } from './hooks/useParsedTab';
-export { MONOSPACE_ADVANCE_EM } from './layout/text-wrap';
+export { MONOSPACE_ADVANCE_EM } from './model/text-wrap';

@@ -1,29 +1,31 @@
 import { formatChordSymbol, listTabChords } from '@riffcue/music';
 import ListMusic from 'lucide-react-native/icons/list-music';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon, PressableScale, SectionLabel, Sheet, Text } from '@/components/ui';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 import { ChordEntryForm } from './ChordEntryForm';
 import { ChordKeypad } from './ChordKeypad';
 import { ChordTapAlong } from './ChordTapAlong';
 import { KeyButton } from './KeyButton';
 import type { Editor } from '../hooks/useEditor';
-import { useIsCompact } from '../hooks/useIsCompact';
 import { selectSelectedMark } from '../store/editor-store';
 
 /** Chord pads, the keypad and typed entry, or the tap-along pad that replaces them. */
 export function ChordControls({ editor }: { editor: Editor }): ReactElement {
   const { store, actions, playback, tab } = editor;
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompactLayout();
   const marks = useStore(store, (state) => state.marks);
   const progression = useStore(store, (state) => state.progression);
   const isTappingAlong = useStore(store, (state) => state.isTappingAlong);
   const selectedMark = useStore(store, selectSelectedMark);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [entry, setEntry] = useState({ key: 0, initialChords: progression, isRename: false });
+  const [entry, setEntry] = useState({ key: 0, initialText: '', isRename: false });
+  // Outlives the sheet, so that closing it loses no typed progression.
+  const unsubmittedTextRef = useRef('');
   const tabChords = useMemo(() => listTabChords(tab), [tab]);
   const padChords = [
     ...new Set([...progression, ...tabChords, ...marks.map((mark) => mark.chord)]),
@@ -32,12 +34,14 @@ export function ChordControls({ editor }: { editor: Editor }): ReactElement {
   function openSheet(initialChords: string[], isRename: boolean): void {
     playback.pause();
     actions.selectItem(isRename ? (selectedMark?.atMs ?? null) : null);
-    setEntry({ key: entry.key + 1, initialChords, isRename });
+    const initialText = (!isRename && unsubmittedTextRef.current) || initialChords.join(' ');
+    setEntry({ key: entry.key + 1, initialText, isRename });
     setIsSheetOpen(true);
   }
 
   function applyEntry(chords: string[]): void {
     const [chord = ''] = chords;
+    unsubmittedTextRef.current = '';
     setIsSheetOpen(false);
     if (chords.length > 1) actions.startTapAlong(chords);
     else if (entry.isRename) actions.renameSelectedChord(chord);
@@ -101,9 +105,10 @@ export function ChordControls({ editor }: { editor: Editor }): ReactElement {
       >
         <ChordEntryForm
           key={entry.key}
-          initialChords={entry.initialChords}
+          initialText={entry.initialText}
           tabChords={tabChords}
           singleChordLabel={entry.isRename ? 'Rename chord' : 'Add chord'}
+          onChangeText={(text) => (unsubmittedTextRef.current = text)}
           onSubmit={applyEntry}
         />
       </Sheet>

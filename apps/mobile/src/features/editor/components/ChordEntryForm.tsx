@@ -10,11 +10,12 @@ import { parseChordEntry } from '../model/chord-entry';
 const MAX_PREVIEW_COUNT = 16;
 
 interface ChordEntryFormProps {
-  initialChords: readonly string[];
+  initialText: string;
   /** The chord names found in the post's tab. */
   tabChords: readonly string[];
   /** The label of the submit button while the text is a single chord. */
   singleChordLabel: string;
+  onChangeText: (text: string) => void;
   onSubmit: (chords: string[]) => void;
 }
 
@@ -26,15 +27,21 @@ function describeChords(chords: readonly string[]): string {
 }
 
 export function ChordEntryForm({
-  initialChords,
+  initialText,
   tabChords,
   singleChordLabel,
+  onChangeText,
   onSubmit,
 }: ChordEntryFormProps): ReactElement {
-  const [text, setText] = useState(initialChords.join(' '));
+  const [text, setText] = useState(initialText);
   const [rejectedText, setRejectedText] = useState<string | null>(null);
   const { chords, error } = useMemo(() => parseChordEntry(text), [text]);
   const tabProgression = tabChords.join(' ');
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    onChangeText(nextText);
+  }
 
   function submitChords(): void {
     if (error === null) return onSubmit(chords);
@@ -47,7 +54,7 @@ export function ChordEntryForm({
       <TextField
         label="Chord or progression"
         placeholder="Am G/B C F"
-        autoFocus={initialChords.length <= 1}
+        autoFocus={!initialText.includes(' ')}
         multiline
         autoCapitalize="none"
         autoComplete="off"
@@ -57,7 +64,7 @@ export function ChordEntryForm({
         value={text}
         hint={describeChords(chords)}
         error={text === rejectedText ? error : null}
-        onChangeText={setText}
+        onChangeText={changeText}
       />
       {tabChords.length > 0 && text !== tabProgression && (
         <Chip
@@ -65,7 +72,7 @@ export function ChordEntryForm({
           icon={ListMusic}
           variant="outline"
           className="self-start"
-          onPress={() => setText(tabProgression)}
+          onPress={() => changeText(tabProgression)}
         />
       )}
       <Button

@@ -17,9 +17,9 @@ import {
 } from '@/components/ui';
 import { ChordOverlay, PlaybackTime, usePlaybackState, VideoSurface } from '@/features/playback';
 import { formatClockTime } from '@/lib/format';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 import type { Editor } from '../hooks/useEditor';
-import { useIsCompact } from '../hooks/useIsCompact';
 import type { EditorTrack } from '../store/editor-store';
 
 const HALF_SPEED = 0.5;
@@ -62,7 +62,7 @@ export function EditorPreview({
 }: EditorPreviewProps): ReactElement {
   const marks = useStore(store, (state) => state.marks);
   const track = useStore(store, (state) => state.track);
-  const overlayScale = useIsCompact() ? 0.8 : 1;
+  const overlayScale = useIsCompactLayout() ? 0.8 : 1;
   const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
   const isHalfSpeed = usePlaybackState(playback, (state) => state.playbackRate === HALF_SPEED);
 

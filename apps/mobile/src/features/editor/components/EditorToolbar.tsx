@@ -91,7 +91,7 @@ function SuggestionChips({ editor: { store, actions } }: { editor: Editor }): Re
 
 interface EditorToolbarProps {
   editor: Editor;
-  analysis: EditorAnalysis | undefined;
+  analysis: EditorAnalysis;
 }
 
 export function EditorToolbar({ editor, analysis }: EditorToolbarProps): ReactElement {
@@ -105,9 +105,9 @@ export function EditorToolbar({ editor, analysis }: EditorToolbarProps): ReactEl
       (selectedMark ? [selectedMark] : state.marks).some((mark) => mark.isSuggested)
     );
   });
-  const { failure, analyzeTrack } = useAnalysisRequest(editor);
+  const { failure, analyzeTrack } = useAnalysisRequest(editor, analysis);
 
-  if (analysis?.progress) {
+  if (analysis.progress) {
     const { label, fraction } = analysis.progress;
     return (
       <View className="flex-row items-center gap-4">
@@ -126,16 +126,16 @@ export function EditorToolbar({ editor, analysis }: EditorToolbarProps): ReactEl
     <View className="gap-2">
       <View className="flex-row items-center justify-end gap-1.5">
         {isReviewing && <SuggestionChips editor={editor} />}
-        {!isReviewing && analysis && (
+        {!isReviewing && (
           <ToolbarChip
             label={TRACK_TEXTS[track].analyzeLabel}
             icon={Sparkles}
             variant="accent"
             className="mr-auto shrink"
-            onPress={() => analyzeTrack(analysis, track)}
+            onPress={() => analyzeTrack(track)}
           />
         )}
-        {analysis?.onsetTimesMs && (
+        {analysis.onsetTimesMs && (
           <ToolbarChip
             label="Snap"
             icon={Magnet}

@@ -2,8 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { PressableScale, Text } from '@/components/ui';
 import { cn } from '@/lib/class-names';
-
-import { useIsCompact } from '../hooks/useIsCompact';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 interface KeyButtonProps extends Omit<ComponentProps<typeof PressableScale>, 'children'> {
   label: string;
@@ -17,7 +16,7 @@ export function KeyButton({
   className,
   ...props
 }: KeyButtonProps): ReactElement {
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompactLayout();
   return (
     <PressableScale
       haptic="selection"

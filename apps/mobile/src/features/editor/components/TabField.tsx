@@ -24,7 +24,6 @@ const MAX_VISIBLE_LINE_COUNT = 10;
 interface TabFieldProps {
   value: string;
   onChangeText: (text: string) => void;
-  onBlur?: () => void;
   instrument: Instrument;
   tuning: string;
   error?: string;
@@ -34,7 +33,6 @@ interface TabFieldProps {
 export function TabField({
   value,
   onChangeText,
-  onBlur,
   instrument,
   tuning,
   error,
@@ -96,10 +94,7 @@ export function TabField({
               value={value}
               onChangeText={onChangeText}
               onFocus={() => setIsFocused(true)}
-              onBlur={() => {
-                setIsFocused(false);
-                onBlur?.();
-              }}
+              onBlur={() => setIsFocused(false)}
             />
           </ScrollView>
         </View>

@@ -4,8 +4,7 @@ import { PressableScale, Text } from '@/components/ui';
 import { type Playback, usePlaybackState } from '@/features/playback';
 import { cn } from '@/lib/class-names';
 import { playHaptic } from '@/lib/haptics';
-
-import { useIsCompact } from '../hooks/useIsCompact';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 const END_MARGIN_MS = 250;
 
@@ -27,7 +26,7 @@ export function TapPad({
   onTap,
 }: TapPadProps): ReactElement {
   const hasEnded = usePlaybackState(playback, (state) => state.hasEnded);
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompactLayout();
   const isTapHandled = useRef(false);
 
   function handleTap(): void {

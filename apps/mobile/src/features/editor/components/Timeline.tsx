@@ -9,12 +9,12 @@ import { useStore } from 'zustand';
 import { IconButton, Text } from '@/components/ui';
 import { useQuantizedPosition } from '@/features/playback';
 import { sizes } from '@/lib/theme';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 import { useLayoutSize } from '@/lib/useLayoutSize';
 
 import { TimelineBackground, type TimelineMedia } from './TimelineBackground';
 import { LANE_HEIGHT, TimelineLane } from './TimelineLane';
 import type { Editor } from '../hooks/useEditor';
-import { useIsCompact } from '../hooks/useIsCompact';
 import { useTimelineGestures } from '../hooks/useTimelineGestures';
 import { selectTrackItems } from '../store/editor-store';
 
@@ -76,7 +76,7 @@ interface TimelineProps extends TimelineMedia {
 export function Timeline({ editor, pixelsPerMs, onZoom, ...media }: TimelineProps): ReactElement {
   const { positionMs, durationMs } = editor.playback;
   const [{ width }, onLayout] = useLayoutSize();
-  const backgroundHeight = useIsCompact() ? 24 : 44;
+  const backgroundHeight = useIsCompactLayout() ? 24 : 44;
   const emptyTrack = useStore(editor.store, (state) =>
     selectTrackItems(state).length === 0 ? state.track : null,
   );

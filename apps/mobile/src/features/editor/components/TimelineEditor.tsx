@@ -8,8 +8,10 @@ import { useStore } from 'zustand';
 
 import { Button, IconButton, Screen, ScreenHeader } from '@/components/ui';
 import type { EditorAnalysis } from '@/features/analysis';
+import type { TimelineMarks } from '@/features/drafts';
 import { clamp } from '@/lib/clamp';
 import { cn } from '@/lib/class-names';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 import { ChordControls } from './ChordControls';
 import { EditorPreview, PreviewButton, type PreviewOptions } from './EditorPreview';
@@ -18,20 +20,17 @@ import { TabControls } from './TabControls';
 import { Timeline } from './Timeline';
 import type { TimelineMedia } from './TimelineBackground';
 import { type EditorOptions, useEditor } from '../hooks/useEditor';
-import { useIsCompact } from '../hooks/useIsCompact';
-import { type EditorTimeline, selectTimeline } from '../store/editor-store';
+import { selectTimeline } from '../store/editor-store';
 
 const MIN_PIXELS_PER_MS = 0.01;
 const DEFAULT_PIXELS_PER_MS = 0.04;
 const MAX_PIXELS_PER_MS = 0.32;
 
 interface TimelineEditorProps extends EditorOptions, PreviewOptions, TimelineMedia {
-  /** Enables Suggest chords, Sync tab and Snap. */
-  analysis?: EditorAnalysis;
+  analysis: EditorAnalysis;
   stepIndicator?: ReactNode;
   submitLabel: string;
-  isSubmitting?: boolean;
-  onSubmit: (timeline: EditorTimeline) => void;
+  onSubmit: (timeline: TimelineMarks) => void;
   onBack: () => void;
 }
 
@@ -49,18 +48,17 @@ export function TimelineEditor({
   analysis,
   stepIndicator,
   submitLabel,
-  isSubmitting,
   onSubmit,
   onBack,
   ...options
 }: TimelineEditorProps): ReactElement {
-  const editor = useEditor(options, analysis?.onsetTimesMs ?? null);
+  const editor = useEditor(options, analysis.onsetTimesMs ?? null);
   const { store } = editor;
   const track = useStore(store, (state) => state.track);
   const canUndo = useStore(store.temporal, (history) => history.pastStates.length > 0);
   const canRedo = useStore(store.temporal, (history) => history.futureStates.length > 0);
   const [pixelsPerMs, zoomBy] = useReducer(applyZoom, DEFAULT_PIXELS_PER_MS);
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompactLayout();
 
   return (
     <Screen edges={['top', 'bottom']}>
@@ -99,7 +97,7 @@ export function TimelineEditor({
             editor={editor}
             pixelsPerMs={pixelsPerMs}
             filmstripFrames={filmstripFrames}
-            waveformPeaks={analysis?.waveformPeaks ?? waveformPeaks}
+            waveformPeaks={analysis.waveformPeaks ?? waveformPeaks}
             onZoom={zoomBy}
           />
         </View>
@@ -117,7 +115,6 @@ export function TimelineEditor({
           label={submitLabel}
           size={isCompact ? 'medium' : 'large'}
           className="mx-4"
-          isLoading={isSubmitting}
           onPress={() => onSubmit(selectTimeline(store.getState()))}
         />
       </View>

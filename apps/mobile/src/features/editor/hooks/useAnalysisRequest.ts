@@ -9,11 +9,14 @@ import type { EditorTrack } from '../store/editor-store';
 interface AnalysisRequest {
   /** The user-facing reason why the last request for a track gave no result. */
   failure: { track: EditorTrack; message: string } | null;
-  analyzeTrack: (analysis: EditorAnalysis, track: EditorTrack) => Promise<void>;
+  analyzeTrack: (track: EditorTrack) => Promise<void>;
 }
 
 /** Runs an analysis and applies its result to the editor as one undo step. */
-export function useAnalysisRequest({ actions, playback }: Editor): AnalysisRequest {
+export function useAnalysisRequest(
+  { actions, playback }: Editor,
+  analysis: EditorAnalysis,
+): AnalysisRequest {
   const [failure, setFailure] = useState<AnalysisRequest['failure']>(null);
 
   /** A result that starts after some talking would otherwise be off screen. */
@@ -22,7 +25,7 @@ export function useAnalysisRequest({ actions, playback }: Editor): AnalysisReque
     actions.resetToPlayhead();
   }
 
-  async function analyzeTrack(analysis: EditorAnalysis, track: EditorTrack): Promise<void> {
+  async function analyzeTrack(track: EditorTrack): Promise<void> {
     function applyOutcome<Value>(
       outcome: AnalysisOutcome<Value>,
       applyValue: (value: Value) => void,

@@ -2,6 +2,7 @@ import type { Tab } from '@riffcue/music';
 import { useEffect, useMemo, useState } from 'react';
 
 import { showToast } from '@/components/ui';
+import type { TimelineMarks } from '@/features/drafts';
 import { useParsedTab } from '@/features/notation';
 import { type Playback, usePlayback } from '@/features/playback';
 import { useLatestCallback } from '@/lib/useLatestCallback';
@@ -10,7 +11,6 @@ import { createEditorActions, type EditorActions } from '../store/editor-actions
 import {
   createEditorStore,
   type EditorStore,
-  type EditorTimeline,
   hasSameTimeline,
   selectTimeline,
 } from '../store/editor-store';
@@ -22,8 +22,8 @@ export interface EditorOptions {
   durationMs: number;
   tabText: string | null;
   /** Read once, when the editor mounts. */
-  initialTimeline: EditorTimeline;
-  onChange: (timeline: EditorTimeline) => void;
+  initialTimeline: TimelineMarks;
+  onChange: (timeline: TimelineMarks) => void;
 }
 
 /** What the parts of the editor share. */

@@ -8,7 +8,7 @@ const DEFAULT_BAR_DURATION_MS = 2000;
 
 export type TapUnit = 'bar' | 'note';
 
-export interface TabTap extends TabSyncPoint {
+interface TabTap extends TabSyncPoint {
   unit: TapUnit;
   /** The duration of the last whole bar of this pass, if there was one. */
   barDurationMs?: number;
@@ -27,7 +27,7 @@ function getBar(tab: Tab, eventIndex: number | null): TabBar | undefined {
 }
 
 /** Returns the first event of the next bar or the next event; after the last one, the first. */
-export function findNextEventIndex(tab: Tab, eventIndex: number, unit: TapUnit): number {
+function findNextEventIndex(tab: Tab, eventIndex: number, unit: TapUnit): number {
   const bar = getBar(tab, eventIndex);
   const nextIndex = unit === 'bar' && bar ? bar.firstEventIndex + bar.eventCount : eventIndex + 1;
   return nextIndex < tab.events.length ? nextIndex : 0;

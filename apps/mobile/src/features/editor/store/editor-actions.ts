@@ -13,7 +13,7 @@ import { type EditorMark, insertMark, mergeSuggestions, toChordMark } from '../m
 import { applyTabTap, findResumeEventIndex, type TapUnit } from '../model/tab-taps';
 import { limitMove, snapToOnset, type TimedItem } from '../model/timed-items';
 
-export interface EditorDependencies {
+interface EditorDependencies {
   store: EditorStore;
   tab: Tab;
   durationMs: number;

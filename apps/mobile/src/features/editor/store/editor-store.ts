@@ -1,16 +1,13 @@
-import type { ChordMark, TabSyncPoint } from '@riffcue/contracts';
+import type { TabSyncPoint } from '@riffcue/contracts';
 import { temporal, type TemporalState } from 'zundo';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { TimelineMarks } from '@/features/drafts';
 
 import { type EditorMark, toChordMark } from '../model/chord-marks';
 import type { TabTapState, TapUnit } from '../model/tab-taps';
 
 const MAX_UNDO_COUNT = 500;
-
-export interface EditorTimeline {
-  chordMarks: ChordMark[];
-  tabSyncPoints: TabSyncPoint[];
-}
 
 export type EditorTrack = 'chords' | 'tab';
 
@@ -24,7 +21,7 @@ interface EditorSnapshot extends TabTapState {
   tapTimesMs: number[];
 }
 
-export interface EditorState extends EditorSnapshot {
+interface EditorState extends EditorSnapshot {
   progression: string[];
   isTappingAlong: boolean;
   tapUnit: TapUnit;
@@ -40,7 +37,7 @@ export function hasSameTimeline(left: EditorSnapshot, right: EditorSnapshot): bo
 }
 
 /** Suggestions that were not dismissed count as marks, so that leaving the editor loses none. */
-export function selectTimeline({ marks, syncPoints }: EditorState): EditorTimeline {
+export function selectTimeline({ marks, syncPoints }: EditorState): TimelineMarks {
   return { chordMarks: marks.map(toChordMark), tabSyncPoints: syncPoints };
 }
 
@@ -60,7 +57,7 @@ export function selectTrackItems({
   return track === 'chords' ? marks : syncPoints;
 }
 
-export function createEditorStore({ chordMarks, tabSyncPoints }: EditorTimeline): EditorStore {
+export function createEditorStore({ chordMarks, tabSyncPoints }: TimelineMarks): EditorStore {
   const initialState: EditorState = {
     marks: chordMarks,
     syncPoints: tabSyncPoints,

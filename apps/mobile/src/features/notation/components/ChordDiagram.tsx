@@ -11,9 +11,9 @@ import Svg from 'react-native-svg';
 
 import { colors } from '@/lib/theme';
 
-import { getVoicings } from '../voicing-cache';
 import { Fretboard, VISIBLE_FRET_COUNT } from './Fretboard';
 import { PianoKeys } from './PianoKeys';
+import { getVoicings } from '../model/voicing-cache';
 
 const VIEW_BOX = '0 0 68 78';
 const HEIGHT_TO_WIDTH_RATIO = 1.15;

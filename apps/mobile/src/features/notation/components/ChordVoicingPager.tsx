@@ -7,8 +7,8 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import { IconButton, Text } from '@/components/ui';
 
-import { getVoicings } from '../voicing-cache';
 import { ChordDiagram } from './ChordDiagram';
+import { getVoicings } from '../model/voicing-cache';
 
 const PAGE_WIDTH = 184;
 const DIAGRAM_WIDTH = 148;

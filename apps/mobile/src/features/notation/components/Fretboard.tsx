@@ -4,14 +4,14 @@ import { Path, Text as SvgText } from 'react-native-svg';
 
 import { colors, fonts } from '@/lib/theme';
 
-import { createCirclePath, createCrossPath, createLinePath } from '../layout/svg-paths';
+import { createCirclePath, createCrossPath, createLinePath } from '../model/svg-paths';
 
 export const VISIBLE_FRET_COUNT = 4;
 const NUT_Y = 12;
 const FRET_HEIGHT = 16;
 const OPEN_MARKER_Y = 5;
 
-export interface FretMarker {
+interface FretMarker {
   /** Counted from the bass side. */
   stringIndex: number;
   /** Null marks a muted string. */

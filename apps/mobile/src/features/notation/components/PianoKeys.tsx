@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 
 import { colors } from '@/lib/theme';
 
-import { createCirclePath, createRectanglePath } from '../layout/svg-paths';
+import { createCirclePath, createRectanglePath } from '../model/svg-paths';
 
 const BLACK_PITCH_CLASSES = [1, 3, 6, 8, 10];
 /** The keyboard starts on a C or an F and ends on an E or a B, so that no black key is cut. */

@@ -6,9 +6,9 @@ import { Text } from '@/components/ui';
 import { StaffDrawing, type StaffDrawingProps } from './StaffDrawing';
 import { StaffLabels } from './StaffLabels';
 import { StaffPressable } from './StaffPressable';
-import type { StaffLineRow } from '../layout/score-layout';
-import { findNearestEventIndex } from '../layout/staff-segments';
-import { MONOSPACE_ADVANCE_EM, wrapTextLines } from '../layout/text-wrap';
+import type { StaffLineRow } from '../model/score-layout';
+import { findNearestEventIndex } from '../model/staff-segments';
+import { MONOSPACE_ADVANCE_EM, wrapTextLines } from '../model/text-wrap';
 
 /** The size of the `mono` text variant. */
 const TEXT_FONT_SIZE = 13;

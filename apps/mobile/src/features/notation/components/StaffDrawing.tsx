@@ -9,10 +9,10 @@ import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
 import { applyOpacity, colors, fonts } from '@/lib/theme';
 
-import { NOTE_WIDTH } from '../layout/column-widths';
-import { ANNOTATION_HEIGHT, getRowY, type StaffMetrics } from '../layout/staff-metrics';
-import type { StaffSegment } from '../layout/staff-segments';
-import { createStaffShapes, type GlyphRun, type StaffShapes } from '../layout/staff-shapes';
+import { NOTE_WIDTH } from '../model/column-widths';
+import { ANNOTATION_HEIGHT, getRowY, type StaffMetrics } from '../model/staff-metrics';
+import type { StaffSegment } from '../model/staff-segments';
+import { createStaffShapes, type GlyphRun, type StaffShapes } from '../model/staff-shapes';
 
 const ANNOTATION_STYLES = {
   chords: { fill: colors.foreground, fontFamily: fonts.display, fontSize: 13 },

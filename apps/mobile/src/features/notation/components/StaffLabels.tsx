@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import { Text } from '@/components/ui';
 
-import type { StaffMetrics } from '../layout/staff-metrics';
+import type { StaffMetrics } from '../model/staff-metrics';
 
 interface StaffLabelsProps {
   staff: TabStaff;

@@ -9,7 +9,7 @@ import { useLatestCallback } from '@/lib/useLatestCallback';
 import { useLayoutSize } from '@/lib/useLayoutSize';
 
 import { ScoreText, StaffLine } from './ScoreRows';
-import { createScoreRows, listEventRowIndexes } from '../layout/score-layout';
+import { createScoreRows, listEventRowIndexes } from '../model/score-layout';
 
 const HORIZONTAL_PADDING = 12;
 /** The window of mounted lines moves in steps of this height, and overhangs by one step. */

@@ -15,9 +15,9 @@ import { StaffDrawing } from './StaffDrawing';
 import { StaffLabels } from './StaffLabels';
 import { StaffPressable } from './StaffPressable';
 import { type TabPlaybackProps, useTabCursor } from '../hooks/useTabCursor';
-import { computeStaffMetrics, STAFF_SIZES } from '../layout/staff-metrics';
-import { findNearestEventIndex } from '../layout/staff-segments';
-import { createStripLayout, findFloorIndex } from '../layout/strip-layout';
+import { computeStaffMetrics, STAFF_SIZES } from '../model/staff-metrics';
+import { findNearestEventIndex } from '../model/staff-segments';
+import { createStripLayout, findFloorIndex } from '../model/strip-layout';
 
 /** The cursor's position as a share of the viewport; the rest shows what comes next. */
 const CURSOR_POSITION = 0.3;

@@ -13,12 +13,12 @@ const MAX_STRETCH_RATIO = 2.2;
 /** A word starts this far left of the centre of its column, flush with a fret number. */
 const WORD_INSET = 4;
 
-export interface PositionedEvent extends TabEvent {
+interface PositionedEvent extends TabEvent {
   eventIndex: number;
   x: number;
 }
 
-export interface PositionedAnnotation extends Omit<TabAnnotation, 'words'> {
+interface PositionedAnnotation extends Omit<TabAnnotation, 'words'> {
   words: { text: string; x: number }[];
 }
 

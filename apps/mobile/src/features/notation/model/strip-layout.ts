@@ -4,7 +4,7 @@ import { splitStaff, type StaffSegment } from './staff-segments';
 
 const MAX_TILE_WIDTH = 400;
 
-export interface StripLayout {
+interface StripLayout {
   tiles: StaffSegment[];
   /** The x of each tile's left edge. */
   tileXs: number[];

@@ -27,7 +27,7 @@ const EXTRA_WIDTH_BY_TECHNIQUE: Partial<Record<TabNote['techniques'][number], nu
   ghost: 12,
 };
 
-export interface MeasuredWord {
+interface MeasuredWord {
   column: number;
   text: string;
   width: number;

@@ -16,7 +16,7 @@ export interface StaffLineRow {
   label: string;
 }
 
-export type ScoreRow = StaffLineRow | { type: 'text'; lines: readonly string[] };
+type ScoreRow = StaffLineRow | { type: 'text'; lines: readonly string[] };
 
 function describeBars(tab: Tab, { bars }: StaffSegment): string {
   const firstNumber = tab.bars.findIndex((bar) => bar.startColumn === bars[0]?.startColumn) + 1;
