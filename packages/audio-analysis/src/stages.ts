@@ -8,9 +8,9 @@ export { type AudioFeatures, extractFeatures } from './features/extract-features
 export { PITCH_FRAME_MS } from './features/resolutions';
 export type { ChordModel } from './model/chord-model';
 export { classifyInputs, type Layer, mapNetwork, type Network } from './network/network';
-export { detectPitchClasses } from './notes/detect-pitch-classes';
+export { detectNotes } from './notes/detect-notes';
 export { listNoteCandidates } from './notes/note-candidates';
-export { computeHarmonyLevel, measurePolyphony } from './notes/polyphony';
+export { computeAccompanimentLevel, measurePolyphony } from './notes/polyphony';
 export { getFrame } from './signal/frames';
 export { addScaled, allocateVector, createVector } from './signal/vector';
 export { alignEvents } from './tab/align-events';

@@ -2,9 +2,10 @@ import { findStrongestInterval, listIntervalFrames, THIRD_INTERVALS } from './in
 import type { Segment } from './segment-decoder';
 import { computeMeanFrame, type Frames } from '../signal/frames';
 
-/** Relative to the weaker of root and fifth. */
-const MAX_THIRD_LEVEL = 0.2;
-const MAX_EXTRA_LEVEL = 0.3;
+/** A missing third counts only so far as root and fifth are themselves heard throughout. */
+const CLARITY_EXPONENT = 7;
+const MAX_THIRD_LEVEL = 0.4;
+const MAX_EXTRA_LEVEL = 0.6;
 const EXTRA_INTERVALS = [2, 5, 9, 10];
 /** The frames at each end of a segment still hold the neighbouring chord. */
 const OVERLAP_FRAME_COUNT = 2;
@@ -13,9 +14,9 @@ const OVERLAP_FRAME_COUNT = 2;
  * Power chords come in runs. In a riff made of them, a faint third is the overdrive's own. Among
  * full chords, a missing third is more often one that was not heard.
  */
-const MIN_RIFF_SHARE = 0.3;
+const MIN_RIFF_SHARE = 0.5;
 const RIFF_IMPURITY_LIMIT = 3;
-const ISOLATED_IMPURITY_LIMIT = 0.15;
+const ISOLATED_IMPURITY_LIMIT = 0.075;
 
 /** Returns how strongly notes other than root and fifth sound. Below 1 is a clear power chord. */
 function measureImpurity(intervalFrames: Frames): number {
@@ -26,7 +27,9 @@ function measureImpurity(intervalFrames: Frames): number {
   );
   const thirdLevel = findStrongestInterval(mean, THIRD_INTERVALS) / MAX_THIRD_LEVEL;
   const extraLevel = findStrongestInterval(mean, EXTRA_INTERVALS) / MAX_EXTRA_LEVEL;
-  return Math.max(thirdLevel, extraLevel) / Math.min(mean[0] ?? 0, mean[7] ?? 0);
+  return (
+    Math.max(thirdLevel, extraLevel) / Math.min(mean[0] ?? 0, mean[7] ?? 0) ** CLARITY_EXPONENT
+  );
 }
 
 /** Judges whole segments, because an arpeggio often starts with root and fifth alone. */

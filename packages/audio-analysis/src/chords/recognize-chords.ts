@@ -7,8 +7,12 @@ import { type ChordSegment, resolveQualities } from './qualities';
 import { computeTriadEvidence } from './triad-evidence';
 import type { AudioFeatures } from '../features/extract-features';
 import { type ChordModel, TRAINED_MODEL } from '../model/chord-model';
-import { detectPitchClasses } from '../notes/detect-pitch-classes';
-import { computeHarmonyLevel, measurePolyphony } from '../notes/polyphony';
+import { detectNotes } from '../notes/detect-notes';
+import {
+  computeAccompanimentLevel,
+  computeHarmonyLevel,
+  measurePolyphony,
+} from '../notes/polyphony';
 
 export interface ChordSuggestion {
   atMs: number;
@@ -42,7 +46,7 @@ export function recognizeChords(
   features: AudioFeatures,
   model: ChordModel = TRAINED_MODEL,
 ): ChordSuggestion[] {
-  const pitchClassFrames = detectPitchClasses(features, model.noteNetwork);
+  const { pitchClassFrames, bassShare } = detectNotes(features, model.noteNetwork);
   const polyphony = measurePolyphony(pitchClassFrames);
   const evidence = computeTriadEvidence(
     computeChromaFrames(features.pitchSpectra),
@@ -50,8 +54,9 @@ export function recognizeChords(
   );
   const triads = decodeTriads(evidence, features, model.decoderSettings);
   const segments = mergeRepeatedChords(resolveQualities(triads, pitchClassFrames));
-  const overallLevel = computeHarmonyLevel(polyphony);
-  const segmentThreshold = MIN_SEGMENT_LEVEL_SHARE * (overallLevel + model.harmonyThreshold);
+  const accompanimentLevel = computeAccompanimentLevel(polyphony, bassShare);
+  const segmentThreshold =
+    MIN_SEGMENT_LEVEL_SHARE * (computeHarmonyLevel(polyphony) + model.harmonyThreshold);
   const spelledSymbols = respellChords(segments.map((segment) => segment.symbol));
 
   return segments
@@ -71,7 +76,7 @@ export function recognizeChords(
         atMs: snapToOnset(startFrame, features.onsets),
         chord: spelledSymbols[index] ?? segment.symbol,
         confidence: Math.min(
-          computeConfidence(overallLevel, model.harmonyThreshold),
+          computeConfidence(accompanimentLevel, model.harmonyThreshold),
           computeConfidence(segmentLevel, segmentThreshold),
         ),
       };

@@ -7,7 +7,7 @@ export interface ChordModel {
   noteNetwork: Network;
   triadNetwork: Network;
   decoderSettings: DecoderSettings;
-  /** The harmony level that separates accompaniment from solo lines. */
+  /** The accompaniment level below which all chords are doubtful. */
   harmonyThreshold: number;
 }
 

@@ -14,6 +14,7 @@ const HELD_FRAME_COUNT = 4;
 const TRIAD_WEIGHT = 3;
 /** Added to the pitched frames, so that a few stray detections do not count as harmony. */
 const PRIOR_FRAME_COUNT = 8;
+const WEIGHT_WITHOUT_BASS = 0.3;
 
 /** Returns each pitch class's lowest probability in frameCount frames from startFrame on. */
 function findHeldProbabilities(
@@ -55,4 +56,9 @@ export function computeHarmonyLevel(
   const sumRange = (values: Float32Array): number =>
     computeSum(values.subarray(startFrame, endFrame));
   return sumRange(harmonic) / (sumRange(pitched) + PRIOR_FRAME_COUNT);
+}
+
+/** Discounts harmony that has no bass notes under it, such as the double stops of a solo. */
+export function computeAccompanimentLevel(polyphony: Polyphony, bassShare: number): number {
+  return computeHarmonyLevel(polyphony) * Math.min(1, WEIGHT_WITHOUT_BASS + bassShare);
 }
