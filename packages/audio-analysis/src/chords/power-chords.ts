@@ -14,7 +14,7 @@ const OVERLAP_FRAME_COUNT = 2;
  * Power chords come in runs. In a riff made of them, a faint third is the overdrive's own. Among
  * full chords, a missing third is more often one that was not heard.
  */
-const MIN_RIFF_SHARE = 0.5;
+const MIN_RIFF_SHARE = 0.4;
 const RIFF_IMPURITY_LIMIT = 3;
 const ISOLATED_IMPURITY_LIMIT = 0.075;
 
