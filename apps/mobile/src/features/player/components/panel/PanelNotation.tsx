@@ -35,7 +35,13 @@ function SetupLabel({ chords }: { chords: PracticeChords }): ReactElement {
       {[stringNames, chords.capoFret > 0 && formatCapo(chords.capoFret)].map(
         (line) =>
           line && (
-            <Text key={line} variant="micro" numberOfLines={1} className="text-muted-foreground">
+            <Text
+              key={line}
+              allowFontScaling={false}
+              variant="micro"
+              numberOfLines={1}
+              className="text-muted-foreground"
+            >
               {line}
             </Text>
           ),
