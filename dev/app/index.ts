@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { createApp } from '@/app/create-app';
 import type { Services } from '@/services';
@@ -23,6 +24,8 @@ if (Platform.OS !== 'web') {
 } else if (isDesktopWindow()) {
   registerRootComponent(PhoneFrame);
 } else {
+  // The default on phones. Without it, the controls of inactive tabs stay in the focus order.
+  enableScreens();
   installSheetKeys();
   registerRootComponent(createApp(createBrowserServices()));
 }

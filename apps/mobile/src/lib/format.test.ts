@@ -28,7 +28,7 @@ test.each([
   ['Riff Cat Trio', 'RC'],
   ['keys.mode', 'KM'],
   ['🎸 élodie', 'É'],
-  ['نور علي', 'نع'],
+  ['نور علي', 'ن\u200cع'],
   ['🎸', ''],
 ])('getInitials(%s) is "%s"', (name, expected) => {
   expect(getInitials(name)).toBe(expected);

@@ -26,6 +26,9 @@ export function formatClockTime(timeMs: number, fractionDigitCount: 0 | 1 | 2 = 
   return `${prefix}:${seconds}${fraction && `.${fraction}`}`;
 }
 
+/** Keeps two Arabic initials from joining into a word. */
+const ZERO_WIDTH_NON_JOINER = '\u200c';
+
 /** Returns the first letter or digit of the first two words of name that have one. */
 export function getInitials(name: string): string {
   return name
@@ -33,5 +36,6 @@ export function getInitials(name: string): string {
     .flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? [])
     .slice(0, 2)
     .join('')
+    .replace(/[\u0600-\u06ff](?=.)/, `$&${ZERO_WIDTH_NON_JOINER}`)
     .toUpperCase();
 }

@@ -7,7 +7,10 @@ import { type ColorName, colors } from '@/lib/theme';
 
 import { Icon } from './Icon';
 import { PressableScale, type PressableScaleProps } from './PressableScale';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
+
+/** Small chips are used in toolbars and over video, where a row cannot wrap. */
+const MAX_SMALL_FONT_SCALE = 1.15;
 
 const CHIP_VARIANTS = {
   solid: { base: 'bg-muted', selected: 'bg-foreground', selectedColor: 'background' },
@@ -54,6 +57,7 @@ export function Chip({
       <Text
         variant="label"
         numberOfLines={1}
+        maxFontSizeMultiplier={isSmall ? MAX_SMALL_FONT_SCALE : MAX_FONT_SCALE}
         className={cn(
           'shrink',
           isSmall ? 'text-[12px]' : 'text-[13px]',

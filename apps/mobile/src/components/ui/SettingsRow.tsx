@@ -14,7 +14,7 @@ import { Text } from './Text';
 const ROW_CLASS_NAME = 'min-h-[60px] flex-row items-center gap-3 px-3.5 py-2.5';
 
 interface SettingsRowProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   label: string;
   description?: string;
   isDestructive?: boolean;
@@ -33,7 +33,7 @@ export function SettingsRow({
 }: SettingsRowProps): ReactElement {
   const content = (
     <>
-      <IconTile icon={icon} color={isDestructive ? 'destructive' : 'primary'} />
+      {icon && <IconTile icon={icon} color={isDestructive ? 'destructive' : 'primary'} />}
       <View className="flex-1">
         <Text variant="label" className={cn('text-[15px]', isDestructive && 'text-destructive')}>
           {label}

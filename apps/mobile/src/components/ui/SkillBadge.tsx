@@ -36,7 +36,7 @@ export function SkillBadge({ level, isCompact = false, className }: SkillBadgePr
           />
         ))}
       </View>
-      <Text variant="micro" className="font-semibold text-primary">
+      <Text variant="micro" numberOfLines={1} className="shrink font-semibold text-primary">
         {SKILL_LEVEL_LABELS[level]}
       </Text>
     </View>

@@ -1,11 +1,14 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { SettingsRow } from './SettingsRow';
 import { Text } from './Text';
+
+/** Below this window width, the label needs the space of the icon. */
+const MIN_WIDTH_FOR_ICON_PX = 360;
 
 interface StepperRowProps extends Pick<
   ComponentProps<typeof SettingsRow>,
@@ -24,8 +27,11 @@ export function StepperRow({
   minimum,
   maximum,
   onChange,
+  icon,
   ...rowProps
 }: StepperRowProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICON_PX;
   const stepper = (
     <View className="-mr-1 flex-row items-center rounded-full bg-muted">
       <IconButton
@@ -47,5 +53,5 @@ export function StepperRow({
       />
     </View>
   );
-  return <SettingsRow {...rowProps} trailing={stepper} />;
+  return <SettingsRow {...rowProps} icon={hasIcon ? icon : undefined} trailing={stepper} />;
 }

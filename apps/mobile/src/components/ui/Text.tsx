@@ -6,7 +6,8 @@ import { cn } from '@/lib/class-names';
 
 export const MAX_FONT_SCALE = 1.5;
 
-const textVariants = cva('', {
+// `min-w-0` lets a long word wrap inside a row in a browser, as it does on a phone.
+const textVariants = cva('min-w-0', {
   variants: {
     variant: {
       display: 'font-display text-[38px] leading-[42px] tracking-[-0.5px] text-foreground',

@@ -9,6 +9,7 @@ import {
 import Guitar from 'lucide-react-native/icons/guitar';
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { TuningField } from '@/components/TuningField';
 import {
@@ -20,12 +21,14 @@ import {
   SettingsGroup,
   SKILL_LEVEL_OPTIONS,
   StepperRow,
+  Text,
 } from '@/components/ui';
 import { TabField } from '@/features/editor';
 import { GearPicker } from '@/features/gear';
 
 import type { DetailsForm } from '../hooks/useDetailsForm';
 
+const CAPO_HINT = 'Name chords by their shape, and count tab frets from the capo.';
 const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 interface DetailsFieldsProps {
@@ -92,18 +95,18 @@ export function DetailsFields({
               />
             )}
           />
-          <SettingsGroup>
+          <View className="gap-2"><SettingsGroup>
             <StepperRow
               icon={Guitar}
               label="Capo"
-              description={capoFret > 0 ? 'Name chords by their shape' : 'No capo'}
+              description={capoFret > 0 ? `Fret ${capoFret}` : 'No capo'}
               value={capoFret}
               valueText={String(capoFret)}
               minimum={0}
               maximum={MAX_CAPO_FRET}
               onChange={(value) => setValue('capoFret', value, SET_VALUE_OPTIONS)}
             />
-          </SettingsGroup>
+          </SettingsGroup>{capoFret > 0 && <Text variant="caption">{CAPO_HINT}</Text>}</View>
         </>
       )}
       <Field label="Difficulty" hint="Who could learn this? Beginners filter by it.">

@@ -16,7 +16,7 @@ import { StepIndicator } from '../components/StepIndicator';
 import { withDraft } from '../components/withDraft';
 import { useLocalVideoUri, useVideoFrames } from '../hooks/useLocalVideo';
 
-const FILMSTRIP_FRAME_COUNT = 20;
+const FILMSTRIP_FRAME_COUNT = 10;
 
 export const ChordEditorScreen = withDraft<ScreenProps<'ChordEditor'>>(function ChordEditorStep({
   draft,

@@ -75,7 +75,7 @@ export function CreateScreen({ navigation }: TabScreenProps<'Create'>): ReactEle
           <View className="flex-row items-center gap-3 rounded-card border border-live/30 bg-live/10 p-4">
             <View className="flex-1">
               <Text variant="subheading">Play live</Text>
-              <Text variant="caption">Jam for your followers in real time</Text>
+              <Text variant="caption">Jam for your followers</Text>
             </View>
             <Button
               label="Go Live"

@@ -49,7 +49,7 @@ export const TrimScreen = withDraft<ScreenProps<'Trim'>>(function TrimStep({
       <View className="flex-1 gap-2.5 px-4 pb-4">
         <InlineError message={errorMessage} />
         <DraftPreview playback={playback}>
-          <View className="absolute bottom-2.5 left-2.5 flex-row items-center gap-2 rounded-full bg-card/90 px-3 py-1.5">
+          <View className="absolute bottom-2.5 left-2.5 rounded-card bg-card/90 px-3 py-1.5">
             <Text variant="label">{formatClockTime(durationMs, 1)} selected</Text>
             <InlineError message={durationError} />
           </View>

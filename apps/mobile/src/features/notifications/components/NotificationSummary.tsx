@@ -9,6 +9,8 @@ import { colors } from '@/lib/theme';
 
 import { describeAction, getExcerpt, isLiveNow } from '../notification-text';
 
+/** Ends a right-to-left excerpt, which would otherwise reorder the digits of the time after it. */
+const LEFT_TO_RIGHT_MARK = '\u200e';
 const THUMBNAIL_STYLE = { width: 40, height: 52, borderRadius: 8, backgroundColor: colors.muted };
 
 /** The avatar, sentence and thumbnail of a notification, as the children of a row. */
@@ -18,7 +20,7 @@ export function NotificationSummary({
   notification: Notification;
 }): ReactElement {
   const { type, actor, post, text, createdAt } = notification;
-  const excerpt = text ? ` ${getExcerpt(text)}` : '';
+  const excerpt = text ? ` ${getExcerpt(text)}${LEFT_TO_RIGHT_MARK}` : '';
   return (
     <>
       <Avatar user={actor} isLive={isLiveNow(notification)} />

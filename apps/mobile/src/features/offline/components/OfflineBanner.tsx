@@ -21,7 +21,7 @@ export function OfflineBanner(): ReactElement | null {
       <Text variant="label" className="text-[13px]">
         Offline
       </Text>
-      <Text variant="caption" numberOfLines={1} className="shrink">
+      <Text variant="caption" className="shrink">
         {toggleCount > 0
           ? `${formatQuantity(toggleCount, 'change')} will sync later`
           : 'Showing what’s on this phone'}

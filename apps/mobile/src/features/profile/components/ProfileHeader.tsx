@@ -5,9 +5,12 @@ import { ScrollView, View } from 'react-native';
 import { Avatar, PressableScale, SectionLabel, SkillBadge, Text } from '@/components/ui';
 import { FollowerTag, formatUserSubtitle } from '@/features/follows';
 import { GearCard } from '@/features/gear';
+import { cn } from '@/lib/class-names';
 import { useAppNavigation } from '@/lib/navigation';
 
 import { FollowCount } from './FollowCount';
+
+const MAX_SHORT_NAME_LENGTH = 20;
 
 function ProfileAvatar({ user }: { user: User }): ReactElement {
   const navigation = useAppNavigation();
@@ -31,12 +34,13 @@ interface ProfileHeaderProps {
 }
 
 export function ProfileHeader({ user, action }: ProfileHeaderProps): ReactElement {
+  const isShortName = user.displayName.length <= MAX_SHORT_NAME_LENGTH;
   return (
     <View className="gap-3.5 pb-4">
       <View className="flex-row items-center gap-4 px-4">
         <ProfileAvatar user={user} />
         <View className="flex-1 items-start gap-0.5">
-          <Text role="heading" variant="title" className="max-w-full text-[24px] leading-[29px]">
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.15} className={cn('max-w-full', isShortName && 'text-[24px] leading-[29px]')}>
             {user.displayName}
           </Text>
           <Text variant="caption" className="max-w-full">
