@@ -55,7 +55,7 @@ test('the list offers Join only while a session runs, and marks its items as rea
   const markRead = mockEndpoint('markNotificationsRead', () => ({ unreadCount: 0 }));
   await renderScreen(NotificationsScreen);
 
-  expect(await screen.findByText('low_end is live: Late jam now')).toBeOnTheScreen();
+  expect(await screen.findByText('low_end is live: Late jam\u200e now')).toBeOnTheScreen();
   expect(screen.getByText('low_end was live: Early jam now')).toBeOnTheScreen();
   expect(screen.getAllByRole('button', { name: 'Join' })).toHaveLength(1);
   await waitFor(() =>

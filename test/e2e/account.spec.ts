@@ -61,6 +61,7 @@ test('a password reset signs another device out, which keeps its draft and chang
   await page.getByRole('button', { name: 'Already playing here?' }).click();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(user.email);
   await page.getByRole('button', { name: 'Forgot password?' }).click();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Send code' }).click();
   const code = await waitForResetCode(server, user.email);
   await page.getByRole('textbox', { name: 'Code' }).fill(code === '000000' ? '111111' : '000000');
@@ -81,11 +82,19 @@ test('a password reset signs another device out, which keeps its draft and chang
   await openSetting(otherPage, 'Change password');
   await otherPage.getByRole('textbox', { name: 'Current password' }).fill('second-password');
   await otherPage.getByRole('textbox', { name: 'New password' }).fill('third-password');
+  await expectAccessible(otherPage);
   await otherPage.getByRole('button', { name: 'Save password' }).click();
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await expect(otherPage.getByRole('heading', { name: 'Settings' })).toBeVisible();
   await expectAccessible(otherPage);
   await signInAgain(server, { email: user.email, password: 'third-password' });
+
+  for (const name of ['Player preferences', 'Community rules', 'Privacy']) {
+    await getButton(otherPage, name).click();
+    await expect(otherPage.getByRole('heading', { name, exact: true })).toBeVisible();
+    await expectAccessible(otherPage);
+    await getButton(otherPage, 'Back').click();
+  }
 });
 
 test('deleting an account removes it from the device and the server', async ({

@@ -32,6 +32,7 @@ test('acceptance 1: a new account lands on an empty Following feed with the firs
   await expect(page.getByRole('tab', { name: 'Following', selected: true })).toBeVisible();
   await expect(page.getByText('Follow players to fill your feed')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Post your first jam' })).toBeVisible();
+  await expectAccessible(page);
 
   await page.reload();
   await expect(page.getByRole('tab', { name: 'Feed', selected: true })).toBeVisible();
@@ -48,6 +49,7 @@ test('acceptance 2: a taken handle is reported inline and blocks saving', async 
 
   await expect(page.getByText('Handle taken', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Save profile' })).toBeDisabled();
+  await expectAccessible(page);
 
   await page.getByRole('textbox', { name: 'Handle' }).fill('riff_cat2');
   await page.getByRole('button', { name: 'Save profile' }).click();
@@ -67,6 +69,7 @@ test('a link waits for sign-in, and a revoked session returns to sign-in', async
   await fillCredentials(page, user.email.toUpperCase(), 'long-enough');
   await page.getByRole('button', { name: 'Create account' }).click();
   await expect(page.getByRole('alert')).toHaveText('E-mail already in use');
+  await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Already playing here?' }).click();
   await fillCredentials(page, user.email, 'wrong-password');

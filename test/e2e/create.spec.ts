@@ -23,6 +23,7 @@ test('acceptance 3: a recorded 20 s riff in Drop D is published with loop on', a
   await page.getByRole('button', { name: 'Record a clip' }).click();
   await page.getByRole('button', { name: 'Flip camera' }).click();
   await page.getByRole('button', { name: 'Start recording' }).click();
+  await expectAccessible(page);
   await expect(page.getByRole('timer')).toHaveText(/^0:2\d/, { timeout: 60_000 });
   await page.getByRole('button', { name: 'Stop recording' }).click();
 

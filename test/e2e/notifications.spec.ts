@@ -24,7 +24,8 @@ test('notifications arrive with a badge and a banner, open their targets and obe
   await expect.poll(() => server.context.io.sockets.sockets.size).toBe(1);
 
   await actor.api.likePost({ params });
-  await actor.api.createComment({ params, body: { text: 'the change at 0:02 is lovely' } });
+  const text = `the change at 0:02 is lovely ${'w'.repeat(60)}`;
+  await actor.api.createComment({ params, body: { text } });
   await page.getByRole('alert').getByRole('button', { name: 'low_end commented' }).click();
   await expect(page.getByRole('dialog').getByText('the change at 0:02 is lovely')).toBeVisible();
   await page.keyboard.press('Escape');
@@ -34,6 +35,8 @@ test('notifications arrive with a badge and a banner, open their targets and obe
   await tab.click();
   await expect(tab).toHaveAccessibleName('Notifications');
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['New']);
+  const commentRow = page.getByRole('button', { name: 'low_end commented' });
+  await expect(commentRow.locator('img').last()).toBeInViewport();
   await page.getByRole('button', { name: 'low_end liked your riff' }).click();
   await expect(page.getByRole('button', { name: 'Like, 1 like' })).toBeVisible();
   await backButton.click();
@@ -45,6 +48,7 @@ test('notifications arrive with a badge and a banner, open their targets and obe
   await page.getByRole('button', { name: 'low_end started following you' }).click();
   await expect(page.getByRole('heading', { name: 'Low End' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Following @low_end' })).toBeVisible();
+  await expectAccessible(page);
   await backButton.click();
 
   await page.getByRole('button', { name: 'Notification settings' }).click();

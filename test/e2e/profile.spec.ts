@@ -79,4 +79,5 @@ test('gear goes from Edit profile to the profile, its posts and the signal chain
   await getButton(page, 'AC15, Amp').click();
   await expect(page.getByRole('heading', { name: 'AC15' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Full rig, by/ })).toBeVisible();
+  await expectAccessible(page);
 });

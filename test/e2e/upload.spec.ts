@@ -3,7 +3,7 @@ import { createTestUser } from '../support/test-users';
 import { generateTestVideo } from '../support/test-video';
 import { advanceSteps, startDraft } from './support/create-flow';
 import { expect, test } from './support/fixtures';
-import { selectTab } from './support/page-helpers';
+import { expectAccessible, selectTab } from './support/page-helpers';
 
 test('a draft survives a reload, and an interrupted upload resumes after another', async ({
   page,
@@ -37,6 +37,7 @@ test('a draft survives a reload, and an interrupted upload resumes after another
   await page.getByRole('button', { name: 'Publish' }).click();
   await selectTab(page, 'Explore');
   await expect(page.getByText('Uploading your riff · 50%')).toBeVisible();
+  await expectAccessible(page);
 
   await page.goto('about:blank');
   await page.unrouteAll();

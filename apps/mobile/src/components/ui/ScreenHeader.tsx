@@ -36,7 +36,12 @@ export function ScreenHeader({
       )}
       <View pointerEvents="none" className="flex-1">
         {title ? (
-          <Text role="heading" variant={variant === 'tab' ? 'title' : 'heading'} numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            role="heading"
+            variant={variant === 'tab' ? 'title' : 'heading'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {title}
           </Text>
         ) : null}

@@ -95,18 +95,21 @@ export function DetailsFields({
               />
             )}
           />
-          <View className="gap-2"><SettingsGroup>
-            <StepperRow
-              icon={Guitar}
-              label="Capo"
-              description={capoFret > 0 ? `Fret ${capoFret}` : 'No capo'}
-              value={capoFret}
-              valueText={String(capoFret)}
-              minimum={0}
-              maximum={MAX_CAPO_FRET}
-              onChange={(value) => setValue('capoFret', value, SET_VALUE_OPTIONS)}
-            />
-          </SettingsGroup>{capoFret > 0 && <Text variant="caption">{CAPO_HINT}</Text>}</View>
+          <View className="gap-2">
+            <SettingsGroup>
+              <StepperRow
+                icon={Guitar}
+                label="Capo"
+                description={capoFret > 0 ? `Fret ${capoFret}` : 'No capo'}
+                value={capoFret}
+                valueText={String(capoFret)}
+                minimum={0}
+                maximum={MAX_CAPO_FRET}
+                onChange={(value) => setValue('capoFret', value, SET_VALUE_OPTIONS)}
+              />
+            </SettingsGroup>
+            {capoFret > 0 && <Text variant="caption">{CAPO_HINT}</Text>}
+          </View>
         </>
       )}
       <Field label="Difficulty" hint="Who could learn this? Beginners filter by it.">

@@ -40,7 +40,12 @@ export function ProfileHeader({ user, action }: ProfileHeaderProps): ReactElemen
       <View className="flex-row items-center gap-4 px-4">
         <ProfileAvatar user={user} />
         <View className="flex-1 items-start gap-0.5">
-          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.15} className={cn('max-w-full', isShortName && 'text-[24px] leading-[29px]')}>
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={1.15}
+            className={cn('max-w-full', isShortName && 'text-[24px] leading-[29px]')}
+          >
             {user.displayName}
           </Text>
           <Text variant="caption" className="max-w-full">
