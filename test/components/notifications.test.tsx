@@ -56,7 +56,7 @@ test('the list offers Join only while a session runs, and marks its items as rea
   await renderScreen(NotificationsScreen);
 
   expect(await screen.findByText('low_end is live: Late jam\u200e now')).toBeOnTheScreen();
-  expect(screen.getByText('low_end was live: Early jam now')).toBeOnTheScreen();
+  expect(screen.getByText('low_end was live: Early jam\u200e now')).toBeOnTheScreen();
   expect(screen.getAllByRole('button', { name: 'Join' })).toHaveLength(1);
   await waitFor(() =>
     expect(markRead.mock.calls).toMatchObject([[{ body: { throughId: items[0].id } }]]),
