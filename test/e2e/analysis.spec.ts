@@ -3,7 +3,7 @@ import type { Post } from '@riffcue/contracts';
 
 import { advanceSteps, publishAndWatch, startDraft } from './support/create-flow';
 import { expect, test } from './support/fixtures';
-import { expectAccessible } from './support/page-helpers';
+import { expectAccessible, getButton } from './support/page-helpers';
 import { LESSON_CHORDS, LESSON_TAB, renderLessonVideo } from '../support/audio/lesson-video';
 import { findMaxTimingErrorMs } from '../support/audio/timing-error';
 import type { AppServer } from '../support/browser/app-server';
@@ -15,10 +15,6 @@ const ANALYSIS_TIMEOUT = { timeout: 90_000 };
 async function listRowIds({ context }: AppServer, tableName: 'uploads' | 'analyses') {
   const { rows } = await context.database.read.query(`SELECT id FROM ${tableName}`);
   return rows.map((row) => row.id);
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 async function requestTabSync(page: Page) {

@@ -1,2 +1,2 @@
-export type { AnalysisOutcome, AnalysisProgress, EditorAnalysis } from './editor-analysis';
+export type { AnalysisOutcome, EditorAnalysis } from './model/editor-analysis';
 export { type AnalysisSource, useEditorAnalysis } from './hooks/useEditorAnalysis';

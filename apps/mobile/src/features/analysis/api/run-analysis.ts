@@ -1,6 +1,7 @@
 import type { Analysis, CreateAnalysisInput } from '@riffcue/contracts';
 
 import { ApiError, callApi } from '@/api';
+import { waitForDelay } from '@/lib/delay';
 
 const POLL_INTERVAL_MS = 400;
 const ANALYSIS_TIMEOUT_MS = 180_000;
@@ -32,7 +33,7 @@ export async function runAnalysis(
         throw new ApiError('timeout', message);
       }
       onStatus(analysis.status);
-      await new Promise<void>((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+      await waitForDelay(POLL_INTERVAL_MS, signal);
       ({ analysis } = await callApi('getAnalysis', { params }, { signal }));
     }
     return analysis;

@@ -9,15 +9,15 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { useLatestCallback } from '@/lib/useLatestCallback';
 
+import { runAnalysis } from '../api/run-analysis';
 import {
   describeStatus,
   describeUpload,
   EMPTY_RESULT_MESSAGES,
   getRequestErrorMessage,
   getStatusMessage,
-} from '../analysis-texts';
-import { runAnalysis } from '../api/run-analysis';
-import type { AnalysisOutcome, AnalysisProgress, EditorAnalysis } from '../editor-analysis';
+} from '../model/analysis-texts';
+import type { AnalysisOutcome, AnalysisProgress, EditorAnalysis } from '../model/editor-analysis';
 
 interface DraftSource extends TrimRange {
   /** Uploads the draft's video, unless that is done already. */

@@ -2,8 +2,8 @@ import type { Analysis, CreateAnalysisInput } from '@riffcue/contracts';
 
 import { getErrorMessage, hasErrorCode } from '@/api';
 
-import type { PendingStatus } from './api/run-analysis';
 import type { AnalysisProgress } from './editor-analysis';
+import type { PendingStatus } from '../api/run-analysis';
 
 type AnalysisKind = CreateAnalysisInput['kind'];
 
