@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
@@ -125,6 +125,23 @@ it('shows an unpublished post as processing, then plays it', async () => {
   await screen.findByRole('heading', { name: 'Processing' });
   getPost.mockReturnValue({ post });
   expect(await screen.findByLabelText('Pause video')).toBeOnTheScreen();
+});
+
+it('retries a failed post that has no upload job on this device', async () => {
+  const post = buildPost();
+  const retryPost = mockEndpoint('retryPost', () => ({ post }));
+  const { getPost } = await renderPlayer({
+    ...post,
+    status: 'failed',
+    failureCode: 'processing_failed',
+  });
+  await screen.findByText('Something went wrong on our side.');
+  getPost.mockReturnValue({ post });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByLabelText('Pause video')).toBeOnTheScreen();
+  expect(retryPost.mock.lastCall[0].params).toEqual({ id: post.id });
 });
 
 it('stores the player preferences until sign-out', async () => {

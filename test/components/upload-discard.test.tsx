@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/api';
+import { deletePost } from '@/features/player/api/post-requests';
 import { listUnsavedData } from '@/features/session';
 
 import { setOnline } from './support/connectivity';
@@ -62,4 +63,18 @@ it('deletes a post that was published during the confirmation, and its card', as
   await waitFor(() => expect(server.records).toEqual([]));
   await waitForEmptyQueue();
   expect(screen.queryByRole('button', { name: 'Watch' })).toBeNull();
+});
+
+it('removes the card and the video of a failed post that is deleted in the Player', async () => {
+  const { server, publishVideo, videoIds } = await renderUploadQueue();
+  server.processingResult = { status: 'failed', failureCode: 'processing_failed' };
+  await publishVideo();
+  await screen.findByText('Your riff wasn’t published');
+
+  await act(async () => void deletePost(server.records[0].post.id));
+  await pressButton('Delete');
+
+  await waitForEmptyQueue();
+  expect(screen.queryByText('Your riff wasn’t published')).toBeNull();
+  expect(videoIds.size).toBe(0);
 });

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { expectAccessible, selectTab } from './support/page-helpers';
+import { expectAccessible, getButton, selectTab } from './support/page-helpers';
 import { createTestUser } from '../support/test-users';
 
 const TITLE = 'Late-night ii–V–I jam';
@@ -53,11 +53,11 @@ test('acceptance 10: a follower is notified, watches, chats and sees "Stream end
   await test.step('the host goes live', async () => {
     await openApp(host);
     await selectTab(hostPage, 'Create');
-    await hostPage.getByRole('button', { name: 'Go Live', exact: true }).click();
+    await getButton(hostPage, 'Go Live').click();
     await hostPage.getByLabel('Title').fill(TITLE);
     await hostPage.getByRole('radio', { name: 'Drop D' }).click();
     await expectAccessible(hostPage);
-    await hostPage.getByRole('button', { name: 'Go live', exact: true }).click();
+    await getButton(hostPage, 'Go live').click();
     await expect(hostPage.getByRole('timer')).toBeVisible();
   });
 
@@ -85,7 +85,7 @@ test('acceptance 10: a follower is notified, watches, chats and sees "Stream end
   });
 
   await test.step('the host ends the stream', async () => {
-    await hostPage.getByRole('button', { name: 'End', exact: true }).click();
+    await getButton(hostPage, 'End').click();
     await hostPage.getByRole('alertdialog').getByRole('button', { name: 'End stream' }).click();
     await expect(viewerPage.getByRole('heading', { name: 'Stream ended' })).toBeVisible();
     await expect(hostPage.getByRole('group', { name: 'Viewers: 1' })).toBeVisible();

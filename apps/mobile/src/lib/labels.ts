@@ -24,3 +24,7 @@ export const SKILL_LEVEL_LABELS: Record<SkillLevel, string> = {
   advanced: 'Advanced',
   pro: 'Pro',
 };
+
+export function formatCapo(capoFret: number): string {
+  return capoFret === 0 ? 'No capo' : `Capo ${capoFret}`;
+}

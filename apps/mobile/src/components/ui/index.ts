@@ -1,7 +1,7 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { Avatar } from './Avatar';
 export { Button } from './Button';
-export { CharacterCounter } from './CharacterCounter';
+export { CharacterCounter, isNearCharacterLimit } from './CharacterCounter';
 export { Chip } from './Chip';
 export { CATEGORY_OPTIONS, INSTRUMENT_OPTIONS, SKILL_LEVEL_OPTIONS } from './chip-options';
 export { ChipGroup, type ChipOption, MultiChipGroup } from './ChipGroup';

@@ -3,4 +3,4 @@ export { confirmDraftReplacement } from './components/confirm-draft-replacement'
 export { UnpublishedPostActions } from './components/UnpublishedPostActions';
 export { UploadStatusCards } from './components/UploadStatusCards';
 export { startUploadQueue } from './queue/start-upload-queue';
-export { publishDraft, replaceDraft } from './queue/upload-queue';
+export { discardPostJob, publishDraft, replaceDraft } from './queue/upload-queue';

@@ -1,13 +1,19 @@
-import { countCodePoints, MAX_COMMENT_LENGTH } from '@riffcue/contracts';
+import { MAX_COMMENT_LENGTH } from '@riffcue/contracts';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CharacterCounter, IconButton, InlineError, Input, Spinner } from '@/components/ui';
+import {
+  CharacterCounter,
+  IconButton,
+  InlineError,
+  Input,
+  isNearCharacterLimit,
+  Spinner,
+} from '@/components/ui';
 
 import { useCommentComposer } from '../hooks/useCommentComposer';
 
-const COUNTER_THRESHOLD = 0.8 * MAX_COMMENT_LENGTH;
 const INPUT_TEXT_STYLE = { minHeight: 42, maxHeight: 104, paddingTop: 11, paddingBottom: 11 };
 
 interface CommentComposerProps {
@@ -20,7 +26,7 @@ export function CommentComposer({ postId, onSent }: CommentComposerProps): React
     postId,
     onSent,
   );
-  const isNearLimit = countCodePoints(text) >= COUNTER_THRESHOLD;
+  const isNearLimit = isNearCharacterLimit(text, MAX_COMMENT_LENGTH);
 
   return (
     <View className="gap-2 border-t border-border px-4 py-3">

@@ -5,14 +5,13 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/api';
-import { Button, Chip, InlineError, Screen, ScreenHeader, Text } from '@/components/ui';
+import { Button, InlineError, Screen, ScreenHeader, Text } from '@/components/ui';
 import { buildPostInput, getTrimmedDurationMs, omitRemovedGear } from '@/features/drafts';
 import { TabStrip, useParsedTab } from '@/features/notation';
 import { ChordOverlay, usePlayback } from '@/features/playback';
+import { PostTags } from '@/features/posts';
 import { useOwnProfile } from '@/features/session';
 import { publishDraft } from '@/features/uploads';
-import { INSTRUMENT_ICONS } from '@/lib/instrument-icons';
-import { CATEGORY_LABELS, INSTRUMENT_LABELS, SKILL_LEVEL_LABELS } from '@/lib/labels';
 import type { ScreenProps } from '@/lib/navigation';
 
 import { DraftPreview } from '../components/DraftPreview';
@@ -30,7 +29,7 @@ export const PublishScreen = withDraft<ScreenProps<'Publish'>>(function PublishS
   const isOnline = useIsOnline();
   const { gear } = useOwnProfile();
   const post = useMemo(() => buildPostInput(draft), [draft]);
-  const { caption, category, instrument, tuning, capoFret, difficulty, tabText } = draft.details;
+  const { caption, instrument, tuning, tabText } = draft.details;
   const tab = useParsedTab(tabText);
   const durationMs = getTrimmedDurationMs(draft);
   const playback = usePlayback({
@@ -74,21 +73,7 @@ export const PublishScreen = withDraft<ScreenProps<'Publish'>>(function PublishS
         </DraftPreview>
         {caption ? <Text numberOfLines={2}>{caption}</Text> : null}
         <View className="flex-row flex-wrap gap-1.5">
-          <Chip
-            variant="outline"
-            size="small"
-            icon={INSTRUMENT_ICONS[instrument]}
-            label={INSTRUMENT_LABELS[instrument]}
-          />
-          {[
-            CATEGORY_LABELS[category],
-            tuning,
-            capoFret > 0 ? `Capo ${capoFret}` : '',
-            SKILL_LEVEL_LABELS[difficulty],
-          ].map(
-            (label, index) =>
-              label !== '' && <Chip key={index} variant="outline" size="small" label={label} />,
-          )}
+          <PostTags details={draft.details} />
         </View>
         {validationError && (
           <View className="flex-row items-center justify-between gap-3">

@@ -4,11 +4,15 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api';
-import { CharacterCounter, IconButton, InlineError, Input } from '@/components/ui';
+import {
+  CharacterCounter,
+  IconButton,
+  InlineError,
+  Input,
+  isNearCharacterLimit,
+} from '@/components/ui';
 
 import { sendLiveEvent } from '../api/send-live-event';
-
-const COUNTER_THRESHOLD_LENGTH = MAX_CHAT_MESSAGE_LENGTH * 0.8;
 
 interface ChatComposerProps {
   sessionId: string;
@@ -22,7 +26,7 @@ export function ChatComposer({ sessionId, children }: ChatComposerProps): ReactE
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isSending, setIsSending] = useState(false);
   const canSend = text.trim() !== '' && !isSending;
-  const hasCounter = text.length >= COUNTER_THRESHOLD_LENGTH;
+  const hasCounter = isNearCharacterLimit(text, MAX_CHAT_MESSAGE_LENGTH);
 
   async function sendMessage(): Promise<void> {
     if (!canSend) return;

@@ -34,7 +34,7 @@ interface LiveSetupProps {
 export function LiveSetup({ capture, onStarted }: LiveSetupProps): ReactElement {
   const topInset = useSafeAreaInsets().top;
   const isOnline = useIsOnline();
-  const { form, instrument, selectInstrument, submit } = useLiveSetupForm(onStarted);
+  const { form, instrument, selectInstrument, submitForm } = useLiveSetupForm(onStarted);
   const { errors, isSubmitting } = form.formState;
 
   return (
@@ -68,7 +68,7 @@ export function LiveSetup({ capture, onStarted }: LiveSetupProps): ReactElement 
               variant="live"
               isLoading={isSubmitting}
               disabled={!isOnline || !capture.camera || !capture.microphone}
-              onPress={submit}
+              onPress={submitForm}
             />
           </>
         }

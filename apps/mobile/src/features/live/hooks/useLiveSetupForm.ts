@@ -8,7 +8,7 @@ import {
 } from '@riffcue/contracts';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
-import { setFormErrors } from '@/api';
+import { useFormSubmit } from '@/api';
 import { useOwnProfile } from '@/features/session';
 
 import { sendLiveEvent } from '../api/send-live-event';
@@ -17,7 +17,7 @@ interface LiveSetupForm {
   form: UseFormReturn<LiveSessionInput>;
   instrument: Instrument;
   selectInstrument(instrument: Instrument): void;
-  submit(): void;
+  submitForm(): void;
 }
 
 export function useLiveSetupForm(onStarted: (session: LiveSession) => void): LiveSetupForm {
@@ -31,6 +31,9 @@ export function useLiveSetupForm(onStarted: (session: LiveSession) => void): Liv
     },
   });
   const instrument = useWatch({ control: form.control, name: 'instrument' });
+  const submitForm = useFormSubmit(form, async (input) =>
+    onStarted((await sendLiveEvent('live:start', input)).session),
+  );
 
   return {
     form,
@@ -40,12 +43,6 @@ export function useLiveSetupForm(onStarted: (session: LiveSession) => void): Liv
       form.setValue('instrument', nextInstrument);
       form.setValue('tuning', getDefaultTuning(nextInstrument), { shouldValidate: true });
     },
-    submit: form.handleSubmit(async (input) => {
-      try {
-        onStarted((await sendLiveEvent('live:start', input)).session);
-      } catch (error) {
-        setFormErrors(form, error);
-      }
-    }),
+    submitForm,
   };
 }

@@ -1,3 +1,4 @@
+import { waitForDelay } from '@/lib/delay';
 import type { RtcPeerConnection, RtcPlatform } from '@/services/rtc-platform';
 
 import type { ExchangeOffer, SignallingResource } from './signalling';
@@ -22,10 +23,6 @@ interface ConnectionOptions extends ConnectionTarget {
   addTransceivers(connection: RtcPeerConnection): void;
   onStatus?(status: ConnectionStatus): void;
   onSignallingError?(error: unknown): void;
-}
-
-function waitForTimeout(timeoutMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, timeoutMs));
 }
 
 /** A decoder downmixes Opus to mono unless its own description asks for stereo. */
@@ -61,7 +58,7 @@ async function runConnection(options: ConnectionOptions): Promise<boolean> {
       } else if (hasConnected) {
         options.onStatus?.('reconnecting');
       }
-      await waitForTimeout(POLL_INTERVAL_MS);
+      await waitForDelay(POLL_INTERVAL_MS);
     }
   } catch (error) {
     if (!signal.aborted) options.onSignallingError?.(error);
@@ -82,6 +79,6 @@ export async function maintainConnection(options: ConnectionOptions): Promise<vo
     failureCount = hasConnected ? 0 : failureCount + 1;
     // The jitter spreads the viewers that a relay restart disconnects together.
     const delayMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** failureCount);
-    await waitForTimeout(delayMs * (0.5 + Math.random() / 2));
+    await waitForDelay(delayMs * (0.5 + Math.random() / 2));
   }
 }

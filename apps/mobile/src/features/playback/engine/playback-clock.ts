@@ -26,7 +26,7 @@ interface PlaybackClockOptions {
   onEnd: () => void;
 }
 
-export interface PlaybackClock {
+interface PlaybackClock {
   anchorStore: StoreApi<ClockAnchor>;
   getPositionMs: () => number;
   /** Freezes the clock at positionMs, by default the current position. */

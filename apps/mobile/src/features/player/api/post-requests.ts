@@ -2,6 +2,7 @@ import { callApi, getErrorMessage, hasErrorCode, queryClient } from '@/api';
 import { confirmAction, showToast } from '@/components/ui';
 import { removeCachedPost, updateCachedPost } from '@/features/posts';
 import { handleMissingPost } from '@/features/reactions';
+import { discardPostJob } from '@/features/uploads';
 
 /** Replaces the post's signed media URLs in every cached copy, or removes a deleted post. */
 export async function refreshPostMedia(postId: string): Promise<void> {
@@ -31,4 +32,5 @@ export async function deletePost(postId: string, onDeleted?: () => void): Promis
   onDeleted?.();
   removeCachedPost(queryClient, postId);
   showToast('Post deleted', 'success');
+  await discardPostJob(postId);
 }

@@ -8,6 +8,8 @@ import {
   transposeChords,
 } from '@riffcue/music';
 
+import { formatCapo } from '@/lib/labels';
+
 export interface ChordSettings {
   /** null selects the post's capo on the post's instrument, and no capo on another. */
   capoFret: number | null;
@@ -52,10 +54,6 @@ export function derivePracticeChords(
 
 export function formatSemitones(semitones: number): string {
   return semitones < 0 ? `−${-semitones}` : `+${semitones}`;
-}
-
-export function formatCapo(capoFret: number): string {
-  return capoFret === 0 ? 'No capo' : `Capo ${capoFret}`;
 }
 
 /** Returns the user-facing note on how the chords differ from the post's, or null. */

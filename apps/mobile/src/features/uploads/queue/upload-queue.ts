@@ -4,7 +4,7 @@ import { runJobs, stopJob } from './job-runner';
 import { findVisibleJob, releaseVideo } from './release-video';
 import { deleteDraftUpload } from '../api/upload-draft-video';
 import { createUploadJob, type UploadJob } from '../model/upload-job';
-import { removeJob, saveJobs } from '../store/upload-store';
+import { listJobs, removeJob, saveJobs } from '../store/upload-store';
 
 /** Sets the current draft, and frees the file and the private upload of the one it replaces. */
 export async function replaceDraft(draft: PostDraft | null): Promise<void> {
@@ -53,6 +53,12 @@ export async function discardJob(job: UploadJob): Promise<void> {
   }
   await releaseVideo(job.draft.video);
   void runJobs();
+}
+
+/** Discards the job of a deleted post. A failed job sends no request that would detect that. */
+export async function discardPostJob(postId: string): Promise<void> {
+  const job = listJobs().find(({ post }) => post?.id === postId);
+  if (job) await discardJob(job);
 }
 
 /** Turns a failed job back into the current draft. */

@@ -9,8 +9,7 @@ import { RailButton } from '@/components/ui';
 import { CommentButton } from '@/features/comments';
 import { sharePost } from '@/features/posts';
 import { LikeButton, SaveButton } from '@/features/reactions';
-
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 export interface ActionRailProps {
   post: Post;

@@ -6,9 +6,9 @@ import { ChordOverlay, type Playback } from '@/features/playback';
 import { usePlayerPreferences } from '@/features/preferences';
 import { cn } from '@/lib/class-names';
 import { useBottomInset } from '@/lib/useBottomInset';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 import { useLayoutSize } from '@/lib/useLayoutSize';
 
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { usePracticeChords } from '../../hooks/usePracticeChords';
 import { ChordChangeNote } from '../ChordChangeNote';
 import { ActionRail, type ActionRailProps } from './ActionRail';

@@ -6,9 +6,9 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { Avatar, PressableScale, SkillBadge, Text } from '@/components/ui';
 import { FollowButton } from '@/features/follows';
 import { useAppNavigation } from '@/lib/navigation';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 import { PostChips } from './PostChips';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 const MAX_CAPTION_HEIGHT_PX = 168;
 

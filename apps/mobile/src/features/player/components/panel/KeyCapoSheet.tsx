@@ -20,10 +20,10 @@ import { View } from 'react-native';
 import { Chip, Icon, SettingsGroup, Sheet, StepperRow, Text } from '@/components/ui';
 import { DiagramInstrumentPicker } from '@/features/preferences';
 import { cn } from '@/lib/class-names';
+import { formatCapo } from '@/lib/labels';
 
 import {
   describeChordChanges,
-  formatCapo,
   formatSemitones,
   type PracticeChords,
 } from '../../practice/practice-chords';

@@ -13,11 +13,13 @@ import {
   usePlayerPreferences,
 } from '@/features/preferences';
 import { cn } from '@/lib/class-names';
+import { formatCapo } from '@/lib/labels';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 import { ChordCardList } from './ChordCardList';
 import { VoicingsButton } from './VoicingsButton';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { formatCapo, type PracticeChords } from '../../practice/practice-chords';
+import type { PracticeChords } from '../../practice/practice-chords';
+
 
 const VIEW_OPTIONS: { value: PanelView; label: string }[] = [
   { value: 'both', label: 'Both' },

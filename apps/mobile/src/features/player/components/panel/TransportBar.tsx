@@ -12,8 +12,8 @@ import { Icon, IconButton, PressableScale, Text } from '@/components/ui';
 import { type Playback, usePlaybackState } from '@/features/playback';
 import { updatePlayerPreferences, usePlayerPreferences } from '@/features/preferences';
 import { cn } from '@/lib/class-names';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { formatPlaybackRate } from '../../practice/playback-rate';
 import { describeChordChanges, type PracticeChords } from '../../practice/practice-chords';
 

@@ -12,9 +12,9 @@ import {
 } from '@/features/playback';
 import { formatClockTime } from '@/lib/format';
 import { colors } from '@/lib/theme';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 import { useLayoutSize } from '@/lib/useLayoutSize';
 
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { LoopGrid } from '../../practice/loop-grid';
 import { ScrubArea } from '../ScrubArea';
 import { LoopRegion } from './LoopRegion';
