@@ -1,4 +1,4 @@
-export { fitChordFontSize } from './chord-font-size';
+export { fitChordFontSize } from './model/chord-font-size';
 export { BlurredThumbnail } from './components/BlurredThumbnail';
 export { ChordOverlay } from './components/ChordOverlay';
 export { CountIn } from './components/CountIn';

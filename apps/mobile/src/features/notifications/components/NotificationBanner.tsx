@@ -9,10 +9,10 @@ import { FadeInView, IconButton, PressableScale } from '@/components/ui';
 import { pushRoute, useAppNavigation } from '@/lib/navigation';
 import { useAnnouncement } from '@/lib/useAnnouncement';
 
-import { usePushNotifications } from '../hooks/usePushNotifications';
-import { describeAction } from '../notification-text';
-import { getTargetRoute } from '../target-route';
 import { NotificationSummary } from './NotificationSummary';
+import { usePushNotifications } from '../hooks/usePushNotifications';
+import { describeAction } from '../model/notification-text';
+import { getTargetRoute } from '../model/target-route';
 
 const BANNER_DURATION_MS = 6000;
 /**

@@ -6,9 +6,9 @@ import { Button, PressableScale } from '@/components/ui';
 import { FollowButton } from '@/features/follows';
 import { pushRoute, useAppNavigation } from '@/lib/navigation';
 
-import { isLiveNow } from '../notification-text';
-import { getTargetRoute } from '../target-route';
 import { NotificationSummary } from './NotificationSummary';
+import { isLiveNow } from '../model/notification-text';
+import { getTargetRoute } from '../model/target-route';
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
   const navigation = useAppNavigation();

@@ -7,7 +7,7 @@ import { CommentText } from '@/features/comments';
 import { formatRelativeTime } from '@/lib/locale-format';
 import { colors } from '@/lib/theme';
 
-import { describeAction, getExcerpt, isLiveNow } from '../notification-text';
+import { describeAction, getExcerpt, isLiveNow } from '../model/notification-text';
 
 /** Ends a right-to-left excerpt, which would otherwise reorder the digits of the time after it. */
 const LEFT_TO_RIGHT_MARK = '\u200e';

@@ -9,9 +9,9 @@ import { usePlayerPreferences } from '@/features/preferences';
 import { cn } from '@/lib/class-names';
 
 import { RangeProgress } from './RangeProgress';
-import { CHORD_CHARACTER_WIDTH_EM, fitChordFontSize } from '../chord-font-size';
 import { useActiveMarkIndex } from '../hooks/useActiveMarkIndex';
 import type { Playback } from '../hooks/usePlayback';
+import { CHORD_CHARACTER_WIDTH_EM, fitChordFontSize } from '../model/chord-font-size';
 
 const METRICS = {
   regular: { fontSize: 44, maxNameWidth: 112, diagramWidth: 62, upcomingFontSize: 14 },

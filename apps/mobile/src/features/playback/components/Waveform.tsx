@@ -10,7 +10,7 @@ import Svg, { Path } from 'react-native-svg';
 import { clamp } from '@/lib/clamp';
 import { colors } from '@/lib/theme';
 
-import { BAR_WIDTH_PX, createWaveformPath } from '../waveform-path';
+import { BAR_WIDTH_PX, createWaveformPath } from '../model/waveform-path';
 
 interface WaveformProps {
   /** Amplitudes evenly spaced over durationMs, on any scale. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { cn } from '@/lib/class-names';
 
-import { describeChordChanges, type PracticeChords } from '../practice/practice-chords';
+import { describeChordChanges, type PracticeChords } from '../model/practice-chords';
 
 interface ChordChangeNoteProps {
   chords: PracticeChords;

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 
 import { useParsedTab } from '@/features/notation';
 
-import { createLoopGrid, type LoopGrid } from '../practice/loop-grid';
+import { createLoopGrid, type LoopGrid } from '../model/loop-grid';
 
 export function useLoopGrid({ chordMarks, tabText, tabSyncPoints, durationMs }: Post): LoopGrid {
   const tab = useParsedTab(tabText);

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { usePlayerPreferences } from '@/features/preferences';
 
-import { derivePracticeChords, type PracticeChords } from '../practice/practice-chords';
+import { derivePracticeChords, type PracticeChords } from '../model/practice-chords';
 import { usePracticeSettings } from '../store/practice-settings';
 
 export function usePracticeChords(post: Post): PracticeChords {

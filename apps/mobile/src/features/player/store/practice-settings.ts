@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { registerAccountData } from '@/features/session';
 
-import type { ChordSettings } from '../practice/practice-chords';
+import type { ChordSettings } from '../model/practice-chords';
 
 const MAX_REMEMBERED_POST_COUNT = 100;
 

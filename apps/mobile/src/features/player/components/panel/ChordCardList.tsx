@@ -8,7 +8,7 @@ import { sizes } from '@/lib/theme';
 import { useLatestCallback } from '@/lib/useLatestCallback';
 
 import { CHORD_CARD_GAP_PX, CHORD_CARD_SIZES, ChordCard, type ChordCardSize } from './ChordCard';
-import type { PracticeChords } from '../../practice/practice-chords';
+import type { PracticeChords } from '../../model/practice-chords';
 
 /** After a drag, the list stays where the viewer left it for this long. */
 const FOLLOW_DELAY_MS = 3000;

@@ -26,7 +26,7 @@ import {
   describeChordChanges,
   formatSemitones,
   type PracticeChords,
-} from '../../practice/practice-chords';
+} from '../../model/practice-chords';
 import { updatePracticeSettings } from '../../store/practice-settings';
 
 const MAX_TRANSPOSE_SEMITONES = 6;

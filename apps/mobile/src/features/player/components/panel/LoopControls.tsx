@@ -8,7 +8,7 @@ import { Chip, IconButton, Text } from '@/components/ui';
 import type { LoopRange } from '@/features/playback';
 import { updatePlayerPreferences, usePlayerPreferences } from '@/features/preferences';
 
-import { type LoopEdge, type LoopGrid, stepLoopEdge } from '../../practice/loop-grid';
+import { type LoopEdge, type LoopGrid, stepLoopEdge } from '../../model/loop-grid';
 
 const EDGE_NAMES = {
   startMs: { letter: 'A', label: 'Loop start' },

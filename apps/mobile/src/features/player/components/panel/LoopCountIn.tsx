@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { CountIn, type Playback, usePlaybackState } from '@/features/playback';
 
 import { useLoopGrid } from '../../hooks/useLoopGrid';
-import { computeCountInBeatMs } from '../../practice/loop-grid';
+import { computeCountInBeatMs } from '../../model/loop-grid';
 
 interface LoopCountInProps {
   post: Post;

@@ -6,7 +6,7 @@ import type { LoopRange } from '@/features/playback';
 import { playHaptic } from '@/lib/haptics';
 import { useLatestCallback } from '@/lib/useLatestCallback';
 
-import { type LoopEdge, type LoopGrid, moveLoopEdge } from '../../practice/loop-grid';
+import { type LoopEdge, type LoopGrid, moveLoopEdge } from '../../model/loop-grid';
 
 const HANDLE_WIDTH_PX = 36;
 /** The rest of a handle lies outside the range, so that the handles of a short range stay apart. */

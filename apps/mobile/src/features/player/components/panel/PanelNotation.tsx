@@ -18,8 +18,7 @@ import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 import { ChordCardList } from './ChordCardList';
 import { VoicingsButton } from './VoicingsButton';
-import type { PracticeChords } from '../../practice/practice-chords';
-
+import type { PracticeChords } from '../../model/practice-chords';
 
 const VIEW_OPTIONS: { value: PanelView; label: string }[] = [
   { value: 'both', label: 'Both' },

@@ -10,7 +10,7 @@ import { useBackHandler } from '@/lib/useBackHandler';
 
 import { useLoopGrid } from '../../hooks/useLoopGrid';
 import { usePracticeChords } from '../../hooks/usePracticeChords';
-import { createDefaultLoopRange } from '../../practice/loop-grid';
+import { createDefaultLoopRange } from '../../model/loop-grid';
 import { ChordChangeNote } from '../ChordChangeNote';
 import { KeyCapoSheet } from './KeyCapoSheet';
 import { LoopControls } from './LoopControls';

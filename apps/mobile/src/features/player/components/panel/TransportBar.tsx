@@ -14,8 +14,8 @@ import { updatePlayerPreferences, usePlayerPreferences } from '@/features/prefer
 import { cn } from '@/lib/class-names';
 import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
-import { formatPlaybackRate } from '../../practice/playback-rate';
-import { describeChordChanges, type PracticeChords } from '../../practice/practice-chords';
+import { formatPlaybackRate } from '../../model/playback-rate';
+import { describeChordChanges, type PracticeChords } from '../../model/practice-chords';
 
 interface ToolButtonProps extends Omit<ComponentProps<typeof PressableScale>, 'children'> {
   icon: LucideIcon;

@@ -8,7 +8,7 @@ import { ChordVoicingPager } from '@/features/notation';
 import type { Playback } from '@/features/playback';
 import { usePlayerPreferences } from '@/features/preferences';
 
-import type { PracticeChords } from '../../practice/practice-chords';
+import type { PracticeChords } from '../../model/practice-chords';
 
 interface VoicingsButtonProps {
   playback: Playback;

@@ -15,7 +15,7 @@ import { colors } from '@/lib/theme';
 import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 import { useLayoutSize } from '@/lib/useLayoutSize';
 
-import type { LoopGrid } from '../../practice/loop-grid';
+import type { LoopGrid } from '../../model/loop-grid';
 import { ScrubArea } from '../ScrubArea';
 import { LoopRegion } from './LoopRegion';
 
