@@ -11,7 +11,7 @@ import { pressButton, pressControl } from './support/user-actions';
 const TAB_TEXT = 'G|1-2-|3-4-|\nD|----|----|\nA|----|----|\nE|----|----|';
 const TIMELINE_WIDTH = 400;
 
-async function renderEditor({ chordMarks = [], analysis = {} } = {}) {
+async function renderEditor({ chordMarks = [], analysis = {}, ...props } = {}) {
   const onChange = jest.fn();
   await renderScreen(() => (
     <TimelineEditor
@@ -27,6 +27,7 @@ async function renderEditor({ chordMarks = [], analysis = {} } = {}) {
       onChange={onChange}
       onSubmit={jest.fn()}
       onBack={jest.fn()}
+      {...props}
     />
   ));
   fireEvent(screen.getByLabelText('Timeline'), 'layout', {
@@ -69,6 +70,16 @@ describe('TimelineEditor', () => {
     );
     await dragTimeline(TIMELINE_WIDTH / 2 + 10, 20, 100);
     expect(getTimeline().chordMarks).toEqual([{ atMs: 1000, chord: 'Am' }]);
+  });
+
+  it('opens a drum post on the tab track, without Sync tab', async () => {
+    await renderEditor({
+      instrument: 'drums',
+      tuning: '',
+      tabText: 'HH|x-x-x-x-|\nSD|--o---o-|\nBD|o---o---|',
+    });
+    expect(screen.getByRole('button', { name: 'Tap for Bar 1' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Sync tab' })).toBeNull();
   });
 
   it('keeps a typed progression when its sheet is closed', async () => {
@@ -154,6 +165,12 @@ describe('TabField', () => {
     );
     return onChangeText;
   }
+
+  it('asks for lyrics and offers no staff on a vocal post', () => {
+    render(<TabField value="" onChangeText={jest.fn()} instrument="vocals" tuning="" />);
+    expect(screen.getByLabelText('Lyrics or notes')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Blank staff' })).toBeNull();
+  });
 
   it('turns off text correction and previews the staff', () => {
     renderField(TAB_TEXT);

@@ -5,6 +5,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { IconButton } from '@/components/ui';
 import { type Playback, usePlaybackState, VideoSurface } from '@/features/playback';
 
+import { useVideoFrames } from '../hooks/useLocalVideo';
+
 interface DraftPreviewProps {
   playback: Playback;
   children?: ReactNode;
@@ -12,8 +14,13 @@ interface DraftPreviewProps {
 
 export function DraftPreview({ playback, children }: DraftPreviewProps): ReactElement {
   const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
+  const [backdropFrame] = useVideoFrames(playback.uri, 0, 0, 1);
   return (
-    <VideoSurface playback={playback} className="flex-1 rounded-tile border border-border">
+    <VideoSurface
+      playback={playback}
+      backdropFrame={backdropFrame}
+      className="flex-1 rounded-tile border border-border"
+    >
       {children}
       <IconButton
         icon={isPlaying ? Pause : Play}

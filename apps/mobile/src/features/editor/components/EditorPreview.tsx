@@ -37,6 +37,7 @@ export interface PreviewOptions {
 
 interface EditorPreviewProps extends PreviewOptions {
   editor: Editor;
+  backdropFrame: ComponentProps<typeof VideoSurface>['backdropFrame'];
   /** Controls for the bottom right corner. */
   children: ReactNode;
 }
@@ -58,6 +59,7 @@ export function EditorPreview({
   instrument,
   tuning,
   media,
+  backdropFrame,
   children,
 }: EditorPreviewProps): ReactElement {
   const marks = useStore(store, (state) => state.marks);
@@ -70,6 +72,7 @@ export function EditorPreview({
     <VideoSurface
       playback={playback}
       media={media}
+      backdropFrame={backdropFrame}
       className="mx-4 min-h-[124px] flex-1 rounded-tile border border-border"
     >
       <Pressable

@@ -106,6 +106,9 @@ export function EditorToolbar({ editor, analysis }: EditorToolbarProps): ReactEl
     );
   });
   const { failure, analyzeTrack } = useAnalysisRequest(editor, analysis);
+  const hasFrettedNotes = editor.tab.events.some(({ notes }) =>
+    notes.some(({ fret }) => fret !== null),
+  );
 
   if (analysis.progress) {
     const { label, fraction } = analysis.progress;
@@ -126,7 +129,7 @@ export function EditorToolbar({ editor, analysis }: EditorToolbarProps): ReactEl
     <View className="gap-2">
       <View className="flex-row items-center justify-end gap-1.5">
         {isReviewing && <SuggestionChips editor={editor} />}
-        {!isReviewing && (
+        {!isReviewing && (track === 'chords' || hasFrettedNotes) && (
           <ToolbarChip
             label={TRACK_TEXTS[track].analyzeLabel}
             icon={Sparkles}

@@ -21,6 +21,10 @@ const MAX_COLUMN_COUNT = 400;
 const MIN_VISIBLE_LINE_COUNT = 4;
 const MAX_VISIBLE_LINE_COUNT = 10;
 
+const INSTRUMENTS_WITHOUT_STAFF: readonly Instrument[] = ['piano', 'vocals'];
+const STAFF_TEXTS = { label: 'Tab', placeholder: 'Paste or type your tab' };
+const PLAIN_TEXTS = { label: 'Lyrics or notes', placeholder: 'Paste or type your words' };
+
 interface TabFieldProps {
   value: string;
   onChangeText: (text: string) => void;
@@ -38,6 +42,8 @@ export function TabField({
   error,
 }: TabFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const hasStaff = !INSTRUMENTS_WITHOUT_STAFF.includes(instrument);
+  const { label, placeholder } = hasStaff ? STAFF_TEXTS : PLAIN_TEXTS;
   const lengthError = tabTextSchema.safeParse(value).error?.issues[0]?.message;
   const errorMessage = error ?? lengthError;
   const tab = useParsedTab(useDeferredValue(lengthError ? null : value));
@@ -54,7 +60,7 @@ export function TabField({
   return (
     <View className="gap-2">
       <Field
-        label="Tab (optional)"
+        label={`${label} (optional)`}
         error={errorMessage}
         accessory={<CharacterCounter text={value} limit={MAX_TAB_TEXT_LENGTH} />}
       >
@@ -74,8 +80,8 @@ export function TabField({
             }}
           >
             <Input
-              label="Tab"
-              placeholder="Paste or type your tab"
+              label={label}
+              placeholder={placeholder}
               multiline
               allowFontScaling={false}
               autoCapitalize="none"
@@ -83,8 +89,8 @@ export function TabField({
               autoCorrect={false}
               spellCheck={false}
               smartInsertDelete={false}
-              // On iOS this keyboard type also stops `--` from becoming an em dash.
-              keyboardType="ascii-capable"
+              // On iOS `ascii-capable` also stops `--` from becoming an em dash.
+              keyboardType={hasStaff ? 'ascii-capable' : 'default'}
               isInvalid={Boolean(errorMessage)}
               className="flex-1 border-0 pl-3 pr-0"
               style={[
@@ -99,16 +105,18 @@ export function TabField({
           </ScrollView>
         </View>
       </Field>
-      <View className="flex-row items-center gap-3">
-        <Chip label="Blank staff" icon={Plus} variant="outline" onPress={appendBlankStaff} />
-        {tab.blocks.length > 0 && (
-          <Text variant="caption" className="flex-1 text-right">
-            {tab.bars.length > 0
-              ? `Preview: ${formatQuantity(tab.bars.length, 'bar')}`
-              : 'Shown as text. A staff needs 4 to 8 lines.'}
-          </Text>
-        )}
-      </View>
+      {hasStaff && (
+        <View className="flex-row items-center gap-3">
+          <Chip label="Blank staff" icon={Plus} variant="outline" onPress={appendBlankStaff} />
+          {tab.blocks.length > 0 && (
+            <Text variant="caption" className="flex-1 text-right">
+              {tab.bars.length > 0
+                ? `Preview: ${formatQuantity(tab.bars.length, 'bar')}`
+                : 'Shown as text. A staff needs 4 to 8 lines.'}
+            </Text>
+          )}
+        </View>
+      )}
       {tab.bars.length > 0 && <TabScore tab={tab} className="max-h-[280px]" />}
     </View>
   );

@@ -52,7 +52,7 @@ export function TimelineEditor({
   onBack,
   ...options
 }: TimelineEditorProps): ReactElement {
-  const editor = useEditor(options, analysis.onsetTimesMs ?? null);
+  const editor = useEditor({ ...options, instrument }, analysis.onsetTimesMs ?? null);
   const { store } = editor;
   const track = useStore(store, (state) => state.track);
   const canUndo = useStore(store.temporal, (history) => history.pastStates.length > 0);
@@ -78,7 +78,13 @@ export function TimelineEditor({
       </ScreenHeader>
       {stepIndicator}
       <View className={cn('flex-1', isCompact ? 'pb-2' : 'pb-4')}>
-        <EditorPreview editor={editor} instrument={instrument} tuning={tuning} media={media}>
+        <EditorPreview
+          editor={editor}
+          instrument={instrument}
+          tuning={tuning}
+          media={media}
+          backdropFrame={filmstripFrames?.[0]}
+        >
           <PreviewButton
             icon={ZoomOut}
             label="Zoom out"

@@ -1,3 +1,4 @@
+import type { Instrument } from '@riffcue/contracts';
 import type { Tab } from '@riffcue/music';
 import { useEffect, useMemo, useState } from 'react';
 
@@ -20,6 +21,7 @@ export interface EditorOptions {
   /** The offset in the video file that every atMs counts from. */
   trimStartMs: number;
   durationMs: number;
+  instrument: Instrument;
   tabText: string | null;
   /** Read once, when the editor mounts. */
   initialTimeline: TimelineMarks;
@@ -35,12 +37,21 @@ export interface Editor {
 }
 
 export function useEditor(
-  { videoUri, trimStartMs, durationMs, tabText, initialTimeline, onChange }: EditorOptions,
+  {
+    videoUri,
+    trimStartMs,
+    durationMs,
+    instrument,
+    tabText,
+    initialTimeline,
+    onChange,
+  }: EditorOptions,
   onsetTimesMs: readonly number[] | null,
 ): Editor {
-  const [store] = useState(() => createEditorStore(initialTimeline));
-  const playback = usePlayback({ uri: videoUri, startMs: trimStartMs, durationMs });
   const tab = useParsedTab(tabText);
+  const initialTrack = instrument === 'drums' && tab.events.length > 0 ? 'tab' : 'chords';
+  const [store] = useState(() => createEditorStore(initialTimeline, initialTrack));
+  const playback = usePlayback({ uri: videoUri, startMs: trimStartMs, durationMs });
 
   const reportChange = useLatestCallback(onChange);
   useEffect(

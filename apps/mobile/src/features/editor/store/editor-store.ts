@@ -57,11 +57,14 @@ export function selectTrackItems({
   return track === 'chords' ? marks : syncPoints;
 }
 
-export function createEditorStore({ chordMarks, tabSyncPoints }: TimelineMarks): EditorStore {
+export function createEditorStore(
+  { chordMarks, tabSyncPoints }: TimelineMarks,
+  initialTrack: EditorTrack = 'chords',
+): EditorStore {
   const initialState: EditorState = {
     marks: chordMarks,
     syncPoints: tabSyncPoints,
-    track: 'chords',
+    track: initialTrack,
     selectedAtMs: null,
     tapTimesMs: [],
     nextEventIndex: 0,

@@ -1,5 +1,5 @@
 import type { Post } from '@riffcue/contracts';
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { type ReactElement, type ReactNode, useReducer } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -12,10 +12,14 @@ import { PlaybackStatus } from './PlaybackStatus';
 import { PlayerView } from './PlayerView';
 import type { Playback } from '../hooks/usePlayback';
 
+const BACKDROP_BLUR_RADIUS_PX = 24;
+
 interface VideoSurfaceProps {
   playback: Playback;
   /** Without it, the video is shown whole and has no poster. */
   media?: Pick<Post, 'thumbnailUrl' | 'thumbhash' | 'widthPx' | 'heightPx'>;
+  /** Blurred behind a local video, which has no thumbhash. */
+  backdropFrame?: ImageProps['source'];
   isMirrored?: boolean;
   /** Fills the surface however much of the video that crops. */
   isZoomed?: boolean;
@@ -27,6 +31,7 @@ interface VideoSurfaceProps {
 export function VideoSurface({
   playback,
   media,
+  backdropFrame,
   isMirrored = false,
   isZoomed = false,
   className,
@@ -56,6 +61,14 @@ export function VideoSurface({
         style={[StyleSheet.absoluteFill, { transform: [{ scaleX: isMirrored ? -1 : 1 }] }]}
       >
         <BlurredThumbnail thumbhash={media?.thumbhash ?? null} />
+        {backdropFrame ? (
+          <Image
+            accessibilityLabel=""
+            source={backdropFrame}
+            blurRadius={BACKDROP_BLUR_RADIUS_PX}
+            style={[StyleSheet.absoluteFill, { opacity: 0.7 }]}
+          />
+        ) : null}
         {playback.uri === null ? (
           poster
         ) : (
