@@ -1,10 +1,10 @@
 import type { ConnectRequest, ConnectResult, PeerFilter, RoomStatus } from './control/protocol';
 import { RelayError } from './errors';
+import { FanOutQueue } from './fan-out-queue';
 import type { PeerRole } from './media';
 import { Peer } from './peer';
 import { Room } from './room/room';
 import { parseOffer } from './sdp/parse-offer';
-import { TaskQueue } from './task-queue';
 import type { UdpPort } from './transport/udp-port';
 
 const TIMER_INTERVAL_MS = 10;
@@ -16,14 +16,17 @@ const MAX_CONNECTION_COUNT: Record<PeerRole, number> = { publisher: 1, viewer: 3
 /** The set of rooms. A room exists from its first peer until its last one has gone. */
 export class Relay {
   private readonly entries = new Map<string, { room: Room; peers: Set<Peer> }>();
-  private readonly fanOutQueue = new TaskQueue();
+  private readonly fanOutQueue = new FanOutQueue();
   private timer: NodeJS.Timeout | undefined;
 
   constructor(private readonly udpPort: UdpPort) {}
 
   connectPeer({ roomId, ownerId, role, offer: sdp }: ConnectRequest): ConnectResult {
     const offer = parseOffer(sdp, role);
-    const entry = this.entries.get(roomId) ?? { room: this.createRoom(), peers: new Set<Peer>() };
+    const entry = this.entries.get(roomId) ?? {
+      room: new Room(this.fanOutQueue),
+      peers: new Set<Peer>(),
+    };
     const { room, peers } = entry;
     const replaceablePeers = [...peers].filter(
       (peer) => peer.role === role && (role === 'publisher' || peer.ownerId === ownerId),
@@ -59,10 +62,6 @@ export class Relay {
       silenceMs: room.lastMediaTimeMs === undefined ? null : nowMs - room.lastMediaTimeMs,
       ownerIds: [...new Set([...peers].map(({ ownerId }) => ownerId))],
     }));
-  }
-
-  private createRoom(): Room {
-    return new Room((task) => this.fanOutQueue.enqueue(() => task(performance.now())));
   }
 
   private countViewers(): number {

@@ -16,6 +16,7 @@ const MIN_KEYFRAME_INTERVAL_MS = 400;
 const RTX_HEADER_SIZE_BYTES = 2;
 
 interface PublisherSink {
+  getOverloadMs(): number;
   handleMedia(kind: MediaKind, packet: SourcePacket, nowMs: number): void;
   handleClockMapping(kind: MediaKind, mapping: ClockMapping, nowMs: number): void;
 }
@@ -82,7 +83,9 @@ export class Publisher {
 
   private handleRtp(message: RtpMessage, nowMs: number): void {
     if (message.transportSequenceNumber !== undefined) {
-      this.arrivalRecorder.recordArrival(message.transportSequenceNumber, nowMs);
+      // Reporting the relay's overload as delay makes the publisher lower its bitrate.
+      const arrivalTimeMs = nowMs + this.sink.getOverloadMs();
+      this.arrivalRecorder.recordArrival(message.transportSequenceNumber, arrivalTimeMs);
     }
     const { payload, payloadType } = message;
     for (const { kind, codecs } of this.offer.sections) {

@@ -1,3 +1,4 @@
+import type { FanOutScheduler } from '../fan-out-queue';
 import { MEDIA_KINDS, type MediaKind, type SendPacket } from '../media';
 import { RoomTrack, type SourcePacket } from './room-track';
 import { Publisher } from '../publisher/publisher';
@@ -21,8 +22,7 @@ export class Room {
   private publisher: Publisher | undefined;
   private nextSenderReportTimeMs = 0;
 
-  /** scheduleTask runs tasks in order, and passes each the time at which it runs. */
-  constructor(private readonly scheduleTask: (task: (nowMs: number) => void) => void) {}
+  constructor(private readonly scheduler: FanOutScheduler) {}
 
   join(offer: Offer, sendPacket: SendPacket): RoomMember {
     return offer.role === 'publisher'
@@ -48,6 +48,7 @@ export class Room {
   private replacePublisher(offer: Offer, sendPacket: SendPacket): RoomMember {
     for (const kind of MEDIA_KINDS) this.tracks[kind].resetSource();
     const publisher = new Publisher(offer, sendPacket, {
+      getOverloadMs: () => this.scheduler.getOverloadMs(),
       handleMedia: (kind, packet, nowMs) => this.forwardMedia(kind, packet, nowMs),
       handleClockMapping: (kind, mapping, nowMs) =>
         this.tracks[kind].setClockMapping(mapping, nowMs),
@@ -75,10 +76,14 @@ export class Room {
   private forwardMedia(kind: MediaKind, source: SourcePacket, nowMs: number): void {
     const packet = this.tracks[kind].addPacket(source, nowMs);
     this.lastMediaTimeMs = nowMs;
-    if (kind === 'video' && source.hasMarker) this.hasVideoFrame = true;
-    this.scheduleTask((sendTimeMs) => {
+    if (kind === 'audio') {
+      for (const viewer of this.viewers) viewer.audio.forwardPacket(packet);
+      return;
+    }
+    if (source.hasMarker) this.hasVideoFrame = true;
+    this.scheduler.enqueue((sendTimeMs) => {
       if (packet.isKeyframeStart) this.publisher?.cancelKeyframeRequest();
-      for (const viewer of this.viewers) viewer[kind].forwardPacket(packet, sendTimeMs);
+      for (const viewer of this.viewers) viewer.video.forwardPacket(packet, sendTimeMs);
     });
   }
 }

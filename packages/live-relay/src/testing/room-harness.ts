@@ -17,7 +17,7 @@ export interface HarnessPeer {
 
 /** A room on a manual clock, whose peers exchange plain packets with it. */
 export class RoomHarness {
-  readonly room = new Room((task) => task(this.nowMs));
+  readonly room = new Room({ enqueue: (task) => task(this.nowMs), getOverloadMs: () => 0 });
   nowMs = 1000;
 
   advanceBy(durationMs: number): void {
@@ -29,7 +29,9 @@ export class RoomHarness {
 
   join(role: PeerRole, sdp = createTestOffer(role)): HarnessPeer {
     const packets: Buffer[] = [];
-    const member = this.room.join(parseOffer(sdp, role), (packet) => packets.push(Buffer.from(packet)));
+    const member = this.room.join(parseOffer(sdp, role), (packet) =>
+      packets.push(Buffer.from(packet)),
+    );
     const takeAll = (): PeerMessage[] =>
       packets.splice(0).flatMap((packet) => parsePacket(packet, TRANSPORT_CC_ID));
     return {
