@@ -9,7 +9,7 @@ import { openUdpPort } from './transport/udp-port';
 
 async function listen(options: RelayOptions): Promise<StartupReport> {
   const udpPort = await openUdpPort(options);
-  const server = createControlServer(new Relay(udpPort), options.secret);
+  const server = createControlServer(new Relay(udpPort, options.maxViewerCount), options.secret);
   await once(server.listen(options.controlPort, options.controlHost), 'listening');
   // A TCP server's address is always an AddressInfo.
   const { port: controlPort } = server.address() as AddressInfo;

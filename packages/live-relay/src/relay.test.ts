@@ -19,7 +19,12 @@ afterAll(() => relay.stop());
 async function connectPeer(roomId: string, role: PeerRole) {
   const peer = createTestPeer(role);
   onTestFinished(peer.close);
-  const { answer } = await relay.client.connectPeer({ roomId, ownerId: role, role, offer: peer.offer });
+  const { answer } = await relay.client.connectPeer({
+    roomId,
+    ownerId: role,
+    role,
+    offer: peer.offer,
+  });
   await peer.acceptAnswer(answer);
   return peer;
 }
@@ -49,7 +54,10 @@ describe('the relay process', () => {
     const otherViewer = await connectPeer('other', 'viewer');
     await expectMediaFlow(await connectPeer('a', 'publisher'), await connectPeer('a', 'viewer'));
     expect(otherViewer.byteCounts).toEqual({ audio: 0, video: 0 });
-    expect(await findRoom('a')).toMatchObject({ hasVideoFrame: true, silenceMs: expect.any(Number) });
+    expect(await findRoom('a')).toMatchObject({
+      hasVideoFrame: true,
+      silenceMs: expect.any(Number),
+    });
     expect(await findRoom('other')).toMatchObject({ hasVideoFrame: false, silenceMs: null });
   });
 
@@ -60,18 +68,29 @@ describe('the relay process', () => {
   });
 
   it('keeps a room flowing while another receives malformed offers and packets', async () => {
-    const [publisher, viewer] = [await connectPeer('b', 'publisher'), await connectPeer('b', 'viewer')];
+    const [publisher, viewer] = [
+      await connectPeer('b', 'publisher'),
+      await connectPeer('b', 'viewer'),
+    ];
     const faultyPeer = await connectPeer('faulty', 'publisher');
     const socket = createSocket('udp4').bind(0, '127.0.0.1');
     onTestFinished(() => void socket.close());
     await once(socket, 'listening');
 
-    for (const bytes of fc.sample(fc.uint8Array({ minLength: 12, size: 'medium' }), { seed: 8, numRuns: 300 })) {
+    for (const bytes of fc.sample(fc.uint8Array({ minLength: 12, size: 'medium' }), {
+      seed: 8,
+      numRuns: 300,
+    })) {
       socket.send(bytes, relay.udpPort, '127.0.0.1');
       faultyPeer.sendPacket(Buffer.from([0x80, ...bytes]));
     }
     await expect(
-      relay.client.connectPeer({ roomId: 'b', ownerId: 'publisher', role: 'publisher', offer: 'v=0' }),
+      relay.client.connectPeer({
+        roomId: 'b',
+        ownerId: 'publisher',
+        role: 'publisher',
+        offer: 'v=0',
+      }),
     ).rejects.toMatchObject({ code: 'invalid_offer' });
 
     await expectMediaFlow(publisher, viewer);
@@ -96,15 +115,19 @@ describe('the relay process', () => {
   });
 
   it('advertises publicIp, and limits the viewers of an owner and of the relay', async () => {
-    const publicRelay = await startTestRelay(SECRET, '127.0.0.9');
+    const publicRelay = await startTestRelay(SECRET, { publicIp: '127.0.0.9', maxViewerCount: 4 });
     onTestFinished(publicRelay.stop);
     const { answer } = await postOffer('e', 'host', 'publisher', publicRelay);
-    expect(new Set(answer.match(/\S+ \d+(?= typ host)/g))).toEqual(new Set([`127.0.0.9 ${publicRelay.udpPort}`]));
+    expect(new Set(answer.match(/\S+ \d+(?= typ host)/g))).toEqual(
+      new Set([`127.0.0.9 ${publicRelay.udpPort}`]),
+    );
 
     // Five connections of one owner count as three.
-    for (let index = 0; index < 302; index++) {
+    for (let index = 0; index < 6; index++) {
       await postOffer('e', `viewer-${Math.max(4, index)}`, 'viewer', publicRelay);
     }
-    await expect(postOffer('f', 'late', 'viewer', publicRelay)).rejects.toMatchObject({ code: 'at_capacity' });
+    await expect(postOffer('f', 'late', 'viewer', publicRelay)).rejects.toMatchObject({
+      code: 'at_capacity',
+    });
   });
 });

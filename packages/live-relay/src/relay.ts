@@ -9,7 +9,7 @@ import type { UdpPort } from './transport/udp-port';
 
 const TIMER_INTERVAL_MS = 10;
 /** Forwarding runs on one thread. Refusing more viewers protects those already connected. */
-const MAX_VIEWER_COUNT = 300;
+const DEFAULT_MAX_VIEWER_COUNT = 300;
 /** A further connection replaces the oldest: of the room's publisher, or of one viewing owner. */
 const MAX_CONNECTION_COUNT: Record<PeerRole, number> = { publisher: 1, viewer: 3 };
 
@@ -19,7 +19,10 @@ export class Relay {
   private readonly fanOutQueue = new FanOutQueue();
   private timer: NodeJS.Timeout | undefined;
 
-  constructor(private readonly udpPort: UdpPort) {}
+  constructor(
+    private readonly udpPort: UdpPort,
+    private readonly maxViewerCount = DEFAULT_MAX_VIEWER_COUNT,
+  ) {}
 
   connectPeer({ roomId, ownerId, role, offer: sdp }: ConnectRequest): ConnectResult {
     const offer = parseOffer(sdp, role);
@@ -32,10 +35,10 @@ export class Relay {
       (peer) => peer.role === role && (role === 'publisher' || peer.ownerId === ownerId),
     );
     if (replaceablePeers.length >= MAX_CONNECTION_COUNT[role]) replaceablePeers[0]?.close();
-    if (role === 'viewer' && this.countViewers() >= MAX_VIEWER_COUNT) {
+    if (role === 'viewer' && this.countViewers() >= this.maxViewerCount) {
       throw new RelayError(
         'at_capacity',
-        `relay has MAX_VIEWER_COUNT (${MAX_VIEWER_COUNT}) viewers`,
+        `relay has maxViewerCount (${this.maxViewerCount}) viewers`,
       );
     }
 

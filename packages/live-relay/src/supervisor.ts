@@ -18,6 +18,7 @@ export interface RelayOptions extends UdpOptions {
   /** 0 selects a free port. */
   controlPort: number;
   secret: string;
+  maxViewerCount?: number;
 }
 
 type RelayPorts = Pick<RelayOptions, 'controlPort' | 'udpPort'>;
