@@ -10,3 +10,8 @@ html {
 textarea {
   field-sizing: content;
 }
+
+/* A browser scrolls an `overflow: hidden` box to a focused mark, which would offset the playhead. */
+[aria-label='Timeline'] .overflow-hidden {
+  overflow: clip;
+}

@@ -178,6 +178,7 @@ test('a teacher pastes tab, taps 16 changes and the bars, publishes and edits', 
 
   await clickButtons(page, 'Post options', 'Edit');
   await page.getByRole('textbox', { name: 'Tab' }).fill(tabText.replace('B|----', 'B|--1-'));
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Chords and tab timing' }).click();
   await clickButtons(page, 'Zoom in', 'Zoom in');
   await page.getByRole('radio', { name: 'Am at 0:00.0' }).click();
