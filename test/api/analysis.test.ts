@@ -1,5 +1,5 @@
 import type { Analysis, CreateAnalysisInput } from '@riffcue/contracts';
-import { afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createFakeMediaProcessor } from '../../dev/server/fake-media-processor';
 import { LESSON_CHORDS, LESSON_TAB, renderLessonVideo } from '../support/audio/lesson-video';
@@ -12,7 +12,7 @@ import {
   waitForPostStatus,
 } from '../support/test-posts';
 import { useTestServer } from '../support/test-server';
-import { createTestUser, type TestUser } from '../support/test-users';
+import { createTestUser, createTestUsers, type TestUser } from '../support/test-users';
 import { waitUntil } from '../support/wait-until';
 
 /** The G shape sounds as A. */
@@ -71,7 +71,7 @@ describe('analysis of a video', () => {
     user = await createTestUser(server);
   });
 
-  it('names chords for the capo and tuning, timed from trimStartMs', async () => {
+  test('names chords for the capo and tuning, timed from trimStartMs', async () => {
     const result = await runAnalysis(user, await uploadLesson());
 
     expect(result.chordMarks.map(({ chord }) => chord)).toEqual(LESSON_CHORDS);
@@ -84,7 +84,7 @@ describe('analysis of a video', () => {
     expect(Math.max(...result.waveformPeaks)).toBe(255);
   });
 
-  it('aligns a tab alike on an upload and on the post that reuses it', async () => {
+  test('aligns a tab alike on an upload and on the post that reuses it', async () => {
     const source = await uploadLesson();
     const { tabSyncPoints } = await runAnalysis(user, source, LESSON_TAB);
     const body = buildPostInput({
@@ -105,7 +105,7 @@ describe('analysis of a video', () => {
     }
   });
 
-  it('returns onsets but no sync points for a tab that does not match', async () => {
+  test('returns onsets but no sync points for a tab that does not match', async () => {
     const result = await runAnalysis(
       user,
       await uploadLesson(),
@@ -115,7 +115,7 @@ describe('analysis of a video', () => {
     expect(result.onsetTimesMs.length).toBeGreaterThanOrEqual(lesson.eventTimesMs.length);
   });
 
-  it('ends as unreadable for a file that is not a video', async () => {
+  test('ends as unreadable for a file that is not a video', async () => {
     const request = await startAnalysis(user, await uploadSource(user));
     expect(await waitForStatus(user, request, 'unreadable')).toMatchObject({ result: null });
   });
@@ -124,7 +124,10 @@ describe('analysis of a video', () => {
 describe('analysis life cycle', () => {
   const mediaProcessor = createFakeMediaProcessor();
   const rateLimitRules = { analysis: { maxCount: 5, windowSeconds: 600 } };
-  const server = useTestServer({ services: { mediaProcessor, rateLimitRules } });
+  const server = useTestServer({
+    services: { mediaProcessor, rateLimitRules },
+    environment: { LOG_LEVEL: 'silent' },
+  });
   const listAnalysisIds = async (user: TestUser) =>
     (await server.queryRows('SELECT id FROM analyses WHERE owner_id = $1', [user.id])).map(
       (row) => row.id,
@@ -132,7 +135,7 @@ describe('analysis life cycle', () => {
 
   afterEach(() => vi.restoreAllMocks());
 
-  it('suggests nothing for 90 s of silence, and answers requests meanwhile', async () => {
+  test('suggests nothing for 90 s of silence, and answers requests meanwhile', async () => {
     const user = await createTestUser(server);
     const request = await startAnalysis(
       user,
@@ -144,7 +147,7 @@ describe('analysis life cycle', () => {
     expect(result).toMatchObject({ chordMarks: [], onsetTimesMs: [] });
   });
 
-  it('aborts a running job when its analysis is deleted', async () => {
+  test('aborts a running job when its analysis is deleted', async () => {
     const decodeAudio = vi
       .spyOn(mediaProcessor, 'decodeAudio')
       .mockImplementation(
@@ -162,7 +165,7 @@ describe('analysis life cycle', () => {
     await expect(user.api.getAnalysis(request)).rejects.toMatchObject({ code: 'not_found' });
   });
 
-  it('ends as failed after a second error', async () => {
+  test('ends as failed after a second error', async () => {
     const decodeAudio = vi
       .spyOn(mediaProcessor, 'decodeAudio')
       .mockRejectedValue(new Error('ffmpeg crashed'));
@@ -180,8 +183,8 @@ describe('analysis life cycle', () => {
           .mockImplementation(ffmpegProcessor.decodeAudio),
     );
 
-    it('hides uploads and analyses from a non-owner, and refuses their posts', async () => {
-      const [owner, nonOwner] = await Promise.all([createTestUser(server), createTestUser(server)]);
+    test('hides uploads and analyses from a non-owner, and refuses their posts', async () => {
+      const [owner, nonOwner] = await createTestUsers(server, 2);
       const source = await uploadSource(owner);
       const post = await publishTestPost(owner, {}, PLACEHOLDER_FILE);
       const request = await startAnalysis(owner, source);
@@ -197,7 +200,7 @@ describe('analysis life cycle', () => {
       expect(await listAnalysisIds(owner)).toEqual([request.params.id]);
     });
 
-    it('refuses an incomplete upload and an unpublished post', async () => {
+    test('refuses an incomplete upload and an unpublished post', async () => {
       const user = await createTestUser(server);
       const { uploadId } = await user.api.createUpload({ body: { fileSizeBytes: 100 } });
       const { post } = await user.api.createPost({ body: buildPostInput() });
@@ -206,7 +209,7 @@ describe('analysis life cycle', () => {
       }
     });
 
-    it.each([
+    test.each([
       [95_000, undefined, { source: 'Max 90 seconds' }],
       [1000, undefined, { source: 'Min 3 seconds' }],
       [4000, 'just words', { tabText: 'There are no notes in this tab to sync' }],
@@ -225,7 +228,7 @@ describe('analysis life cycle', () => {
       });
     });
 
-    it('rate-limits each user', async () => {
+    test('rate-limits each user', async () => {
       const user = await createTestUser(server);
       const source = await uploadSource(user);
       for (let count = 0; count < rateLimitRules.analysis.maxCount; count++)
@@ -233,7 +236,7 @@ describe('analysis life cycle', () => {
       await expect(startAnalysis(user, source)).rejects.toMatchObject({ code: 'rate_limited' });
     });
 
-    it('deletes analyses with their upload, post or account, and after an hour', async () => {
+    test('deletes analyses with their upload, post or account, and after an hour', async () => {
       const user = await createTestUser(server);
       await startAnalysis(user, await uploadSource(user));
       server.clock.advanceBy(61 * 60_000);

@@ -1,21 +1,20 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { startServerProcess } from '../support/server-process';
 import { joinTestSession, sendSocketEvent, startTestBroadcast } from '../support/test-live';
 import { useLiveTestServer } from '../support/test-live-server';
 import { waitForSocketEvent } from '../support/test-socket';
-import { createTestUser } from '../support/test-users';
+import { createTestUsers } from '../support/test-users';
 
 const server = useLiveTestServer();
 
-it('shares chat, its limit and the viewer count between two API processes, and outlives one', async () => {
+test('shares chat, its limit and the viewer count between two API processes, and outlives one', async () => {
   const second = await startServerProcess(server.context.config, {
     SERVER_ROLES: 'api',
+    DATABASE_POOL_SIZE: '4',
   });
   onTestFinished(async () => void (await second.stop('SIGKILL')));
-  const [host, remainingViewer, lostViewer] = await Promise.all(
-    [1, 2, 3].map(() => createTestUser(server)),
-  );
+  const [host, remainingViewer, lostViewer] = await createTestUsers(server, 3);
   const { socket: hostSocket, sessionId } = await startTestBroadcast(second, host);
   const { socket } = await joinTestSession(server, remainingViewer, sessionId);
   const waitForViewerCount = (count: number) =>

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
   connectTestPeer,
@@ -11,18 +11,18 @@ import {
 } from '../support/test-live';
 import { useLiveTestServer } from '../support/test-live-server';
 import { connectTestSocket, waitForSocketEvent } from '../support/test-socket';
-import { createTestUser } from '../support/test-users';
+import { createTestUser, createTestUsers } from '../support/test-users';
 
 const server = useLiveTestServer();
 
 async function createHostAndFollower() {
-  const [host, follower] = await Promise.all([createTestUser(server), createTestUser(server)]);
+  const [host, follower] = await createTestUsers(server, 2);
   await follower.api.followUser({ params: { id: host.id } });
   return { host, follower };
 }
 
 describe('live:start', () => {
-  it('goes live on the first video frame and notifies followers once', async () => {
+  test('goes live on the first video frame and notifies followers once', async () => {
     const { host, follower } = await createHostAndFollower();
     const followerSocket = await connectTestSocket(server, follower);
     const notified = waitForSocketEvent(followerSocket, 'notification');
@@ -53,7 +53,7 @@ describe('live:start', () => {
     expect((await follower.api.listNotifications({ query: {} })).items).toHaveLength(1);
   });
 
-  it('keeps one open session per host under concurrent starts', async () => {
+  test('keeps one open session per host under concurrent starts', async () => {
     const { host, follower } = await createHostAndFollower();
     const { socket, sessionId } = await startTestBroadcast(server, host);
     const viewer = await joinTestSession(server, follower, sessionId);
@@ -69,14 +69,14 @@ describe('live:start', () => {
     expect(rows).toEqual([{ state: 'starting' }]);
   });
 
-  it('normalizes the title and drops the tuning of an instrument that has none', async () => {
+  test('normalizes the title and drops the tuning of an instrument that has none', async () => {
     const socket = await connectTestSocket(server, await createTestUser(server));
     const input = { title: '  ii–V–I \n jam ', instrument: 'piano', tuning: 'Drop D' };
     const { session } = await sendSocketEvent(socket, 'live:start', input);
     expect(session).toMatchObject({ title: 'ii–V–I jam', tuning: '', state: 'starting' });
   });
 
-  it('names the invalid field', async () => {
+  test('names the invalid field', async () => {
     const socket = await connectTestSocket(server, await createTestUser(server));
     const cases = [
       [{ title: ' ' }, { title: 'Give your jam a title' }],
@@ -93,8 +93,8 @@ describe('live:start', () => {
 });
 
 describe('live:end', () => {
-  it('tells viewers, closes the media and reports a summary', async () => {
-    const [host, viewer] = await Promise.all([createTestUser(server), createTestUser(server)]);
+  test('tells viewers, closes the media and reports a summary', async () => {
+    const [host, viewer] = await createTestUsers(server, 2);
     const { socket, sessionId } = await startTestBroadcast(server, host);
     const counted = waitForSocketEvent(socket, 'viewers');
     const { socket: viewerSocket } = await joinTestSession(server, viewer, sessionId);
@@ -129,7 +129,7 @@ describe('live:end', () => {
     });
   });
 
-  it('ends the session of a suspended host', async () => {
+  test('ends the session of a suspended host', async () => {
     const { host, follower } = await createHostAndFollower();
     const { sessionId } = await startTestBroadcast(server, host);
     const { socket } = await joinTestSession(server, follower, sessionId);
@@ -141,7 +141,7 @@ describe('live:end', () => {
 });
 
 describe('GET /live-sessions', () => {
-  it('lists followed hosts first, and filters by scope', async () => {
+  test('lists followed hosts first, and filters by scope', async () => {
     const { host, follower } = await createHostAndFollower();
     const followed = await startTestBroadcast(server, host);
     const other = await startTestBroadcast(server, await createTestUser(server));

@@ -1,6 +1,6 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { startTestServer } from '../support/start-test-server';
+import { startSecondServer } from '../support/start-test-server';
 import {
   connectTestPeer,
   createTestSession,
@@ -11,7 +11,7 @@ import {
   startTestBroadcast,
 } from '../support/test-live';
 import { useLiveTestServer } from '../support/test-live-server';
-import { createTestUser } from '../support/test-users';
+import { createTestUser, createTestUsers } from '../support/test-users';
 import { waitUntil } from '../support/wait-until';
 
 const server = useLiveTestServer();
@@ -24,8 +24,8 @@ async function expectPlayback(target: { url: string }, sessionId: string) {
 }
 
 describe('WHIP and WHEP', () => {
-  it('lets only the host publish, or delete the publishing resource', async () => {
-    const [host, nonOwner] = await Promise.all([createTestUser(server), createTestUser(server)]);
+  test('lets only the host publish, or delete the publishing resource', async () => {
+    const [host, nonOwner] = await createTestUsers(server, 2);
     const { sessionId, publisher } = await startTestBroadcast(server, host);
 
     await expect(connectTestPeer(server, nonOwner, sessionId, 'publisher')).rejects.toMatchObject({
@@ -39,7 +39,7 @@ describe('WHIP and WHEP', () => {
     await server.waitForPeerOwners(sessionId, []);
   });
 
-  it('refuses malformed offers and leaves the stream running', async () => {
+  test('refuses malformed offers and leaves the stream running', async () => {
     const host = await createTestUser(server);
     const { sessionId, publisher } = await startTestBroadcast(server, host);
     const offers = ['', '{"sdp":1}', '\0\ud800', publisher.offer.slice(0, 200), 'a'.repeat(70_000)];
@@ -55,7 +55,7 @@ describe('WHIP and WHEP', () => {
     await expectPlayback(server, sessionId);
   });
 
-  it('keeps the session through a relay crash, and carries media after the restart', async () => {
+  test('keeps the session through a relay crash, and carries media after the restart', async () => {
     const host = await createTestUser(server);
     const { sessionId, publisher } = await startTestBroadcast(server, host);
 
@@ -70,34 +70,26 @@ describe('WHIP and WHEP', () => {
 });
 
 describe('the relay role', () => {
-  const getDatabaseSetting = () => ({ DATABASE_URL: server.context.config.databaseUrl });
-
-  it('supervises a relay of its own', async () => {
-    const ownServer = await startTestServer({
-      environment: { ...LIVE_ENVIRONMENT, ...getDatabaseSetting() },
-    });
+  test('supervises a relay of its own', async () => {
+    const ownServer = await startSecondServer(server, { environment: LIVE_ENVIRONMENT });
     onTestFinished(ownServer.stop);
     const { sessionId } = await startTestBroadcast(ownServer, await createTestUser(ownServer));
     await expectPlayback(ownServer, sessionId);
   });
 
-  it('names LIVE_UDP_PORT when the port is in use', async () => {
+  test('names LIVE_UDP_PORT when the port is in use', async () => {
     const environment = {
       ...LIVE_ENVIRONMENT,
-      ...getDatabaseSetting(),
       LIVE_UDP_PORT: String(server.relay.udpPort),
     };
-    await expect(startTestServer({ environment })).rejects.toThrow(
+    await expect(startSecondServer(server, { environment })).rejects.toThrow(
       /EADDRINUSE.*\nSet LIVE_UDP_PORT/,
     );
   });
 
-  it('is required, or RELAY_URL, to start a session', async () => {
-    const plainServer = await startTestServer({
-      environment: { SERVER_ROLES: 'api', ...getDatabaseSetting() },
-    });
+  test('is required, or RELAY_URL, to start a session', async () => {
+    const plainServer = await startSecondServer(server, { environment: { LOG_LEVEL: 'silent' } });
     onTestFinished(plainServer.stop);
-    plainServer.context.logger.level = 'silent';
     await expect(
       createTestSession(plainServer, await createTestUser(server)),
     ).rejects.toMatchObject({

@@ -1,6 +1,6 @@
 import { LIVE_SIGNAL_TIMEOUT_MS, MAX_LIVE_DURATION_MS } from '@riffcue/contracts';
 import { startTestRelay } from '@riffcue/live-relay/testing';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startTestServer, type TestServer } from '../support/start-test-server';
 import { createTestDatabase } from '../support/test-database';
@@ -18,8 +18,7 @@ import { waitUntil } from '../support/wait-until';
 let nowMs = Date.now();
 const clock = { now: () => new Date(nowMs) };
 
-const database = await createTestDatabase();
-const relay = await startTestRelay(RELAY_TEST_SECRET);
+let database, relay;
 let server: TestServer;
 
 async function startServer() {
@@ -34,7 +33,10 @@ async function startServer() {
   });
 }
 
-beforeAll(startServer);
+beforeAll(async () => {
+  [database, relay] = await Promise.all([createTestDatabase(), startTestRelay(RELAY_TEST_SECRET)]);
+  await startServer();
+});
 afterAll(async () => {
   await server.stop();
   await relay.stop();
@@ -72,7 +74,7 @@ async function startSilentBroadcast() {
 }
 
 describe('live session timeouts', () => {
-  it('ends a silent session, and one that never started, after exactly 60 s', async () => {
+  test('ends a silent session, and one that never started, after exactly 60 s', async () => {
     const active = await startBroadcast();
     const silent = await startSilentBroadcast();
     const unstarted = await createTestSession(server, await createTestUser(server));
@@ -90,7 +92,7 @@ describe('live session timeouts', () => {
     expect(await readSession(active.sessionId)).toMatchObject({ state: 'live' });
   });
 
-  it('keeps a session whose host reconnects in time, until exactly 4 hours', async () => {
+  test('keeps a session whose host reconnects in time, until exactly 4 hours', async () => {
     const { host, sessionId } = await startSilentBroadcast();
     const limitMs = nowMs + MAX_LIVE_DURATION_MS;
     nowMs += LIVE_SIGNAL_TIMEOUT_MS - 1;
@@ -104,7 +106,7 @@ describe('live session timeouts', () => {
     expect(await waitForEndReason(sessionId)).toBe('time_limit');
   });
 
-  it('applies both timeouts across a restart, and keeps a session that still has signal', async () => {
+  test('applies both timeouts across a restart, and keeps a session that still has signal', async () => {
     const old = await startBroadcast();
     nowMs += MAX_LIVE_DURATION_MS - LIVE_SIGNAL_TIMEOUT_MS;
     const active = await startBroadcast();

@@ -30,7 +30,8 @@ test('migrates once when two servers start together', async () => {
 
 test('serves only the health checks without the api role', async () => {
   const worker = await startTemporaryServer({ environment: { SERVER_ROLES: 'worker' } });
-  expect((await fetch(`${worker.url}/health`)).status).toBe(200);
+  const response = await fetch(`${worker.url}/health`);
+  expect([response.status, await response.json()]).toEqual([200, { status: 'ready' }]);
   await expect(createTestAccount(worker)).rejects.toMatchObject({ status: 404 });
 });
 

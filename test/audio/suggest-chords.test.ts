@@ -1,5 +1,5 @@
 import { selectConfidentChords, suggestChords } from '@riffcue/audio-analysis';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { renderNotes, type Voice } from '../../dev/demo/synthesis';
 import { createRandom } from '../support/audio/random';
@@ -38,7 +38,7 @@ function expectSongChords(
 }
 
 describe('suggestChords', () => {
-  it.each<[Arrangement, string]>([
+  test.each<[Arrangement, string]>([
     ['strummed', 'G D Em C'],
     ['piano', 'Am Dm E Am'],
     ['band', 'D Bm G A'],
@@ -53,41 +53,41 @@ describe('suggestChords', () => {
     expectSongChords(listConfidentChords(renderSong(song)), song);
   });
 
-  it('starts each fingerpicked chord within one note of its bar line', () => {
+  test('starts each fingerpicked chord within one note of its bar line', () => {
     const song = arrangeSong(['C', 'Am', 'F', 'Gsus4'], 'fingerpicked');
     expectSongChords(listConfidentChords(renderSong(song)), song, { toleranceMs: 280 });
   });
 
-  it.each(['Db Bbm Gb Ab', 'B G#m C#m F#'])('spells %s for its key', (progression) => {
+  test.each(['Db Bbm Gb Ab', 'B G#m C#m F#'])('spells %s for its key', (progression) => {
     const song = arrangeSong(progression.split(' '), 'strummed');
     expectSongChords(listConfidentChords(renderSong(song)), song);
   });
 
-  it.each([-40, 40])('follows an instrument that is %i cents off', (detuneCents) => {
+  test.each([-40, 40])('follows an instrument that is %i cents off', (detuneCents) => {
     const song = arrangeSong(['A', 'F#m', 'D', 'E7'], 'strummed', { detuneCents });
     expectSongChords(listConfidentChords(renderSong(song)), song);
   });
 
-  it('follows a change every 900 ms, and chords outside the key', () => {
+  test('follows a change every 900 ms, and chords outside the key', () => {
     const song = arrangeSong('C E Am F Fm C D G'.split(' '), 'strummed', { barMs: 900 });
     expect(listConfidentChords(renderSong(song)).map(({ chord }) => chord)).toEqual(
       song.spans.map(({ chord }) => chord),
     );
   });
 
-  it.each([8000, 44_100, 48_000])('accepts quiet audio at sampleRateHz %i', (sampleRateHz) => {
+  test.each([8000, 44_100, 48_000])('accepts quiet audio at sampleRateHz %i', (sampleRateHz) => {
     const song = arrangeSong(['Em', 'C'], 'strummed');
     const samples = renderSong(song, sampleRateHz).map((sample) => sample / 100);
     expectSongChords(listConfidentChords(samples, sampleRateHz), song);
   });
 
-  it.each([3000, 8000])('starts at the first strum after %i ms of speech', (offsetMs) => {
+  test.each([3000, 8000])('starts at the first strum after %i ms of speech', (offsetMs) => {
     const song = arrangeSong(['C', 'G', 'Am'], 'strummed');
     const samples = concatenateAudio(renderSpeech(offsetMs, SAMPLE_RATE_HZ), renderSong(song));
     expectSongChords(listConfidentChords(samples), song, { offsetMs });
   });
 
-  it.each<[string, () => Float32Array]>([
+  test.each<[string, () => Float32Array]>([
     ['a guitar solo', () => renderSolo('acousticGuitar', 57)],
     ['an overdriven solo', () => renderSolo('electricGuitar', 64)],
     ['a bass line', () => renderSolo('bass', 33)],

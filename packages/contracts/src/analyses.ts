@@ -27,7 +27,7 @@ const analysisSubjectSchema = postDetailsSchema
   .pick({ instrument: true, tuning: true, capoFret: true })
   .extend({ source: z.union([uploadSourceSchema, z.object({ postId: idSchema })]) });
 
-export const createAnalysisSchema = z.discriminatedUnion('kind', [
+const createAnalysisSchema = z.discriminatedUnion('kind', [
   analysisSubjectSchema.extend({ kind: z.literal('chords') }),
   analysisSubjectSchema.extend({
     kind: z.literal('tab'),

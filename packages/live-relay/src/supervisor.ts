@@ -8,7 +8,7 @@ const MIN_RESTART_DELAY_MS = 250;
 const MAX_RESTART_DELAY_MS = 5000;
 
 /** A script that imports `@riffcue/live-relay/process`, and the Node.js flags that it needs. */
-export interface RelayEntryPoint {
+interface RelayEntryPoint {
   path: string;
   execArgv: string[];
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { decodeSegments, type SegmentPriors } from './segment-decoder';
 
@@ -18,18 +18,18 @@ function decodePattern(
 }
 
 describe('decodeSegments', () => {
-  it('changes state only where the gain exceeds the penalty', () => {
+  test('changes state only where the gain exceeds the penalty', () => {
     expect(decodePattern('0001002222', 0.4)).toBe('0001002222');
     expect(decodePattern('0001002222', 1)).toBe('0000002222');
   });
 
-  it('breaks a tie between states with transitionBonuses', () => {
+  test('breaks a tie between states with transitionBonuses', () => {
     expect(decodePattern('0000121212', 2, { transitionBonuses: [[], [], [0.5]] })).toBe(
       '0000222222',
     );
   });
 
-  it('places an uncertain boundary by durationBonuses', () => {
+  test('places an uncertain boundary by durationBonuses', () => {
     expect(
       decodePattern('000----111', 2, { durationBonuses: [{ frameCount: 5, bonus: 0.5 }] }),
     ).toBe('0000011111');

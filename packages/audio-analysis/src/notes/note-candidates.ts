@@ -4,7 +4,7 @@ import { LOWEST_MIDI_NOTE, SEMITONE_COUNT } from '../features/semitones';
 import { type Frames, getFrame } from '../signal/frames';
 import { allocateVector, findMaximum, mapVector, scaleVector } from '../signal/vector';
 
-export interface NoteCandidate {
+interface NoteCandidate {
   midiNote: number;
   /** The input of the note network. */
   input: Float32Array;

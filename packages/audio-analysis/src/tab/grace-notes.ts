@@ -3,7 +3,7 @@ import { CHANCE_SIMILARITY, type EventMatch } from './match-events';
 import type { Onset } from '../features/onsets';
 import { type Frames, getFrame } from '../signal/frames';
 
-export interface TimedEvent {
+interface TimedEvent {
   atMs: number;
   eventIndex: number;
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { RtpPacket } from 'rtp.js/packets';
 import { dataViewToNodeBuffer, nodeBufferToDataView } from 'rtp.js/utils';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { OUTPUT_SSRC } from '../media';
 import { encodeTransportFeedback } from '../rtp/transport-feedback';
@@ -26,7 +26,7 @@ const getSequenceNumbers = (messages: { sequenceNumber: number }[]) =>
   messages.map(({ sequenceNumber }) => sequenceNumber);
 
 describe('forwarding', () => {
-  it('starts video at a keyframe, and shares one request among the viewers that wait', () => {
+  test('starts video at a keyframe, and shares one request among the viewers that wait', () => {
     const { harness, publisher, viewer } = createRoomWithPeers();
     harness.join('viewer');
     publisher.send(createTestPacket('video', 7));
@@ -41,19 +41,21 @@ describe('forwarding', () => {
     expect(publisher.takeMessages('pictureLoss')).toEqual([]);
   });
 
-  it('uses the payload type of each viewer, and a playout delay of 400 to 2000 ms', () => {
+  test('uses the payload type of each viewer, and a playout delay of 400 to 2000 ms', () => {
     const { harness, publisher, viewer } = createRoomWithPeers();
     const other = harness.join('viewer', createTestOffer('viewer').replaceAll('102', '125'));
     publisher.send(createKeyframe(0));
 
-    const extension = new RtpPacket(nodeBufferToDataView(viewer.packets[0])).getExtension(PLAYOUT_DELAY_ID);
+    const extension = new RtpPacket(nodeBufferToDataView(viewer.packets[0])).getExtension(
+      PLAYOUT_DELAY_ID,
+    );
     expect(dataViewToNodeBuffer(extension!).toString('hex')).toBe('0280c8');
     const expected = { hasMarker: true, payload: Buffer.from(KEYFRAME_PAYLOAD) };
     expect(viewer.takeMedia('video')).toMatchObject([{ ...expected, payloadType: 102 }]);
     expect(other.takeMedia('video')).toMatchObject([{ ...expected, payloadType: 125 }]);
   });
 
-  it('sends only audio to a viewer that lacks the video codec', () => {
+  test('sends only audio to a viewer that lacks the video codec', () => {
     const harness = new RoomHarness();
     const publisher = harness.join('publisher');
     const viewer = harness.join('viewer', createTestOffer('viewer').replaceAll('H264', 'AV1'));
@@ -64,7 +66,7 @@ describe('forwarding', () => {
     expect(publisher.takeMessages('pictureLoss')).toEqual([]);
   });
 
-  it('continues sequence numbers and timestamps when the publisher reconnects', () => {
+  test('continues sequence numbers and timestamps when the publisher reconnects', () => {
     const { harness, publisher, viewer } = createRoomWithPeers();
     publisher.send(createTestPacket('audio', 65_535, { timestamp: 2 ** 32 - 960 }));
     publisher.send(createTestPacket('audio', 0, { timestamp: 0 }));
@@ -79,17 +81,26 @@ describe('forwarding', () => {
     ]);
   });
 
-  it('extrapolates sender reports onto the outgoing timestamps', () => {
+  test('extrapolates sender reports onto the outgoing timestamps', () => {
     const { harness, publisher, viewer } = createRoomWithPeers();
     publisher.send(createTestPacket('audio', 0, { timestamp: 5000 }));
-    publisher.send(writeSenderReport(SOURCE_SSRCS.audio, { ntpSeconds: 100, ntpFraction: 0, rtpTimestamp: 5000 }));
+    publisher.send(
+      writeSenderReport(SOURCE_SSRCS.audio, {
+        ntpSeconds: 100,
+        ntpFraction: 0,
+        rtpTimestamp: 5000,
+      }),
+    );
     harness.room.runTimers(harness.nowMs + 1500);
     expect(viewer.takeMessages('senderReport')).toMatchObject([
-      { ssrc: OUTPUT_SSRC.audio, mapping: { ntpSeconds: 101, ntpFraction: 2 ** 31, rtpTimestamp: 72_000 } },
+      {
+        ssrc: OUTPUT_SSRC.audio,
+        mapping: { ntpSeconds: 101, ntpFraction: 2 ** 31, rtpTimestamp: 72_000 },
+      },
     ]);
   });
 
-  it('ignores media that a viewer sends', () => {
+  test('ignores media that a viewer sends', () => {
     const { harness, viewer } = createRoomWithPeers();
     harness.join('viewer').send(createKeyframe(0));
     expect(viewer.packets).toEqual([]);
@@ -98,7 +109,7 @@ describe('forwarding', () => {
 });
 
 describe('loss recovery', () => {
-  it('requests a missing packet until its RTX arrives, and forwards it once', () => {
+  test('requests a missing packet until its RTX arrives, and forwards it once', () => {
     const { harness, publisher, viewer } = createRoomWithPeers();
     publisher.send(createKeyframe(65_535));
     publisher.send(createTestPacket('video', 1));
@@ -106,7 +117,8 @@ describe('loss recovery', () => {
     const nack = { ssrc: SOURCE_SSRCS.video, sequenceNumbers: [0] };
     expect(publisher.takeMessages('nack')).toMatchObject([nack, nack]);
 
-    for (const index of [0, 1]) publisher.send(createTestPacket('rtx', index, { payload: [0, 0, 0x41, 9] }));
+    for (const index of [0, 1])
+      publisher.send(createTestPacket('rtx', index, { payload: [0, 0, 0x41, 9] }));
     harness.advanceBy(100);
     expect(publisher.takeMessages('nack')).toEqual([]);
     expect(viewer.takeMedia('video').slice(2)).toMatchObject([
@@ -114,7 +126,7 @@ describe('loss recovery', () => {
     ]);
   });
 
-  it('requests a keyframe instead of the packets lost in an outage', () => {
+  test('requests a keyframe instead of the packets lost in an outage', () => {
     const harness = new RoomHarness();
     const publisher = harness.join('publisher');
     publisher.send(createKeyframe(0));
@@ -124,7 +136,7 @@ describe('loss recovery', () => {
     expect(publisher.packets).toEqual([writePictureLoss(SOURCE_SSRCS.video)]);
   });
 
-  it('retransmits identical bytes to a viewer, within a budget', () => {
+  test('retransmits identical bytes to a viewer, within a budget', () => {
     const { publisher, viewer } = createRoomWithPeers();
     publisher.send(createKeyframe(50));
     const [original] = viewer.packets.splice(0);
@@ -132,7 +144,7 @@ describe('loss recovery', () => {
     expect(viewer.packets).toEqual(new Array(100).fill(original));
   });
 
-  it('retransmits audio only before its playout time', () => {
+  test('retransmits audio only before its playout time', () => {
     const { harness, publisher, viewer } = createRoomWithPeers();
     publisher.send(createTestPacket('audio', 0));
     harness.advanceBy(500);
@@ -142,7 +154,7 @@ describe('loss recovery', () => {
     expect(getSequenceNumbers(viewer.takeMedia('audio'))).toEqual([2]);
   });
 
-  it('reports arrival times to the publisher', () => {
+  test('reports arrival times to the publisher', () => {
     const { harness, publisher } = createRoomWithPeers();
     publisher.send(createTestPacket('audio', 0, { transportSequenceNumber: 5 }));
     harness.nowMs += 3;
@@ -156,18 +168,26 @@ describe('loss recovery', () => {
   });
 });
 
-it('keeps forwarding after corrupted packets from both roles', () => {
+test('keeps forwarding after corrupted packets from both roles', () => {
   const validPackets = [
     createKeyframe(1),
     createTestPacket('audio', 2, { transportSequenceNumber: 9 }),
     createTestPacket('rtx', 3),
     writeNack(OUTPUT_SSRC.video, [1, 2]),
     writePictureLoss(OUTPUT_SSRC.video),
-    writeSenderReport(SOURCE_SSRCS.video, { ntpSeconds: 2 ** 32 - 1, ntpFraction: 2 ** 32 - 1, rtpTimestamp: 1 }),
+    writeSenderReport(SOURCE_SSRCS.video, {
+      ntpSeconds: 2 ** 32 - 1,
+      ntpFraction: 2 ** 32 - 1,
+      rtpTimestamp: 1,
+    }),
     writeTransportFeedback(OUTPUT_SSRC.video, encodeTransportFeedback(1, [5, undefined, 900], 0)),
   ];
   const packetArbitrary = fc
-    .tuple(fc.constantFrom(...validPackets), fc.array(fc.tuple(fc.nat(31), fc.nat(255)), { maxLength: 3 }), fc.nat(120))
+    .tuple(
+      fc.constantFrom(...validPackets),
+      fc.array(fc.tuple(fc.nat(31), fc.nat(255)), { maxLength: 3 }),
+      fc.nat(120),
+    )
     .map(([valid, edits, length]) => {
       const packet = Buffer.from(valid);
       for (const [index, value] of edits) packet[index] = value;

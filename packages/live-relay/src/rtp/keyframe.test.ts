@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { isKeyframeStart } from './keyframe';
 
-it.each([
+test.each([
   ['H264', 'a single SPS', '6742e01f', true],
   ['H264', 'an SPS after an SEI in a STAP-A', '780002060500026742', true],
   ['H264', 'a truncated STAP-A', '78ffff06', false],

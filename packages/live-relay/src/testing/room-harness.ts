@@ -7,7 +7,7 @@ import { parseOffer } from '../sdp/parse-offer';
 
 const TIMER_INTERVAL_MS = 10;
 
-export interface HarnessPeer {
+interface HarnessPeer {
   /** What the room has sent since the last `take` call. */
   packets: Buffer[];
   send(packet: Buffer): void;

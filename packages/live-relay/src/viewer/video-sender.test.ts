@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { OUTPUT_SSRC } from '../media';
 import { parsePacket } from '../rtp/parse-packet';
@@ -24,13 +24,18 @@ function createSimulation() {
     publisher.send(createTestPacket('audio', stepIndex));
     for (let index = 0; index < VIDEO_PACKETS_PER_STEP; index++) {
       const payload = isKeyframe && index === 0 ? KEYFRAME_PAYLOAD : SLICE_PAYLOAD;
-      publisher.send(createTestPacket('video', stepIndex * VIDEO_PACKETS_PER_STEP + index, { payload }));
+      publisher.send(
+        createTestPacket('video', stepIndex * VIDEO_PACKETS_PER_STEP + index, { payload }),
+      );
     }
     stepIndex++;
   }
 
   /** One packet in lossPeriod is lost. Returns the media that the relay sent. */
-  return function simulate(durationMs: number, { capacityBps = 1e7, lossPeriod = Infinity, isDown = false } = {}) {
+  return function simulate(
+    durationMs: number,
+    { capacityBps = 1e7, lossPeriod = Infinity, isDown = false } = {},
+  ) {
     const sent = { audioCount: 0, videoPayloads: [] as Buffer[], sequenceNumbers: [] as number[] };
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) {
       harness.advanceBy(STEP_MS);
@@ -44,11 +49,15 @@ function createSimulation() {
         sent.sequenceNumbers.push(sequenceNumber);
         if (payload.length > 0) sent.videoPayloads.push(payload);
         if (isDown) continue;
-        linkBusyUntilMs = Math.max(linkBusyUntilMs, harness.nowMs) + (packet.length * 8000) / capacityBps;
+        linkBusyUntilMs =
+          Math.max(linkBusyUntilMs, harness.nowMs) + (packet.length * 8000) / capacityBps;
         viewer.send(
           sequenceNumber % lossPeriod === 0
             ? writeNack(ssrc, [sequenceNumber])
-            : writeTransportFeedback(ssrc, encodeTransportFeedback(sequenceNumber, [linkBusyUntilMs], 0)),
+            : writeTransportFeedback(
+                ssrc,
+                encodeTransportFeedback(sequenceNumber, [linkBusyUntilMs], 0),
+              ),
         );
       }
       // Retransmissions are not simulated.
@@ -59,13 +68,13 @@ function createSimulation() {
 }
 
 describe('video on a viewer link', () => {
-  it('keeps flowing at 5% loss', () => {
+  test('keeps flowing at 5% loss', () => {
     const simulate = createSimulation();
     simulate(1000);
     expect(simulate(4000, { lossPeriod: 20 }).videoPayloads).toHaveLength(800);
   });
 
-  it.each([
+  test.each([
     ['queuing delay', 300, { capacityBps: 700_000 }],
     ['heavy loss', 400, { lossPeriod: 3 }],
     ['missing feedback', 1100, { isDown: true }],
@@ -76,7 +85,7 @@ describe('video on a viewer link', () => {
     expect(simulate(4000, link)).toMatchObject({ audioCount: 200, videoPayloads: [] });
   });
 
-  it('resumes at a keyframe, with no sequence gap, once a probe finds capacity', () => {
+  test('resumes at a keyframe, with no sequence gap, once a probe finds capacity', () => {
     const simulate = createSimulation();
     const periods = [simulate(2000), simulate(3000, { capacityBps: 700_000 }), simulate(1500)];
 

@@ -3,7 +3,7 @@ import type { CreateAnalysisInput, TrimRange } from '@riffcue/contracts';
 import { ApiError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import { downloadPostVideo, loadPost } from '../posts';
-import { downloadUpload, getCompleteUpload } from '../uploads';
+import { downloadUpload, loadCompleteUpload } from '../uploads';
 
 interface SourceFile extends TrimRange {
   /** Copies the file into directory and resolves to its path. */
@@ -18,7 +18,7 @@ export async function resolveSourceFile(
 ): Promise<SourceFile> {
   if ('uploadId' in source) {
     const { uploadId, ...trimRange } = source;
-    const upload = await getCompleteUpload(context, ownerId, uploadId);
+    const upload = await loadCompleteUpload(context, ownerId, uploadId);
     return {
       ...trimRange,
       downloadFile: (directory) => downloadUpload(context, upload, directory),

@@ -1,4 +1,4 @@
-import { createAnalysis, deleteAnalysis, getAnalysis } from './analysis.service';
+import { createAnalysis, deleteAnalysis, loadAnalysis } from './analysis.service';
 import type { ServerContext } from '../../infra/context';
 import { defineRoute, type Route } from '../../infra/http/route';
 
@@ -8,7 +8,7 @@ export function createAnalysisRoutes(context: ServerContext): Route[] {
       analysis: await createAnalysis(context, userId, body),
     })),
     defineRoute('getAnalysis', async ({ userId, params }) => ({
-      analysis: await getAnalysis(context, userId, params.id),
+      analysis: await loadAnalysis(context, userId, params.id),
     })),
     defineRoute('deleteAnalysis', ({ userId, params }) =>
       deleteAnalysis(context, userId, params.id),

@@ -5,7 +5,7 @@ import type { Analysis, CreateAnalysisInput } from '@riffcue/contracts';
 import { resolveSourceFile } from './analysis-source';
 import { analyzeAudioJob } from './analysis.jobs';
 import { deleteAnalysisRow, insertAnalysis, selectAnalysis } from './analysis.queries';
-import { ApiError } from '../../infra/api-error';
+import { createNotFoundError } from '../../infra/api-error';
 import { addMilliseconds, HOUR_MS } from '../../infra/clock';
 import type { ServerContext } from '../../infra/context';
 import { enqueueJob } from '../../infra/jobs/job';
@@ -13,10 +13,6 @@ import { enqueueJob } from '../../infra/jobs/job';
 const ANALYSIS_LIFETIME_MS = HOUR_MS;
 /** Ahead of waiting transcodes: an analysis is short, and its user waits in the editor. */
 const ANALYSIS_JOB_PRIORITY = -1;
-
-function createAnalysisNotFoundError(analysisId: string): ApiError {
-  return new ApiError('not_found', `Analysis ${analysisId} does not exist`);
-}
 
 export async function createAnalysis(
   context: ServerContext,
@@ -38,13 +34,13 @@ export async function createAnalysis(
   return { id, status: 'queued', result: null };
 }
 
-export async function getAnalysis(
+export async function loadAnalysis(
   { database }: ServerContext,
   ownerId: string,
   analysisId: string,
 ): Promise<Analysis> {
   const analysis = await selectAnalysis(database.read, ownerId, analysisId);
-  if (!analysis) throw createAnalysisNotFoundError(analysisId);
+  if (!analysis) throw createNotFoundError('Analysis', analysisId);
   return analysis;
 }
 
@@ -54,5 +50,5 @@ export async function deleteAnalysis(
   analysisId: string,
 ): Promise<void> {
   const isDeleted = await deleteAnalysisRow(database.write, ownerId, analysisId);
-  if (!isDeleted) throw createAnalysisNotFoundError(analysisId);
+  if (!isDeleted) throw createNotFoundError('Analysis', analysisId);
 }

@@ -14,10 +14,10 @@ export interface Presence extends Membership {
 
 /** Inserts or renews the presences that the admission rule allows, and returns their socket ids. */
 export async function upsertPresences(
-  database: Queryable,
+  queryable: Queryable,
   presences: Presence[],
 ): Promise<Set<string>> {
-  const { rows } = await database.query<{ socketId: string }>(
+  const { rows } = await queryable.query<{ socketId: string }>(
     `INSERT INTO live_presences (socket_id, session_id, user_id, expires_at)
      SELECT "socketId", "sessionId", "userId", now() + make_interval(secs => $2)
      FROM json_to_recordset($1) AS presences ("socketId" text, "sessionId" uuid, "userId" uuid)
@@ -30,22 +30,22 @@ export async function upsertPresences(
   return new Set(rows.map(({ socketId }) => socketId));
 }
 
-export async function deletePresences(database: Queryable, socketIds: string[]): Promise<void> {
-  await database.query('DELETE FROM live_presences WHERE socket_id = ANY($1)', [socketIds]);
+export async function deletePresences(queryable: Queryable, socketIds: string[]): Promise<void> {
+  await queryable.query('DELETE FROM live_presences WHERE socket_id = ANY($1)', [socketIds]);
 }
 
-export async function deleteExpiredPresences(database: Queryable): Promise<void> {
-  await database.query(
+export async function deleteExpiredPresences(queryable: Queryable): Promise<void> {
+  await queryable.query(
     `DELETE FROM live_presences WHERE socket_id IN (
        SELECT socket_id FROM live_presences WHERE expires_at < now() FOR UPDATE SKIP LOCKED)`,
   );
 }
 
 export async function selectRefusedMemberships(
-  database: Queryable,
+  queryable: Queryable,
   memberships: Membership[],
 ): Promise<Membership[]> {
-  const { rows } = await database.query<Membership>(
+  const { rows } = await queryable.query<Membership>(
     `SELECT * FROM json_to_recordset($1) AS memberships ("sessionId" uuid, "userId" uuid)
      WHERE NOT is_live_session_open_to("sessionId", "userId")`,
     [JSON.stringify(memberships)],
@@ -53,16 +53,19 @@ export async function selectRefusedMemberships(
   return rows;
 }
 
-export async function insertViewer(database: Queryable, viewer: Membership): Promise<void> {
-  await database.query(
+export async function insertViewer(queryable: Queryable, viewer: Membership): Promise<void> {
+  await queryable.query(
     'INSERT INTO live_viewers (session_id, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
     [viewer.sessionId, viewer.userId],
   );
 }
 
 /** Returns false when the user has never joined the session. */
-export async function markViewerRemoved(database: Queryable, viewer: Membership): Promise<boolean> {
-  const { rowCount } = await database.query(
+export async function markViewerRemoved(
+  queryable: Queryable,
+  viewer: Membership,
+): Promise<boolean> {
+  const { rowCount } = await queryable.query(
     `WITH presences AS (DELETE FROM live_presences WHERE session_id = $1 AND user_id = $2)
      UPDATE live_viewers SET is_removed = true WHERE session_id = $1 AND user_id = $2`,
     [viewer.sessionId, viewer.userId],
@@ -72,9 +75,9 @@ export async function markViewerRemoved(database: Queryable, viewer: Membership)
 
 /** Recounts the viewers of every live session, and returns the counts that changed. */
 export async function updateViewerCounts(
-  database: Queryable,
+  queryable: Queryable,
 ): Promise<{ sessionId: string; viewerCount: number }[]> {
-  const { rows } = await database.query<{ sessionId: string; viewerCount: number }>(
+  const { rows } = await queryable.query<{ sessionId: string; viewerCount: number }>(
     `WITH counts AS (
        SELECT id AS session_id, count(DISTINCT user_id) AS user_count
        FROM live_sessions LEFT JOIN live_presences ON session_id = id AND user_id <> host_id
@@ -90,11 +93,11 @@ export async function updateViewerCounts(
 
 /** Returns the ids of the users who are watching, the latest to join first. */
 export async function selectPresentViewers(
-  database: Queryable,
+  queryable: Queryable,
   sessionId: string,
   cursor: TimeCursor,
 ): Promise<TimeCursor[]> {
-  const { rows } = await database.query<TimeCursor>(
+  const { rows } = await queryable.query<TimeCursor>(
     `SELECT user_id AS id, created_at AS "createdAt" FROM live_viewers
      WHERE session_id = $1 AND (created_at, user_id) < ($2, $3)
        AND user_id IN (SELECT user_id FROM live_presences WHERE session_id = $1)

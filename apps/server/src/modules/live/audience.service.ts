@@ -39,9 +39,9 @@ export async function listViewers(
   host: Membership,
   cursor: string | undefined,
 ): Promise<Page<UserSummary>> {
-  const position = decodeTimeCursor(cursor);
+  const timeCursor = decodeTimeCursor(cursor);
   await loadHostedSession(context, host);
-  const rows = await selectPresentViewers(context.database.read, host.sessionId, position);
+  const rows = await selectPresentViewers(context.database.read, host.sessionId, timeCursor);
   return loadUserPage(context, host.userId, buildIdPage(rows));
 }
 
@@ -52,7 +52,7 @@ export async function removeViewer(
 ): Promise<void> {
   const { id: sessionId } = await loadHostedSession(context, host);
   if (!(await markViewerRemoved(context.database.write, { sessionId, userId }))) {
-    throw new ApiError('not_found', `user ${userId} is not a viewer of session ${sessionId}`);
+    throw new ApiError('not_found', `User ${userId} is not a viewer of session ${sessionId}`);
   }
   context.io.to(getLiveRoom(sessionId)).emit('viewer:removed', { sessionId, userId });
 }

@@ -11,12 +11,12 @@ const MESSAGE_COLUMNS =
 
 /** Inserts nothing when the user has sent a message, to any session, within CHAT_INTERVAL_MS. */
 export async function insertMessage(
-  database: Queryable,
+  queryable: Queryable,
   { sessionId, userId }: Membership,
   text: string,
   now: Date,
 ): Promise<MessageRow[]> {
-  const { rows } = await database.query<MessageRow>(
+  const { rows } = await queryable.query<MessageRow>(
     `INSERT INTO live_chat_messages (session_id, user_id, text, sent_at)
      SELECT $1, $2, $3, $4
      WHERE NOT EXISTS (SELECT FROM live_chat_messages WHERE user_id = $2 AND sent_at > $5)
@@ -28,10 +28,10 @@ export async function insertMessage(
 
 /** Returns the latest messages that the member may see, oldest first. */
 export async function selectRecentMessages(
-  database: Queryable,
+  queryable: Queryable,
   { sessionId, userId }: Membership,
 ): Promise<MessageRow[]> {
-  const { rows } = await database.query<MessageRow>(
+  const { rows } = await queryable.query<MessageRow>(
     `SELECT ${MESSAGE_COLUMNS} FROM live_chat_messages
      WHERE session_id = $1 AND is_user_visible($2, user_id)
        AND NOT is_live_viewer_removed($1, user_id)
@@ -43,10 +43,10 @@ export async function selectRecentMessages(
 
 /** Returns the sockets in the session whose users may see the sender. */
 export async function selectRecipientSocketIds(
-  database: Queryable,
+  queryable: Queryable,
   sender: Membership,
 ): Promise<string[]> {
-  const { rows } = await database.query<{ socketId: string }>(
+  const { rows } = await queryable.query<{ socketId: string }>(
     `SELECT socket_id AS "socketId" FROM live_presences
      WHERE session_id = $1 AND is_user_visible(user_id, $2) AND is_live_session_open_to($1, user_id)`,
     [sender.sessionId, sender.userId],
@@ -55,11 +55,11 @@ export async function selectRecipientSocketIds(
 }
 
 export async function addHearts(
-  database: Queryable,
+  queryable: Queryable,
   sessionId: string,
   count: number,
 ): Promise<void> {
-  await database.query('UPDATE live_sessions SET heart_count = heart_count + $2 WHERE id = $1', [
+  await queryable.query('UPDATE live_sessions SET heart_count = heart_count + $2 WHERE id = $1', [
     sessionId,
     count,
   ]);

@@ -5,7 +5,7 @@ import {
   type LiveChatMessage,
 } from '@riffcue/contracts';
 
-import { loadUserSummaries } from '../users';
+import { joinUserSummaries } from '../users';
 import type { Membership } from './audience.queries';
 import {
   addHearts,
@@ -29,25 +29,27 @@ async function authorizeSender(
   const sender = { sessionId, userId: socket.data.userId };
   assertSessionOpen(await loadVisibleSession(context, sender));
   if (!socket.rooms.has(getLiveRoom(sessionId))) {
-    throw new ApiError('invalid_state', `the socket has not joined session ${sessionId}`);
+    throw new ApiError('invalid_state', `The socket has not joined session ${sessionId}`);
   }
   return sender;
 }
 
 /** Attaches only the user fields that are the same for every recipient. */
-async function attachUsers(
+function attachUsers(
   context: ServerContext,
   viewerId: string,
   rows: MessageRow[],
 ): Promise<LiveChatMessage[]> {
-  const userIds = [...new Set(rows.map(({ userId }) => userId))];
-  const userById = await loadUserSummaries(context, viewerId, userIds);
-  return rows.flatMap((row) => {
-    const user = userById.get(row.userId);
-    if (!user) return [];
-    const { id, handle, displayName, avatarUrl, instruments } = user;
-    return [{ ...row, user: { id, handle, displayName, avatarUrl, instruments } }];
-  });
+  return joinUserSummaries(
+    context,
+    viewerId,
+    rows,
+    (row) => row.userId,
+    (row, { id, handle, displayName, avatarUrl, instruments }) => ({
+      ...row,
+      user: { id, handle, displayName, avatarUrl, instruments },
+    }),
+  );
 }
 
 export async function loadRecentMessages(
@@ -72,7 +74,7 @@ export async function sendChatMessage(
   });
   const [message] = await attachUsers(context, sender.userId, rows);
   if (!message) {
-    throw new ApiError('chat_too_fast', `the last message is under ${CHAT_INTERVAL_MS} ms old`);
+    throw new ApiError('chat_too_fast', `The last message is under ${CHAT_INTERVAL_MS} ms old`);
   }
   const socketIds = await selectRecipientSocketIds(database.read, sender);
   io.to([socket.id, ...socketIds]).emit('chat:message', message);

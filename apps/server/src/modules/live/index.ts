@@ -7,7 +7,6 @@ import { createSignallingRoutes } from './signalling.routes';
 import type { GetRelay } from './signalling.service';
 import { ApiError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
-import { runIntervalLoop } from '../../infra/jobs/interval-loop';
 import type { ServerModule } from '../../infra/server-module';
 
 export { endHostSession } from './sessions.service';
@@ -17,26 +16,8 @@ const PRESENCE_RENEWAL_INTERVAL_MS = 2000;
 
 export function createLiveModule(context: ServerContext): ServerModule {
   const presences = createPresenceRegistry(context);
-  const controller = new AbortController();
-  const loops: Promise<void>[] = [];
+
   let relay: RelayConnection | undefined;
-
-  const logFailure = (error: unknown): void => context.logger.warn({ error }, 'Live task failed');
-
-  function startLoop(intervalMs: number, runTask: () => Promise<void>): void {
-    let isFailing = false;
-    const loop = runIntervalLoop(intervalMs, controller.signal, async () => {
-      try {
-        await runTask();
-        isFailing = false;
-      } catch (error) {
-        // An outage is logged once, not at every interval.
-        if (!isFailing) logFailure(error);
-        isFailing = true;
-      }
-    });
-    loops.push(loop);
-  }
 
   const getRelay: GetRelay = () => {
     if (relay) return relay.client;
@@ -48,18 +29,29 @@ export function createLiveModule(context: ServerContext): ServerModule {
     rawRoutes: createSignallingRoutes(context, getRelay),
     socketHandlers: createLiveSocketHandlers(context, presences, getRelay),
     onSocketConnection(socket) {
-      socket.on('disconnect', () => presences.leave(socket).catch(logFailure));
+      socket.on('disconnect', () =>
+        presences
+          .leave(socket)
+          .catch((error) => context.logger.warn({ error }, 'Presence deletion failed')),
+      );
     },
+    apiProcessJobs: [
+      {
+        name: 'renew_live_presences',
+        intervalMs: PRESENCE_RENEWAL_INTERVAL_MS,
+        run: () => presences.renewAll(),
+      },
+      {
+        name: 'reconcile_live_sessions',
+        intervalMs: MONITOR_INTERVAL_MS,
+        async run() {
+          if (relay) await reconcileSessions(context, relay.client);
+        },
+      },
+    ],
     async start() {
       relay = await openRelayConnection(context);
-      if (!context.config.roles.includes('api')) return;
-      startLoop(PRESENCE_RENEWAL_INTERVAL_MS, () => presences.renewAll());
-      if (relay) startLoop(MONITOR_INTERVAL_MS, () => reconcileSessions(context, getRelay()));
     },
-    async stop() {
-      controller.abort();
-      await Promise.all(loops);
-      await relay?.stop?.();
-    },
+    stop: () => relay?.stop?.(),
   };
 }

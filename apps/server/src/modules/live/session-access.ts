@@ -1,11 +1,7 @@
 import type { Membership } from './audience.queries';
 import { selectVisibleSession, type SessionRow } from './sessions.queries';
-import { ApiError } from '../../infra/api-error';
+import { ApiError, createNotFoundError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
-
-export function createSessionNotFoundError(sessionId: string): ApiError {
-  return new ApiError('not_found', `live session ${sessionId} does not exist`);
-}
 
 /** Returns the session in any state, or throws when the user may not see it. */
 export async function loadVisibleSession(
@@ -13,10 +9,10 @@ export async function loadVisibleSession(
   { sessionId, userId }: Membership,
 ): Promise<SessionRow> {
   const row = await selectVisibleSession(context.database.read, userId, sessionId);
-  if (!row) throw createSessionNotFoundError(sessionId);
+  if (!row) throw createNotFoundError('Live session', sessionId);
   const { isRemoved, ...session } = row;
   if (isRemoved) {
-    throw new ApiError('removed_from_live', `user ${userId} was removed from session ${sessionId}`);
+    throw new ApiError('removed_from_live', `User ${userId} was removed from session ${sessionId}`);
   }
   return session;
 }
@@ -27,12 +23,12 @@ export async function loadHostedSession(
 ): Promise<SessionRow> {
   const session = await loadVisibleSession(context, member);
   if (session.hostId !== member.userId) {
-    throw new ApiError('forbidden', `user ${member.userId} is not the host of ${session.id}`);
+    throw new ApiError('forbidden', `User ${member.userId} is not the host of ${session.id}`);
   }
   return session;
 }
 
 export function assertSessionOpen(session: SessionRow): void {
   if (session.state === 'ended')
-    throw new ApiError('live_ended', `session ${session.id} has ended`);
+    throw new ApiError('live_ended', `Session ${session.id} has ended`);
 }

@@ -13,11 +13,11 @@ import type { Queryable } from '../../infra/database/database';
 export type SessionSelector = { sessionId: string } | { hostId: string };
 
 export async function insertSession(
-  database: Queryable,
+  queryable: Queryable,
   session: LiveSessionInput & { id: string; hostId: string },
   now: Date,
 ): Promise<void> {
-  await database.query(
+  await queryable.query(
     `INSERT INTO live_sessions (id, host_id, title, instrument, tuning, last_signal_at)
      VALUES ($1, $2, $3, $4, $5, $6)`,
     [session.id, session.hostId, session.title, session.instrument, session.tuning, now],
@@ -26,11 +26,11 @@ export async function insertSession(
 
 /** Returns the sessions among sessionIds that were still `starting`. */
 export async function markSessionsLive(
-  database: Queryable,
+  queryable: Queryable,
   sessionIds: string[],
   now: Date,
 ): Promise<{ sessionId: string; hostId: string; title: string }[]> {
-  const { rows } = await database.query<{ sessionId: string; hostId: string; title: string }>(
+  const { rows } = await queryable.query<{ sessionId: string; hostId: string; title: string }>(
     `UPDATE live_sessions SET state = 'live', started_at = $2
      WHERE id = ANY($1) AND state = 'starting'
      RETURNING id AS "sessionId", host_id AS "hostId", title`,
@@ -40,11 +40,11 @@ export async function markSessionsLive(
 }
 
 export async function updateSignalTimes(
-  database: Queryable,
+  queryable: Queryable,
   rooms: RoomStatus[],
   now: Date,
 ): Promise<void> {
-  await database.query(
+  await queryable.query(
     `UPDATE live_sessions SET last_signal_at = signal_at
      FROM unnest($1::uuid[], $2::timestamptz[]) AS rooms (room_id, signal_at)
      WHERE id = room_id AND state = 'live' AND last_signal_at < signal_at`,
@@ -57,13 +57,13 @@ export async function updateSignalTimes(
 
 /** Returns the id of the session, unless it had already ended. */
 export async function markSessionEnded(
-  database: Queryable,
+  queryable: Queryable,
   selector: SessionSelector,
   reason: LiveEndReason,
   now: Date,
 ): Promise<string[]> {
   const { sessionId, hostId } = { sessionId: null, hostId: null, ...selector };
-  const { rows } = await database.query<{ id: string }>(
+  const { rows } = await queryable.query<{ id: string }>(
     `UPDATE live_sessions SET state = 'ended', end_reason = $3, ended_at = $4, viewer_count = 0
      WHERE (id = $1 OR host_id = $2) AND state <> 'ended'
      RETURNING id`,
@@ -73,8 +73,8 @@ export async function markSessionEnded(
 }
 
 /** Ends the sessions past a timeout, or whose host is suspended or deleted. Returns their ids. */
-export async function markExpiredSessionsEnded(database: Queryable, now: Date): Promise<string[]> {
-  const { rows } = await database.query<{ id: string }>(
+export async function markExpiredSessionsEnded(queryable: Queryable, now: Date): Promise<string[]> {
+  const { rows } = await queryable.query<{ id: string }>(
     `UPDATE live_sessions
      SET state = 'ended', ended_at = $1, viewer_count = 0, end_reason = CASE
        WHEN last_signal_at <= $2 THEN 'no_signal'
@@ -92,7 +92,9 @@ export async function markExpiredSessionsEnded(database: Queryable, now: Date): 
   return rows.map(({ id }) => id);
 }
 
-export async function hasOpenSession(database: Queryable): Promise<boolean> {
-  const { rows } = await database.query(`SELECT FROM live_sessions WHERE state <> 'ended' LIMIT 1`);
+export async function hasOpenSession(queryable: Queryable): Promise<boolean> {
+  const { rows } = await queryable.query(
+    `SELECT FROM live_sessions WHERE state <> 'ended' LIMIT 1`,
+  );
   return rows.length > 0;
 }

@@ -11,11 +11,11 @@ const SESSION_COLUMNS = `id, host_id AS "hostId", title, instrument, tuning, sta
 
 /** A session that has never been live is visible to its host alone. */
 export async function selectVisibleSession(
-  database: Queryable,
+  queryable: Queryable,
   userId: string,
   sessionId: string,
 ): Promise<(SessionRow & { isRemoved: boolean }) | undefined> {
-  const { rows } = await database.query<SessionRow & { isRemoved: boolean }>(
+  const { rows } = await queryable.query<SessionRow & { isRemoved: boolean }>(
     `SELECT ${SESSION_COLUMNS}, is_live_viewer_removed(id, $1) AS "isRemoved"
      FROM live_sessions
      WHERE id = $2 AND (started_at IS NOT NULL OR host_id = $1) AND is_user_visible($1, host_id)`,
@@ -25,11 +25,11 @@ export async function selectVisibleSession(
 }
 
 export async function selectLiveSessions(
-  database: Queryable,
+  queryable: Queryable,
   userId: string,
   isFollowingOnly: boolean,
 ): Promise<SessionRow[]> {
-  const { rows } = await database.query<SessionRow>(
+  const { rows } = await queryable.query<SessionRow>(
     `SELECT ${SESSION_COLUMNS}
      FROM live_sessions
      LEFT JOIN follows ON follower_id = $1 AND followee_id = host_id
@@ -43,10 +43,10 @@ export async function selectLiveSessions(
 }
 
 export async function selectSummary(
-  database: Queryable,
+  queryable: Queryable,
   sessionId: string,
 ): Promise<LiveSummary | undefined> {
-  const { rows } = await database.query<LiveSummary>(
+  const { rows } = await queryable.query<LiveSummary>(
     `SELECT end_reason AS "endReason",
        greatest(0, extract(epoch FROM last_signal_at - started_at) * 1000)::bigint AS "durationMs",
        (SELECT count(*) FROM live_viewers WHERE session_id = $1) AS "totalViewerCount",

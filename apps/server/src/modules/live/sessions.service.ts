@@ -9,30 +9,28 @@ import {
   resolveStoredTuning,
 } from '@riffcue/contracts';
 
-import { loadUserSummaries } from '../users';
+import { joinUserSummaries } from '../users';
 import type { Membership } from './audience.queries';
 import { getLiveRoom } from './live-room';
-import {
-  createSessionNotFoundError,
-  loadHostedSession,
-  loadVisibleSession,
-} from './session-access';
+import { loadHostedSession, loadVisibleSession } from './session-access';
 import { insertSession, markSessionEnded, type SessionSelector } from './session-state.queries';
 import { selectLiveSessions, selectSummary, type SessionRow } from './sessions.queries';
+import { createNotFoundError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import { acquireTransactionLock } from '../../infra/database/database.queries';
 
-async function attachHosts(
+function attachHosts(
   context: ServerContext,
   userId: string,
   rows: SessionRow[],
 ): Promise<LiveSession[]> {
-  const hostIds = rows.map(({ hostId }) => hostId);
-  const hostById = await loadUserSummaries(context, userId, hostIds);
-  return rows.flatMap((row) => {
-    const host = hostById.get(row.hostId);
-    return host ? [{ ...row, host }] : [];
-  });
+  return joinUserSummaries(
+    context,
+    userId,
+    rows,
+    (row) => row.hostId,
+    (row, host) => ({ ...row, host }),
+  );
 }
 
 export async function loadSession(
@@ -41,7 +39,7 @@ export async function loadSession(
 ): Promise<LiveSession> {
   const row = await loadVisibleSession(context, member);
   const [session] = await attachHosts(context, member.userId, [row]);
-  if (!session) throw createSessionNotFoundError(member.sessionId);
+  if (!session) throw createNotFoundError('Live session', member.sessionId);
   return session;
 }
 
@@ -57,7 +55,7 @@ export async function listLiveSessions(
 export async function loadSummary(context: ServerContext, host: Membership): Promise<LiveSummary> {
   await loadHostedSession(context, host);
   const summary = await selectSummary(context.database.read, host.sessionId);
-  if (!summary) throw createSessionNotFoundError(host.sessionId);
+  if (!summary) throw createNotFoundError('Live session', host.sessionId);
   return summary;
 }
 

@@ -29,7 +29,7 @@ export async function connectPeer(
   const loadSession = role === 'publisher' ? loadHostedSession : loadVisibleSession;
   assertSessionOpen(await loadSession(context, member));
   if (typeof offer !== 'string') {
-    throw new ApiError('malformed_request', 'the body must be an offer of type application/sdp');
+    throw new ApiError('malformed_request', 'The body must be an offer of type application/sdp');
   }
   const request = { roomId: member.sessionId, ownerId: member.userId, role, offer };
   return getRelay().connectPeer(request).catch(rethrowAsApiError);

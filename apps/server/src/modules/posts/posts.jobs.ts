@@ -3,7 +3,7 @@ import { createJobHandler, type JobHandler } from '../../infra/jobs/job';
 import { InvalidMediaError } from '../../infra/media-processor';
 import { getPostPrefix } from '../../infra/storage';
 import { withWorkDirectory } from '../media';
-import { downloadUpload, getCompleteUpload } from '../uploads';
+import { downloadUpload, loadCompleteUpload } from '../uploads';
 import { failProcessing, publishPost, transcodePostJob } from './post-state';
 import { type PostMedia, type PostState, selectPostState } from './post-state.queries';
 
@@ -15,7 +15,7 @@ async function transcodeAndStore(
   post: PostState,
   signal: AbortSignal,
 ): Promise<PostMedia> {
-  const upload = await getCompleteUpload(context, post.authorId, post.uploadId);
+  const upload = await loadCompleteUpload(context, post.authorId, post.uploadId);
   const prefix = getPostPrefix(post.authorId, post.id);
   const keys = { videoKey: `${prefix}/video.mp4`, thumbnailKey: `${prefix}/thumbnail.jpg` };
 

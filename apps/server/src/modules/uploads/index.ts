@@ -10,8 +10,8 @@ export { downloadUpload } from './upload-chunks';
 export { lockUpload, type UploadRow } from './uploads.queries';
 export {
   createUpload,
-  getCompleteUpload,
   getUploadUrl,
+  loadCompleteUpload,
   lockUnattachedUpload,
   postponeUploadExpiry,
   releaseUpload,

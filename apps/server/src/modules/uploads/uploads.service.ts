@@ -51,7 +51,7 @@ export async function createUpload(
 }
 
 /** Throws not_found unless ownerId owns the file, and invalid_state while bytes are missing. */
-export async function getCompleteUpload(
+export async function loadCompleteUpload(
   { database }: ServerContext,
   ownerId: string,
   uploadId: string,
