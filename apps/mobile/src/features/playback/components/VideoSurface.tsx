@@ -6,11 +6,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { cn } from '@/lib/class-names';
 import { useLayoutSize } from '@/lib/useLayoutSize';
 
-import { chooseContentFit } from '../content-fit';
 import { BlurredThumbnail } from './BlurredThumbnail';
 import { PlaybackStatus } from './PlaybackStatus';
 import { PlayerView } from './PlayerView';
 import type { Playback } from '../hooks/usePlayback';
+import { chooseContentFit } from '../model/content-fit';
 
 const BACKDROP_BLUR_RADIUS_PX = 24;
 
