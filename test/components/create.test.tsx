@@ -13,7 +13,7 @@ import {
   PublishScreen,
   TrimScreen,
 } from '@/features/create';
-import { getDraft } from '@/features/drafts';
+import { createDraft, getDraft, useDraftStore } from '@/features/drafts';
 
 import { buildPost } from './support/builders';
 import { mockEndpoint } from './support/fake-api';
@@ -84,6 +84,18 @@ describe('CaptureScreen', () => {
 
     await act(async () => screen.UNSAFE_getByType(CaptureScreen).props.navigation.push('Player'));
     expect(screen.UNSAFE_queryAllByType(Preview)).toHaveLength(0);
+  });
+
+  it('asks before a recording replaces a draft that appeared meanwhile', async () => {
+    const { user } = await renderScreen(CaptureScreen);
+    const video = { id: 'restored', fileSizeBytes: 1000, durationMs: 5000, isRecording: false };
+    await pressButton('Countdown: 3 s');
+    useDraftStore.setState({ draft: createDraft(video, user, null) });
+    for (const name of ['Countdown: 10 s', 'Start recording', 'Stop recording']) {
+      await pressButton(name);
+    }
+    expect(await screen.findByText('Replace your draft?')).toBeOnTheScreen();
+    expect(getDraft()?.video).toEqual(video);
   });
 
   it('explains a denied permission and links to Settings', async () => {

@@ -74,6 +74,18 @@ it('reloads with a fresh URL after a playback error, and reports a deleted post'
   expect(await screen.findByRole('heading', { name: 'This post is gone' })).toBeOnTheScreen();
 });
 
+it('reports the deletion of a post that stays open', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  try {
+    const { getPost } = await renderPlayer(buildPost());
+    getPost.mockImplementation(throwNotFound);
+    await act(() => jest.advanceTimersByTimeAsync(20_000));
+    expect(await screen.findByRole('heading', { name: 'This post is gone' })).toBeOnTheScreen();
+  } finally {
+    jest.useRealTimers();
+  }
+});
+
 it('bounds the video cache, and clears it at sign-out once the last player is released', async () => {
   const services = { videoCache: createNativeVideoCache() };
   const { player } = await renderPlayer(buildPost(), { services });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { ApiError } from '@/api';
@@ -43,6 +43,18 @@ describe('own profile', () => {
     await pressControl('tab', 'Saved');
 
     expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
+  });
+
+  test('loads the next page of followers at the end of the list', async () => {
+    mockEndpoint('listFollowers', ({ query }) =>
+      query.cursor
+        ? buildPage([buildUser({ handle: 'second_page' })])
+        : buildPage([buildUser()], 'next'),
+    );
+    await renderScreen(ProfileScreen, { user: buildOwnProfile({ followerCount: 2 }) });
+    await pressButton('2 Followers');
+    await fireEventAsync(await findButton('Follow @low_end'), 'endReached');
+    expect(await findButton('Follow @second_page')).toBeOnTheScreen();
   });
 
   test('tags a follower, and removes them after confirmation', async () => {

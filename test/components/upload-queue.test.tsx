@@ -172,3 +172,14 @@ it('changes the profile tile together with the status card', async () => {
   expect(await screen.findByRole('button', { name: /^Slow blues.*Processing$/ })).toBeVisible();
   expect(listUnsavedData()).toEqual(['this phone’s copy of a clip that’s being published']);
 });
+
+test('asks for another video when the local file is gone', async () => {
+  const { server, services, publishVideo } = await renderUploadQueue();
+  server.sendVideo.mockRejectedValue(new Error('File does not exist'));
+  services.localMediaStore.readSizeBytes.mockResolvedValue(0);
+  await publishVideo();
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'The clip is no longer on this phone.',
+  );
+  expect(server.sendVideo).toHaveBeenCalledTimes(1);
+});

@@ -75,6 +75,7 @@ test('a learner slows down, loops two bars, sets a capo and plays left-handed', 
     const sheet = page.getByRole('dialog', { name: 'Key and capo' });
     await getButton(page, 'Easiest: capo 3').click();
     await expect(sheet).toContainText('G C D Em');
+    await expect(sheet).toContainText('The tab stays as played: no capo.');
     await getButton(page, 'Transpose down').click();
     await getButton(page, 'Transpose down').click();
     await expect(sheet).toContainText('F B♭ C Dm');

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CapturePermissionGate } from '@/components/CapturePermissionGate';
 import { InlineError, Screen, ScreenHeader, Spinner } from '@/components/ui';
+import { getDraft } from '@/features/drafts';
+import { confirmDraftReplacement } from '@/features/uploads';
 import type { ScreenProps } from '@/lib/navigation';
 
 import { Recorder } from '../components/Recorder';
@@ -13,7 +15,10 @@ import { useVideoImport } from '../hooks/useVideoImport';
 export function CaptureScreen({ navigation }: ScreenProps<'Capture'>): ReactElement {
   const { top } = useSafeAreaInsets();
   const startDraft = useStartDraft();
+  const [confirmedVideoId] = useState(getDraft()?.video.id);
   const { startImport, isImporting, errorMessage } = useVideoImport(async (video) => {
+    // A failed upload can become the draft after the user agreed to replace an earlier one.
+    if (getDraft()?.video.id !== confirmedVideoId && !(await confirmDraftReplacement())) return;
     await startDraft(video);
     navigation.replace('Trim');
   });

@@ -7,6 +7,8 @@ import { hasErrorCode, queryClient, useApiQuery } from '@/api';
 import { findCachedPost, removeCachedPost, updateCachedPost } from '../api/entity-cache';
 
 const STATUS_POLL_INTERVAL_MS = 2_000;
+/** How soon a viewer who keeps a post open learns that it was edited or deleted. */
+const OPEN_POST_POLL_INTERVAL_MS = 20_000;
 
 /** Returns the `refetchInterval` of a query that holds posts: it polls until none is in progress. */
 export function getStatusPollInterval(posts: readonly Post[]): number | false {
@@ -30,7 +32,9 @@ export function usePost(postId: string): UseQueryResult<{ post: Post }> {
         return post && { post };
       },
       refetchOnMount: 'always',
-      refetchInterval: ({ state }) => getStatusPollInterval(state.data ? [state.data.post] : []),
+      refetchInterval: ({ state }) =>
+        getStatusPollInterval(state.data ? [state.data.post] : []) ||
+        (state.data !== undefined && OPEN_POST_POLL_INTERVAL_MS),
     },
   );
 

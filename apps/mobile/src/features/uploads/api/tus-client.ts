@@ -5,6 +5,8 @@ import { ApiError, getAuthToken, probeServer } from '@/api';
 import type { LocalVideo } from '@/features/drafts';
 import { getServices } from '@/services';
 
+import { MissingVideoError } from '../model/upload-failures';
+
 export interface TransferOptions {
   signal: AbortSignal;
   /** Receives the share of the file that the server has, from 0 to 1. */
@@ -23,16 +25,36 @@ function buildHeaders(): Record<string, string> {
 }
 
 async function readOffsetBytes(uploadUrl: string, signal: AbortSignal): Promise<number> {
-  const response = await axios.head(uploadUrl, { headers: buildHeaders(), signal, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
+  const response = await axios.head(uploadUrl, {
+    headers: buildHeaders(),
+    signal,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: null,
+  });
   assertSuccessStatus(response.status, 'HEAD');
   return Number(response.headers['upload-offset']);
 }
 
+async function assertVideoIsStored({ id, fileSizeBytes }: LocalVideo): Promise<void> {
+  const { localMediaStore } = getServices();
+  const sizeBytes = await localMediaStore
+    .getVideoUri(id)
+    .then(localMediaStore.readSizeBytes)
+    .catch(() => 0);
+  if (sizeBytes !== fileSizeBytes) {
+    throw new MissingVideoError(`Video ${id} has ${sizeBytes} of fileSizeBytes (${fileSizeBytes})`);
+  }
+}
+
 /**
  * Sends the bytes of video that the server lacks, by tus 1.0. Rejects with an ApiError, whose code
- * is `not_found` for an expired upload, unless `signal` aborted the transfer.
+ * is `not_found` for an expired upload, or a MissingVideoError, unless `signal` aborted it.
  */
-export async function transferVideo(video: LocalVideo, uploadUrl: string, { signal, onProgress }: TransferOptions): Promise<void> {
+export async function transferVideo(
+  video: LocalVideo,
+  uploadUrl: string,
+  { signal, onProgress }: TransferOptions,
+): Promise<void> {
   try {
     // A PATCH can succeed with only part of its body stored, so the offset decides completion.
     for (;;) {
@@ -42,7 +64,11 @@ export async function transferVideo(video: LocalVideo, uploadUrl: string, { sign
 
       const status = await getServices().uploadTransport.sendVideo({
         url: uploadUrl,
-        headers: { ...buildHeaders(), 'Content-Type': 'application/offset+octet-stream', 'Upload-Offset': String(offsetBytes) },
+        headers: {
+          ...buildHeaders(),
+          'Content-Type': 'application/offset+octet-stream',
+          'Upload-Offset': String(offsetBytes),
+        },
         videoId: video.id,
         offsetBytes,
         signal,
@@ -52,6 +78,7 @@ export async function transferVideo(video: LocalVideo, uploadUrl: string, { sign
     }
   } catch (error) {
     if (error instanceof ApiError || signal.aborted) throw error;
+    await assertVideoIsStored(video);
     await probeServer();
     throw new ApiError('network_error', `Transfer of video ${video.id} failed: ${String(error)}`);
   }

@@ -16,6 +16,9 @@ const MESSAGE_BY_FAILURE_CODE: Record<PostFailureCode, string> = {
   processing_failed: 'Something went wrong on our side.',
 };
 
+/** The LocalMediaStore no longer has the whole file of a video. */
+export class MissingVideoError extends Error {}
+
 export function getPostFailure(failureCode: PostFailureCode): UploadFailure {
   return {
     message: MESSAGE_BY_FAILURE_CODE[failureCode],
@@ -24,6 +27,9 @@ export function getPostFailure(failureCode: PostFailureCode): UploadFailure {
 }
 
 export function getRequestFailure(error: unknown): UploadFailure {
+  if (error instanceof MissingVideoError) {
+    return { message: 'The clip is no longer on this phone.', recovery: 'replace_video' };
+  }
   return {
     message: getErrorMessage(error),
     recovery: hasErrorCode(error, 'validation_failed', 'payload_too_large')

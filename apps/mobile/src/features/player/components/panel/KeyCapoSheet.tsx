@@ -1,4 +1,4 @@
-import { MAX_CAPO_FRET } from '@riffcue/contracts';
+import { MAX_CAPO_FRET, type Post } from '@riffcue/contracts';
 import {
   detectKey,
   formatChordSymbol,
@@ -32,7 +32,7 @@ import { updatePracticeSettings } from '../../store/practice-settings';
 const MAX_TRANSPOSE_SEMITONES = 6;
 
 interface KeyCapoProps {
-  postId: string;
+  post: Pick<Post, 'id' | 'capoFret' | 'tabText'>;
   chords: PracticeChords;
 }
 
@@ -62,7 +62,7 @@ function ShapePreview({
   );
 }
 
-function KeyCapoControls({ postId, chords }: KeyCapoProps): ReactElement {
+function KeyCapoControls({ post, chords }: KeyCapoProps): ReactElement {
   const { capoFret, canUseCapo, transposeSemitones } = chords;
   const shapes = chords.marks.map((mark) => mark.chord);
   const key = detectKey(transposeChords(shapes, getSoundingOffset(chords.setup.tuning, capoFret)));
@@ -83,7 +83,7 @@ function KeyCapoControls({ postId, chords }: KeyCapoProps): ReactElement {
             valueText={capoFret === 0 ? 'Off' : String(capoFret)}
             minimum={0}
             maximum={MAX_CAPO_FRET}
-            onChange={(value) => updatePracticeSettings(postId, { capoFret: value })}
+            onChange={(value) => updatePracticeSettings(post.id, { capoFret: value })}
           />
         )}
         <StepperRow
@@ -94,9 +94,14 @@ function KeyCapoControls({ postId, chords }: KeyCapoProps): ReactElement {
           valueText={transposeSemitones === 0 ? '0' : formatSemitones(transposeSemitones)}
           minimum={-MAX_TRANSPOSE_SEMITONES}
           maximum={MAX_TRANSPOSE_SEMITONES}
-          onChange={(value) => updatePracticeSettings(postId, { transposeSemitones: value })}
+          onChange={(value) => updatePracticeSettings(post.id, { transposeSemitones: value })}
         />
       </SettingsGroup>
+      {post.tabText && describeChordChanges(chords) !== null ? (
+        <Text variant="caption">
+          The tab stays as played: {formatCapo(post.capoFret).toLowerCase()}.
+        </Text>
+      ) : null}
       <View className="flex-row flex-wrap gap-2">
         {easiestCapoFret !== null && (
           <Chip
@@ -104,7 +109,7 @@ function KeyCapoControls({ postId, chords }: KeyCapoProps): ReactElement {
             label={`Easiest: ${formatCapo(easiestCapoFret).toLowerCase()}`}
             variant="outline"
             isSelected={capoFret === easiestCapoFret}
-            onPress={() => updatePracticeSettings(postId, { capoFret: easiestCapoFret })}
+            onPress={() => updatePracticeSettings(post.id, { capoFret: easiestCapoFret })}
           />
         )}
         <Chip
@@ -112,7 +117,7 @@ function KeyCapoControls({ postId, chords }: KeyCapoProps): ReactElement {
           label="Reset"
           variant="outline"
           disabled={describeChordChanges(chords) === null}
-          onPress={() => updatePracticeSettings(postId, { capoFret: null, transposeSemitones: 0 })}
+          onPress={() => updatePracticeSettings(post.id, { capoFret: null, transposeSemitones: 0 })}
         />
       </View>
       <DiagramInstrumentPicker />

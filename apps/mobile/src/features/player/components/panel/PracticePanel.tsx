@@ -79,7 +79,7 @@ export const PracticePanel = memo(function PracticePanel({
         />
       </View>
       <KeyCapoSheet
-        postId={post.id}
+        post={post}
         chords={chords}
         isOpen={openTool === 'key'}
         onClose={() => setOpenTool(null)}
