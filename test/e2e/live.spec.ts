@@ -90,5 +90,7 @@ test('acceptance 10: a follower is notified, watches, chats and sees "Stream end
     await expect(viewerPage.getByRole('heading', { name: 'Stream ended' })).toBeVisible();
     await expect(hostPage.getByRole('group', { name: 'Viewers: 1' })).toBeVisible();
     await expect(hostPage.getByRole('group', { name: 'Messages: 1' })).toBeVisible();
+    await expectAccessible(hostPage);
+    await expectAccessible(viewerPage);
   });
 });
