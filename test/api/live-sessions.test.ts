@@ -11,7 +11,7 @@ import {
 } from '../support/test-live';
 import { useLiveTestServer } from '../support/test-live-server';
 import { connectTestSocket, waitForSocketEvent } from '../support/test-socket';
-import { createTestUser, createTestUsers } from '../support/test-users';
+import { createTestUser, createTestUsers, signInAgain } from '../support/test-users';
 
 const server = useLiveTestServer();
 
@@ -155,4 +155,18 @@ describe('GET /live-sessions', () => {
     expect(allIds.slice(0, 2)).toEqual([followed.sessionId, other.sessionId]);
     expect(allIds).not.toContain(starting.sessionId);
   });
+});
+
+test('ends the stream and its media when a password change revokes the host’s session', async () => {
+  const { host, follower } = await createHostAndFollower();
+  const { sessionId } = await startTestBroadcast(server, await signInAgain(server, host));
+  const { socket } = await joinTestSession(server, follower, sessionId);
+  const ended = waitForSocketEvent(socket, 'live:end');
+
+  await host.api.changePassword({
+    body: { currentPassword: host.password, newPassword: 'another-password' },
+  });
+
+  expect(await ended).toEqual({ sessionId });
+  await server.waitForPeerOwners(sessionId, []);
 });

@@ -1,6 +1,8 @@
 CREATE TABLE live_sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   host_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- The row of `sessions` that started the stream. Revoking it ends the stream.
+  auth_session_id uuid,
   title text NOT NULL CHECK (char_length(title) BETWEEN 1 AND 80),
   instrument text NOT NULL
     CHECK (instrument IN ('guitar', 'bass', 'drums', 'piano', 'vocals', 'other')),

@@ -4,7 +4,7 @@ import type { Queryable } from '../database/database';
 import type { Logger } from '../logger';
 import { type EnqueueOptions, insertJob } from './jobs.queries';
 
-export interface JobDefinition<Payload> {
+interface JobDefinition<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
 }

@@ -26,7 +26,7 @@ export function createLiveSocketHandlers(
       { access, schema: liveSessionInputSchema },
       async (input, socket) => {
         assertRelayConfigured();
-        return { session: await startSession(context, socket.data.userId, input) };
+        return { session: await startSession(context, socket.data, input) };
       },
     ),
     defineSocketHandler('live:join', sessionTarget, ({ sessionId }, socket) =>

@@ -14,13 +14,21 @@ export type SessionSelector = { sessionId: string } | { hostId: string };
 
 export async function insertSession(
   queryable: Queryable,
-  session: LiveSessionInput & { id: string; hostId: string },
+  session: LiveSessionInput & { id: string; hostId: string; authSessionId: string },
   now: Date,
 ): Promise<void> {
   await queryable.query(
-    `INSERT INTO live_sessions (id, host_id, title, instrument, tuning, last_signal_at)
-     VALUES ($1, $2, $3, $4, $5, $6)`,
-    [session.id, session.hostId, session.title, session.instrument, session.tuning, now],
+    `INSERT INTO live_sessions (id, host_id, title, instrument, tuning, last_signal_at, auth_session_id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+    [
+      session.id,
+      session.hostId,
+      session.title,
+      session.instrument,
+      session.tuning,
+      now,
+      session.authSessionId,
+    ],
   );
 }
 
@@ -72,16 +80,19 @@ export async function markSessionEnded(
   return rows.map(({ id }) => id);
 }
 
-/** Ends the sessions past a timeout, or whose host is suspended or deleted. Returns their ids. */
+/** Ends and returns the sessions past a timeout, or of a signed-out, suspended or deleted host. */
 export async function markExpiredSessionsEnded(queryable: Queryable, now: Date): Promise<string[]> {
   const { rows } = await queryable.query<{ id: string }>(
     `UPDATE live_sessions
      SET state = 'ended', ended_at = $1, viewer_count = 0, end_reason = CASE
        WHEN last_signal_at <= $2 THEN 'no_signal'
        WHEN started_at <= $3 THEN 'time_limit'
+       WHEN is_user_visible(NULL, host_id) THEN 'host'
        ELSE 'moderation' END
      WHERE state <> 'ended'
-       AND (last_signal_at <= $2 OR started_at <= $3 OR NOT is_user_visible(NULL, host_id))
+       AND (last_signal_at <= $2 OR started_at <= $3 OR NOT is_user_visible(NULL, host_id)
+         OR (auth_session_id IS NOT NULL
+           AND NOT EXISTS (SELECT FROM sessions WHERE sessions.id = auth_session_id)))
      RETURNING id`,
     [
       now,

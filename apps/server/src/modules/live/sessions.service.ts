@@ -66,7 +66,7 @@ export function emitSessionsEnded({ io }: ServerContext, sessionIds: string[]): 
 /** Ends the host's open session first, so that a crashed app can go live again at once. */
 export async function startSession(
   context: ServerContext,
-  hostId: string,
+  { userId: hostId, sessionId: authSessionId }: { userId: string; sessionId: string },
   input: LiveSessionInput,
 ): Promise<LiveSession> {
   await context.rateLimiter.consume('liveStart', hostId);
@@ -76,7 +76,7 @@ export async function startSession(
     await acquireTransactionLock(transaction, `live-host:${hostId}`);
     const now = context.clock.now();
     const endedIds = await markSessionEnded(transaction, { hostId }, 'replaced', now);
-    await insertSession(transaction, { ...input, id, hostId, tuning }, now);
+    await insertSession(transaction, { ...input, id, hostId, authSessionId, tuning }, now);
     return endedIds;
   });
   emitSessionsEnded(context, replacedIds);

@@ -39,7 +39,8 @@ async function setAvatarKey(
 ): Promise<OwnProfile> {
   await context.database.runTransaction(async (transaction) => {
     const unreferencedKey = await swapAvatarKey(transaction, userId, avatarKey);
-    if (unreferencedKey) await enqueueStorageDeletion(transaction, path.posix.dirname(unreferencedKey));
+    if (unreferencedKey)
+      await enqueueStorageDeletion(transaction, path.posix.dirname(unreferencedKey));
   });
   return loadOwnProfile(context, userId);
 }
