@@ -110,6 +110,9 @@ it('retries failed processing without a second upload', async () => {
   const { server, publishVideo } = await renderUploadQueue();
   server.processingResult = { status: 'failed', failureCode: 'processing_failed' };
   await publishVideo();
+  await pressButton('Hide details');
+  expect(screen.queryByRole('alert')).toBeNull();
+  await pressButton('Show details');
   await pressButton('Retry');
   await waitForPublication();
   expect(server.sendVideo).toHaveBeenCalledTimes(1);

@@ -28,3 +28,13 @@ export const SKILL_LEVEL_LABELS: Record<SkillLevel, string> = {
 export function formatCapo(capoFret: number): string {
   return capoFret === 0 ? 'No capo' : `Capo ${capoFret}`;
 }
+
+/** False where a post's tabText holds lyrics or notes instead of tab. */
+export function hasTabStaff(instrument: Instrument): boolean {
+  return instrument !== 'piano' && instrument !== 'vocals';
+}
+
+export function getTabTextLabel(instrument: Instrument): string {
+  if (hasTabStaff(instrument)) return 'Tab';
+  return instrument === 'vocals' ? 'Lyrics' : 'Notes';
+}

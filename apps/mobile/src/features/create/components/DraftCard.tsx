@@ -7,6 +7,7 @@ import { confirmAction, IconButton, PressableScale, Text } from '@/components/ui
 import { getTrimmedDurationMs, getTrimmedTimeline, type PostDraft } from '@/features/drafts';
 import { replaceDraft } from '@/features/uploads';
 import { formatClockTime } from '@/lib/format';
+import { getTabTextLabel } from '@/lib/labels';
 import { formatQuantity } from '@/lib/locale-format';
 import { useAppNavigation } from '@/lib/navigation';
 
@@ -28,7 +29,7 @@ export function DraftCard({ draft }: { draft: PostDraft }): ReactElement {
   const facts = [
     formatClockTime(getTrimmedDurationMs(draft)),
     chordCount > 0 && formatQuantity(chordCount, 'chord'),
-    draft.details.tabText && 'Tab',
+    draft.details.tabText && getTabTextLabel(draft.details.instrument),
   ];
 
   return (

@@ -8,6 +8,7 @@ import { CharacterCounter, Chip, Field, Input, Text } from '@/components/ui';
 import { MONOSPACE_ADVANCE_EM, TabScore, useParsedTab } from '@/features/notation';
 import { clamp } from '@/lib/clamp';
 import { cn } from '@/lib/class-names';
+import { hasTabStaff } from '@/lib/labels';
 import { formatQuantity } from '@/lib/locale-format';
 import { fonts } from '@/lib/theme';
 
@@ -21,7 +22,6 @@ const MAX_COLUMN_COUNT = 400;
 const MIN_VISIBLE_LINE_COUNT = 4;
 const MAX_VISIBLE_LINE_COUNT = 10;
 
-const INSTRUMENTS_WITHOUT_STAFF: readonly Instrument[] = ['piano', 'vocals'];
 const STAFF_TEXTS = { label: 'Tab', placeholder: 'Paste or type your tab' };
 const PLAIN_TEXTS = { label: 'Lyrics or notes', placeholder: 'Paste or type your words' };
 
@@ -42,7 +42,7 @@ export function TabField({
   error,
 }: TabFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-  const hasStaff = !INSTRUMENTS_WITHOUT_STAFF.includes(instrument);
+  const hasStaff = hasTabStaff(instrument);
   const { label, placeholder } = hasStaff ? STAFF_TEXTS : PLAIN_TEXTS;
   const lengthError = tabTextSchema.safeParse(value).error?.issues[0]?.message;
   const errorMessage = error ?? lengthError;

@@ -1,11 +1,13 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Upload from 'lucide-react-native/icons/upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useIsOnline } from '@/api';
-import { Button, ProgressBar, Spinner, Text } from '@/components/ui';
+import { Button, IconButton, ProgressBar, Spinner, Text } from '@/components/ui';
 
 import { StatusCard } from './StatusCard';
 import { useJobActions } from '../hooks/useJobActions';
@@ -19,6 +21,7 @@ const RECOVERY_LABELS: Record<UploadFailure['recovery'], string> = {
 };
 
 export function UploadJobCard({ job }: { job: UploadJob }): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(true);
   const isOnline = useIsOnline();
   const progress = useUploadStore((state) => state.progressByJobId[job.id] ?? 0);
   const { confirmDiscard, recoverJob } = useJobActions(job);
@@ -32,17 +35,33 @@ export function UploadJobCard({ job }: { job: UploadJob }): ReactElement {
         icon={CircleAlert}
         color="destructive"
         title={`Your ${category} wasn’t published`}
+        trailing={
+          <IconButton
+            icon={isExpanded ? ChevronUp : ChevronDown}
+            label={isExpanded ? 'Hide details' : 'Show details'}
+            variant="ghost"
+            color="muted-foreground"
+            iconSize={18}
+            className="-mx-1"
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        }
         closeAction={closeAction}
       >
-        <Text role="alert" variant="caption">
-          {failure.message}
-        </Text>
-        <Button
-          label={RECOVERY_LABELS[failure.recovery]}
-          size="small"
-          className="mt-1 self-start"
-          onPress={() => recoverJob(failure)}
-        />
+        {isExpanded && (
+          <>
+            {' '}
+            <Text role="alert" variant="caption">
+              {failure.message}
+            </Text>
+            <Button
+              label={RECOVERY_LABELS[failure.recovery]}
+              size="small"
+              className="mt-1 self-start"
+              onPress={() => recoverJob(failure)}
+            />
+          </>
+        )}
       </StatusCard>
     );
   }

@@ -13,17 +13,16 @@ import {
   usePlayerPreferences,
 } from '@/features/preferences';
 import { cn } from '@/lib/class-names';
-import { formatCapo } from '@/lib/labels';
+import { formatCapo, getTabTextLabel } from '@/lib/labels';
 import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 import { ChordCardList } from './ChordCardList';
 import { VoicingsButton } from './VoicingsButton';
 import type { PracticeChords } from '../../model/practice-chords';
 
-const VIEW_OPTIONS: { value: PanelView; label: string }[] = [
+const CHORD_VIEW_OPTIONS: { value: PanelView; label: string }[] = [
   { value: 'both', label: 'Both' },
   { value: 'chords', label: 'Chords' },
-  { value: 'tab', label: 'Tab' },
 ];
 const CONTENT_HEIGHTS_PX = { regular: 276, compact: 180 };
 
@@ -58,7 +57,7 @@ interface PanelNotationProps {
 }
 
 export const PanelNotation = memo(function PanelNotation({
-  post: { tabText, tabSyncPoints },
+  post: { instrument, tabText, tabSyncPoints },
   playback,
   chords,
 }: PanelNotationProps): ReactElement {
@@ -74,6 +73,7 @@ export const PanelNotation = memo(function PanelNotation({
     );
   }
 
+  const tabLabel = getTabTextLabel(instrument);
   const onlyView = hasChords ? 'chords' : 'tab';
   const view = hasChords && tabText ? preferredView : onlyView;
   const canDrawChords = hasChords && hasDiagrams(chords.setup);
@@ -89,16 +89,16 @@ export const PanelNotation = memo(function PanelNotation({
         )}
       >
         {hasChords && tabText ? (
-          <ChipGroup
+          <ChipGroup<PanelView>
             label="Notation"
-            options={VIEW_OPTIONS}
+            options={[...CHORD_VIEW_OPTIONS, { value: 'tab', label: tabLabel }]}
             size={isCompact ? 'small' : 'medium'}
             className="flex-nowrap gap-1.5"
             value={view}
             onChange={(panelView) => updatePlayerPreferences({ panelView })}
           />
         ) : (
-          <Text variant="heading">{hasChords ? 'Chords' : 'Tab'}</Text>
+          <Text variant="heading">{hasChords ? 'Chords' : tabLabel}</Text>
         )}
         {hasChords ? <SetupLabel chords={chords} /> : <View className="flex-1" />}
         {canDrawChords && <VoicingsButton playback={playback} chords={chords} />}
