@@ -4,9 +4,9 @@ import { PITCH_FRAME_MS } from '../features/resolutions';
 import { LOWEST_MIDI_NOTE } from '../features/semitones';
 import { computeNorm, computeQuantile } from '../signal/vector';
 
-/** The shares of the penalty that are waived on a strong onset, and on a new bass note. */
-const ONSET_DISCOUNT = 0.2;
-const BASS_DISCOUNT = 0.3;
+/** The shares of maxOnsetDiscount that a strong onset and a new bass note contribute. */
+const ONSET_SHARE = 0.4;
+const BASS_SHARE = 0.6;
 const BASS_START_BIN = 28 - LOWEST_MIDI_NOTE;
 const BASS_END_BIN = 54 - LOWEST_MIDI_NOTE;
 const FLUX_FRAMES_BEFORE = 4;
@@ -18,6 +18,7 @@ const MIN_REFERENCE_FLUX = 0.1;
 export function computeChangePenalties(
   { onsets, onsetSpectra, pitchSpectra }: AudioFeatures,
   changePenalty: number,
+  maxOnsetDiscount: number,
 ): Float32Array {
   const bassFluxes = Float32Array.from(onsets, ({ frameIndex }) => {
     const flux = computeFlux(
@@ -35,7 +36,7 @@ export function computeChangePenalties(
   const penalties = new Float32Array(pitchSpectra.length).fill(changePenalty);
   onsets.forEach(({ atMs, strength }, index) => {
     const bassStrength = Math.min(1, (bassFluxes[index] ?? 0) / referenceFlux);
-    const discount = ONSET_DISCOUNT * strength + BASS_DISCOUNT * bassStrength;
+    const discount = maxOnsetDiscount * (ONSET_SHARE * strength + BASS_SHARE * bassStrength);
     penalties[Math.round(atMs / PITCH_FRAME_MS)] = changePenalty * (1 - discount);
   });
   return penalties;

@@ -8,39 +8,53 @@ import type { AudioFeatures } from '../features/extract-features';
 import { addScaled, scaleVector } from '../signal/vector';
 
 export interface DecoderSettings {
+  templateWeight: number;
   changePenalty: number;
+  /** The share of changePenalty that is waived on a strong onset with a new bass note. */
+  maxOnsetDiscount: number;
+  keyBonus: number;
+  rootMotionBonus: number;
   rhythmBonus: number;
 }
 
 const NETWORK_WEIGHT = 0.5;
-const TEMPLATE_WEIGHT = 3.5;
 /** The share of rhythmBonus that every change pays, so that the bonus creates no changes itself. */
 const RHYTHM_PENALTY_SHARE = 0.7;
-
 /** Indexed by the semitones that the root rises: tonal music moves mostly by fourths and fifths. */
-const ROOT_MOTION_BONUSES = [0, 0, 0, 0, 0, 8, 0, 4, 0, 0, 0, 0];
-const TRANSITION_BONUSES = Array.from({ length: TRIAD_COUNT }, (_, toIndex) =>
-  Array.from({ length: TRIAD_COUNT }, (_, fromIndex) => {
-    const rootMotion = (12 + getRootPitchClass(toIndex) - getRootPitchClass(fromIndex)) % 12;
-    return fromIndex === toIndex ? -Infinity : (ROOT_MOTION_BONUSES[rootMotion] ?? 0);
-  }),
-);
+const ROOT_MOTION_WEIGHTS = [0, 0, 0, 0, 0, 1, 0, 0.5, 0, 0, 0, 0];
+
+function listTransitionBonuses(rootMotionBonus: number): number[][] {
+  return Array.from({ length: TRIAD_COUNT }, (_, toIndex) =>
+    Array.from({ length: TRIAD_COUNT }, (_, fromIndex) => {
+      if (fromIndex === toIndex) return -Infinity;
+      const rootMotion = (12 + getRootPitchClass(toIndex) - getRootPitchClass(fromIndex)) % 12;
+      return rootMotionBonus * (ROOT_MOTION_WEIGHTS[rootMotion] ?? 0);
+    }),
+  );
+}
 
 /** Decodes three times: from the evidence alone, then with the key, then with the harmonic rhythm. */
 export function decodeTriads(
   evidence: readonly TriadEvidence[],
   features: AudioFeatures,
-  { changePenalty, rhythmBonus }: DecoderSettings,
+  settings: DecoderSettings,
 ): Segment[] {
-  const changePenalties = computeChangePenalties(features, changePenalty);
-  const priors = { changePenalties, transitionBonuses: TRANSITION_BONUSES };
+  const { templateWeight, changePenalty, maxOnsetDiscount, keyBonus, rhythmBonus } = settings;
+  const changePenalties = computeChangePenalties(features, changePenalty, maxOnsetDiscount);
+  const transitionBonuses = listTransitionBonuses(settings.rootMotionBonus);
+  const priors = { changePenalties, transitionBonuses };
   const acousticScores = evidence.map(({ networkScores, templateScores }) =>
-    addScaled(scaleVector(networkScores, NETWORK_WEIGHT), templateScores, TEMPLATE_WEIGHT),
+    addScaled(scaleVector(networkScores, NETWORK_WEIGHT), templateScores, templateWeight),
   );
-  const tonalScores = applyKeyPrior(acousticScores, decodeSegments(acousticScores, priors));
+  const tonalScores =
+    keyBonus === 0
+      ? acousticScores
+      : applyKeyPrior(acousticScores, decodeSegments(acousticScores, priors), keyBonus);
+  const tonalSegments = decodeSegments(tonalScores, priors);
+  if (rhythmBonus === 0) return tonalSegments;
   return decodeSegments(tonalScores, {
     ...priors,
     changePenalties: changePenalties.map((penalty) => penalty + RHYTHM_PENALTY_SHARE * rhythmBonus),
-    durationBonuses: listDurationBonuses(decodeSegments(tonalScores, priors), rhythmBonus),
+    durationBonuses: listDurationBonuses(tonalSegments, rhythmBonus),
   });
 }

@@ -13,7 +13,6 @@ const KEY_DEGREES = [
   { semitones: 7, isMinor: false, weight: 1 },
   { semitones: 9, isMinor: true, weight: 0.9 },
 ];
-const KEY_BONUS = 1.2;
 /** About 20 s to either side, so that the key follows a modulation. */
 const KEY_RADIUS_FRAMES = 430;
 
@@ -37,12 +36,16 @@ function findKeyProfile(segments: readonly Segment[], centerFrame: number): Floa
   return getFrame(KEY_PROFILES, findMaximumIndex(keyScores));
 }
 
-/** Returns frameScores plus KEY_BONUS for the triads of the key that best fits the nearby segments. */
-export function applyKeyPrior(frameScores: Frames, segments: readonly Segment[]): Frames {
+/** Returns frameScores plus keyBonus for the triads of the key that best fits the nearby segments. */
+export function applyKeyPrior(
+  frameScores: Frames,
+  segments: readonly Segment[],
+  keyBonus: number,
+): Frames {
   return segments.flatMap(({ startFrame, endFrame }) => {
     const profile = findKeyProfile(segments, (startFrame + endFrame) / 2);
     return frameScores
       .slice(startFrame, endFrame)
-      .map((scores) => addScaled(copyVector(scores), profile, KEY_BONUS));
+      .map((scores) => addScaled(copyVector(scores), profile, keyBonus));
   });
 }

@@ -1,5 +1,5 @@
 import { findStrongestInterval, listIntervalFrames, THIRD_INTERVALS } from './intervals';
-import { selectPowerChords } from './power-chords';
+import { type PowerChordSettings, selectPowerChords } from './power-chords';
 import { decodeSegments, type Segment } from './segment-decoder';
 import { formatTriad, isMinorTriad } from './triads';
 import { computeMeanFrame, type Frames } from '../signal/frames';
@@ -9,6 +9,14 @@ export interface ChordSegment {
   symbol: string;
   startFrame: number;
   endFrame: number;
+}
+
+export interface NamingSettings extends PowerChordSettings {
+  /** As SEVENTH_MARGIN, for a sus chord. */
+  suspensionMargin: number;
+  /** The weight of a sounding third as evidence against a sus chord. */
+  thirdWeight: number;
+  variantChangePenalty: number;
 }
 
 /** A chord that a triad may turn out to be. Intervals are semitones above the root. */
@@ -29,11 +37,8 @@ const MAJOR_VARIANTS = [
 ];
 const MINOR_VARIANTS = [{ suffix: 'm7', addedInterval: 10, replacesThird: false }, ...SUSPENSIONS];
 
-/** How far the evidence must favour a variant over the plain triad, relative to the clearest note. */
+/** How far the evidence must favour a seventh over the plain triad, relative to the clearest note. */
 const SEVENTH_MARGIN = 0.3;
-const SUSPENSION_MARGIN = 0.4;
-const THIRD_WEIGHT = 1.5;
-const VARIANT_CHANGE_PENALTY = 5;
 const MAX_LEAD_IN_THIRD = 0.25;
 const MAX_LEAD_IN_FRAMES = 26;
 
@@ -41,10 +46,11 @@ const MAX_LEAD_IN_FRAMES = 26;
 function scoreVariant(
   { addedInterval, replacesThird }: Variant,
   probabilities: Float32Array,
+  { suspensionMargin, thirdWeight }: NamingSettings,
 ): number {
   const counterevidence = replacesThird
-    ? SUSPENSION_MARGIN * findMaximum(probabilities) +
-      THIRD_WEIGHT * findStrongestInterval(probabilities, THIRD_INTERVALS)
+    ? suspensionMargin * findMaximum(probabilities) +
+      thirdWeight * findStrongestInterval(probabilities, THIRD_INTERVALS)
     : SEVENTH_MARGIN * findMaximum(probabilities);
   return (probabilities[addedInterval] ?? 0) - counterevidence;
 }
@@ -63,13 +69,14 @@ function dropLeadIn(parts: Segment[], intervalFrames: Frames): Segment[] {
 function resolveVariants(
   { stateIndex: triadIndex, startFrame }: Segment,
   intervalFrames: Frames,
+  settings: NamingSettings,
 ): ChordSegment[] {
   const variants = isMinorTriad(triadIndex) ? MINOR_VARIANTS : MAJOR_VARIANTS;
   // State 0 is the plain triad.
   const frameScores = intervalFrames.map((frame) =>
-    copyVector([0, ...variants.map((variant) => scoreVariant(variant, frame))]),
+    copyVector([0, ...variants.map((variant) => scoreVariant(variant, frame, settings))]),
   );
-  const changePenalties = createVector(frameScores.length, () => VARIANT_CHANGE_PENALTY);
+  const changePenalties = createVector(frameScores.length, () => settings.variantChangePenalty);
   const parts = decodeSegments(frameScores, { changePenalties });
   return dropLeadIn(parts, intervalFrames).map((part, index) => ({
     symbol: formatTriad(triadIndex, variants[part.stateIndex - 1]?.suffix),
@@ -82,11 +89,12 @@ function resolveVariants(
 export function resolveQualities(
   triads: readonly Segment[],
   pitchClassFrames: Frames,
+  settings: NamingSettings,
 ): ChordSegment[] {
-  const powerChords = selectPowerChords(triads, pitchClassFrames);
+  const powerChords = selectPowerChords(triads, pitchClassFrames, settings);
   return triads.flatMap((triad) =>
     powerChords.includes(triad)
       ? { ...triad, symbol: formatTriad(triad.stateIndex, '5') }
-      : resolveVariants(triad, listIntervalFrames(triad, pitchClassFrames)),
+      : resolveVariants(triad, listIntervalFrames(triad, pitchClassFrames), settings),
   );
 }

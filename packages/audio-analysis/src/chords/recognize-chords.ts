@@ -47,14 +47,16 @@ export function recognizeChords(
   model: ChordModel = TRAINED_MODEL,
 ): ChordSuggestion[] {
   const { pitchClassFrames, bassShare } = detectNotes(features, model.noteNetwork);
-  const polyphony = measurePolyphony(pitchClassFrames);
+  const polyphony = measurePolyphony(pitchClassFrames, model.harmonySettings);
   const evidence = computeTriadEvidence(
     computeChromaFrames(features.pitchSpectra),
     model.triadNetwork,
   );
   const triads = decodeTriads(evidence, features, model.decoderSettings);
-  const segments = mergeRepeatedChords(resolveQualities(triads, pitchClassFrames));
-  const accompanimentLevel = computeAccompanimentLevel(polyphony, bassShare);
+  const segments = mergeRepeatedChords(
+    resolveQualities(triads, pitchClassFrames, model.namingSettings),
+  );
+  const accompanimentLevel = computeAccompanimentLevel(polyphony, bassShare, model.harmonySettings);
   const segmentThreshold =
     MIN_SEGMENT_LEVEL_SHARE * (computeHarmonyLevel(polyphony) + model.harmonyThreshold);
   const spelledSymbols = respellChords(segments.map((segment) => segment.symbol));

@@ -29,6 +29,12 @@ describe('decodeSegments', () => {
     );
   });
 
+  test('enters a state from the runner-up when the transition from the best state is forbidden', () => {
+    expect(decodePattern('0100101222222', 2.5, { transitionBonuses: [[], [], [-Infinity]] })).toBe(
+      '1111111222222',
+    );
+  });
+
   test('places an uncertain boundary by durationBonuses', () => {
     expect(
       decodePattern('000----111', 2, { durationBonuses: [{ frameCount: 5, bonus: 0.5 }] }),

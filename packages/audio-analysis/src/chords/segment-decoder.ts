@@ -20,67 +20,76 @@ export interface SegmentPriors {
   durationBonuses?: readonly DurationBonus[];
 }
 
-/** A segment that is still open, with the best sequence of segments before it. */
-interface Hypothesis {
-  stateIndex: number;
-  startFrame: number;
-  /** The path's score at startFrame minus the state's cumulative frame score at startFrame. */
-  baseScore: number;
-  previous: Hypothesis | null;
-}
-
+/** The best paths through one state. Each array is indexed by frame boundary. */
 interface StateHistory {
+  stateIndex: number;
   cumulativeScore: number;
-  /** Indexed by startFrame. */
-  hypotheses: Hypothesis[];
-  /** The hypothesis with the highest baseScore. */
-  best: Hypothesis;
+  /** The score of the best path that enters the state at a boundary, minus cumulativeScore there. */
+  baseScores: Float64Array;
+  /** The state that this path leaves. */
+  previousStates: Int32Array;
+  /** The startFrame of the best segment that ends at a boundary. */
+  startFrames: Int32Array;
+  /** The index of the highest of baseScores. */
+  bestStartFrame: number;
+  /** The score of the best path that ends at the current boundary. */
+  endScore: number;
 }
 
-interface Ending {
-  hypothesis: Hypothesis;
-  score: number;
-}
-
-function findBestEnding(
+function updateEnding(
   state: StateHistory,
   endFrame: number,
   durationBonuses: readonly DurationBonus[],
-): Ending {
-  let hypothesis = state.best;
-  let score = hypothesis.baseScore;
+): void {
+  const { baseScores } = state;
+  let startFrame = state.bestStartFrame;
+  let bestScore = baseScores[startFrame] ?? 0;
   for (const { frameCount, bonus } of durationBonuses) {
-    const candidate = frameCount <= endFrame && state.hypotheses[endFrame - frameCount];
-    if (candidate && candidate.baseScore + bonus > score) {
-      hypothesis = candidate;
-      score = candidate.baseScore + bonus;
+    if (frameCount === 0 || frameCount > endFrame) continue;
+    const score = (baseScores[endFrame - frameCount] ?? 0) + bonus;
+    if (score > bestScore) {
+      startFrame = endFrame - frameCount;
+      bestScore = score;
     }
   }
-  return { hypothesis, score: score + state.cumulativeScore };
+  state.startFrames[endFrame] = startFrame;
+  state.endScore = bestScore + state.cumulativeScore;
 }
 
-/** endings and transitionBonuses are indexed by the state that ends. */
-function findBestPredecessor(
-  endings: readonly Ending[],
-  transitionBonuses: readonly number[] = [],
-): { previous: Hypothesis | null; score: number } {
-  let previous = null;
+/** transitionBonuses is indexed by the state that ends. */
+function updateEntry(
+  state: StateHistory,
+  startFrame: number,
+  predecessors: readonly StateHistory[],
+  transitionBonuses: readonly number[] | undefined,
+  changePenalty: number,
+): void {
   let bestScore = -Infinity;
-  for (const { hypothesis, score } of endings) {
-    const totalScore = score + (transitionBonuses[hypothesis.stateIndex] ?? 0);
-    if (totalScore > bestScore) {
-      previous = hypothesis;
-      bestScore = totalScore;
+  for (const { stateIndex, endScore } of predecessors) {
+    const score = endScore + (transitionBonuses?.[stateIndex] ?? 0);
+    if (score > bestScore) {
+      state.previousStates[startFrame] = stateIndex;
+      bestScore = score;
     }
   }
-  return { previous, score: bestScore };
+  const baseScore = bestScore - changePenalty - state.cumulativeScore;
+  state.baseScores[startFrame] = baseScore;
+  if (baseScore > (state.baseScores[state.bestStartFrame] ?? 0)) state.bestStartFrame = startFrame;
 }
 
-function traceSegments(last: Hypothesis | null, frameCount: number): Segment[] {
+function findBestState(states: readonly StateHistory[]): StateHistory {
+  return states.reduce((best, state) => (state.endScore > best.endScore ? state : best));
+}
+
+function traceSegments(states: readonly StateHistory[], frameCount: number): Segment[] {
   const segments: Segment[] = [];
-  for (let hypothesis = last; hypothesis; hypothesis = hypothesis.previous) {
-    const { stateIndex, startFrame } = hypothesis;
-    segments.unshift({ stateIndex, startFrame, endFrame: segments[0]?.startFrame ?? frameCount });
+  let state: StateHistory | undefined = findBestState(states);
+  let endFrame = frameCount;
+  while (state && endFrame > 0) {
+    const startFrame: number = state.startFrames[endFrame] ?? 0;
+    segments.unshift({ stateIndex: state.stateIndex, startFrame, endFrame });
+    state = states[state.previousStates[startFrame] ?? 0];
+    endFrame = startFrame;
   }
   return segments;
 }
@@ -90,25 +99,33 @@ export function decodeSegments(
   frameScores: Frames,
   { changePenalties, transitionBonuses = [], durationBonuses = [] }: SegmentPriors,
 ): Segment[] {
-  const states = Array.from(getFrame(frameScores, 0), (_, stateIndex): StateHistory => {
-    const first = { stateIndex, startFrame: 0, baseScore: 0, previous: null };
-    return { cumulativeScore: 0, hypotheses: [first], best: first };
-  });
+  const boundaryCount = frameScores.length + 1;
+  const states = Array.from(getFrame(frameScores, 0), (_, stateIndex): StateHistory => ({
+    stateIndex,
+    cumulativeScore: 0,
+    baseScores: new Float64Array(boundaryCount),
+    previousStates: new Int32Array(boundaryCount),
+    startFrames: new Int32Array(boundaryCount),
+    bestStartFrame: 0,
+    endScore: 0,
+  }));
+  const maxBonus = Math.max(0, ...transitionBonuses.flat());
 
-  let endings: Ending[] = [];
   frameScores.forEach((scores, frameIndex) => {
-    const startFrame = frameIndex + 1;
-    endings = states.map((state, stateIndex) => {
-      state.cumulativeScore += scores[stateIndex] ?? 0;
-      return findBestEnding(state, startFrame, durationBonuses);
-    });
-    states.forEach((state, stateIndex) => {
-      const { previous, score } = findBestPredecessor(endings, transitionBonuses[stateIndex]);
-      const baseScore = score - (changePenalties[startFrame] ?? 0) - state.cumulativeScore;
-      const hypothesis = { stateIndex, startFrame, baseScore, previous };
-      state.hypotheses.push(hypothesis);
-      if (baseScore > state.best.baseScore) state.best = hypothesis;
-    });
+    const boundary = frameIndex + 1;
+    for (const state of states) {
+      state.cumulativeScore += scores[state.stateIndex] ?? 0;
+      updateEnding(state, boundary, durationBonuses);
+    }
+    const best = findBestState(states);
+    const nearBestStates = states.filter(({ endScore }) => endScore + maxBonus >= best.endScore);
+    const changePenalty = changePenalties[boundary] ?? 0;
+    for (const state of states) {
+      const bonuses = transitionBonuses[state.stateIndex];
+      // Pruning is exact unless the transition from the best state has a negative bonus.
+      const predecessors = (bonuses?.[best.stateIndex] ?? 0) >= 0 ? nearBestStates : states;
+      updateEntry(state, boundary, predecessors, bonuses, changePenalty);
+    }
   });
-  return traceSegments(findBestPredecessor(endings).previous, frameScores.length);
+  return traceSegments(states, frameScores.length);
 }

@@ -1,12 +1,16 @@
 import trainedModel from './trained-model.json' with { type: 'json' };
 import type { DecoderSettings } from '../chords/decode-triads';
+import type { NamingSettings } from '../chords/qualities';
 import { mapNetwork, type Network } from '../network/network';
+import type { HarmonySettings } from '../notes/polyphony';
 
 /** Everything that is fitted to recordings. */
 export interface ChordModel {
   noteNetwork: Network;
   triadNetwork: Network;
   decoderSettings: DecoderSettings;
+  namingSettings: NamingSettings;
+  harmonySettings: HarmonySettings;
   /** The accompaniment level below which all chords are doubtful. */
   harmonyThreshold: number;
 }

@@ -4,7 +4,7 @@ import { classifyInputs, type Network } from '../network/network';
 import type { Frames } from '../signal/frames';
 import { findMaximum } from '../signal/vector';
 
-interface DetectedNotes {
+export interface DetectedNotes {
   /** For each pitch frame, the probability that a note of each pitch class is sounding. */
   pitchClassFrames: Frames;
   /** The share of the sounding time that has a note below E3. */

@@ -9,12 +9,17 @@ export interface Polyphony {
   harmonic: Float32Array;
 }
 
-/** Consecutive notes of a solo line overlap for less than this. */
-const HELD_FRAME_COUNT = 4;
-const TRIAD_WEIGHT = 3;
+export interface HarmonySettings {
+  /** Consecutive notes of a solo line overlap for fewer frames than this. */
+  heldFrameCount: number;
+  /** The weight of three simultaneous pitch classes relative to two held ones. */
+  triadWeight: number;
+  weightWithoutBass: number;
+}
+
+const PITCHED_FRAME_COUNT = 3;
 /** Added to the pitched frames, so that a few stray detections do not count as harmony. */
 const PRIOR_FRAME_COUNT = 8;
-const WEIGHT_WITHOUT_BASS = 0.3;
 
 /** Returns each pitch class's lowest probability in frameCount frames from startFrame on. */
 function findHeldProbabilities(
@@ -33,16 +38,19 @@ function measureEvidence(probabilities: Float32Array, pitchClassCount: number): 
   return (probabilities.toSorted().at(-pitchClassCount) ?? 0) ** 3;
 }
 
-export function measurePolyphony(pitchClassFrames: Frames): Polyphony {
+export function measurePolyphony(
+  pitchClassFrames: Frames,
+  { heldFrameCount, triadWeight }: HarmonySettings,
+): Polyphony {
   return {
     pitched: createVector(pitchClassFrames.length, (frame) =>
-      findMaximum(findHeldProbabilities(pitchClassFrames, frame, HELD_FRAME_COUNT - 1)),
+      findMaximum(findHeldProbabilities(pitchClassFrames, frame, PITCHED_FRAME_COUNT)),
     ),
     harmonic: createVector(
       pitchClassFrames.length,
       (frame) =>
-        measureEvidence(findHeldProbabilities(pitchClassFrames, frame, HELD_FRAME_COUNT), 2) +
-        TRIAD_WEIGHT * measureEvidence(getFrame(pitchClassFrames, frame), 3),
+        measureEvidence(findHeldProbabilities(pitchClassFrames, frame, heldFrameCount), 2) +
+        triadWeight * measureEvidence(getFrame(pitchClassFrames, frame), 3),
     ),
   };
 }
@@ -59,6 +67,10 @@ export function computeHarmonyLevel(
 }
 
 /** Discounts harmony that has no bass notes under it, such as the double stops of a solo. */
-export function computeAccompanimentLevel(polyphony: Polyphony, bassShare: number): number {
-  return computeHarmonyLevel(polyphony) * Math.min(1, WEIGHT_WITHOUT_BASS + bassShare);
+export function computeAccompanimentLevel(
+  polyphony: Polyphony,
+  bassShare: number,
+  { weightWithoutBass }: HarmonySettings,
+): number {
+  return computeHarmonyLevel(polyphony) * Math.min(1, weightWithoutBass + bassShare);
 }

@@ -39,9 +39,19 @@ export function computeSum(vector: Float32Array): number {
   return sum;
 }
 
+/** Unrolled by four, since the networks spend most of their time here. */
 export function computeDotProduct(left: Float32Array, right: Float32Array): number {
+  const { length } = left;
   let sum = 0;
-  for (let index = 0; index < left.length; index++) sum += (left[index] ?? 0) * (right[index] ?? 0);
+  let index = 0;
+  for (; index < length - 3; index += 4) {
+    sum +=
+      (left[index] ?? 0) * (right[index] ?? 0) +
+      (left[index + 1] ?? 0) * (right[index + 1] ?? 0) +
+      (left[index + 2] ?? 0) * (right[index + 2] ?? 0) +
+      (left[index + 3] ?? 0) * (right[index + 3] ?? 0);
+  }
+  for (; index < length; index++) sum += (left[index] ?? 0) * (right[index] ?? 0);
   return sum;
 }
 

@@ -73,16 +73,20 @@ function carryPath(path: Path | undefined, atMs: number, cumulativeStrength: num
 function findOrigin(eventIndex: number, origins: readonly Origin[], bestOrigin: Origin): Origin {
   let path: Path | undefined;
   let score = -Math.min(JUMP_COST, SKIP_COST * eventIndex);
-  const considerOrigin = (origin: Origin | undefined, cost: number): void => {
-    if (!origin || origin.score - cost <= score) return;
-    path = origin.path;
-    score = origin.score - cost;
-  };
-  considerOrigin(bestOrigin, eventIndex === 0 ? RESTART_COST : JUMP_COST);
+  const jumpScore = bestOrigin.score - (eventIndex === 0 ? RESTART_COST : JUMP_COST);
+  if (jumpScore > score) {
+    path = bestOrigin.path;
+    score = jumpScore;
+  }
   for (let skipCount = 0; skipCount <= MAX_SKIPPED_EVENT_COUNT; skipCount++) {
     // A negative index wraps around to the end of the tab.
     const index = eventIndex - 1 - skipCount;
-    considerOrigin(origins.at(index), SKIP_COST * skipCount + (index < 0 ? REPEAT_COST : 0));
+    const origin = origins.at(index);
+    const cost = SKIP_COST * skipCount + (index < 0 ? REPEAT_COST : 0);
+    if (origin && origin.score - cost > score) {
+      path = origin.path;
+      score = origin.score - cost;
+    }
   }
   return { path, score };
 }
