@@ -1,7 +1,7 @@
-import { type ComponentProps, memo, type ReactElement } from 'react';
+import { type ComponentProps, memo, type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
 
-import { BlurredThumbnail } from '@/features/playback';
+import { BlurredThumbnail, type Playback } from '@/features/playback';
 import { PostCard } from '@/features/player';
 
 /** `inert` takes an offscreen page out of a browser's tab order. Phones ignore it. */
@@ -11,14 +11,24 @@ interface FeedPageProps extends ComponentProps<typeof PostCard> {
   height: number;
   /** When false, the page holds a placeholder and no video player. */
   isLoaded: boolean;
+  /** Holds the page's playback while it is loaded. */
+  playbackByPostId: Map<string, Playback>;
 }
 
 export const FeedPage = memo(function FeedPage({
   height,
   isLoaded,
+  playbackByPostId,
   ...cardProps
 }: FeedPageProps): ReactElement {
   const { post, isActive } = cardProps;
+  const registerPlayback = useCallback(
+    (playback: Playback) => {
+      playbackByPostId.set(post.id, playback);
+      return () => void playbackByPostId.delete(post.id);
+    },
+    [playbackByPostId, post.id],
+  );
   return (
     <View
       role="article"
@@ -27,7 +37,11 @@ export const FeedPage = memo(function FeedPage({
       style={{ height }}
       {...(!isActive && OFFSCREEN_PROPS)}
     >
-      {isLoaded ? <PostCard {...cardProps} /> : <BlurredThumbnail thumbhash={post.thumbhash} />}
+      {isLoaded ? (
+        <PostCard {...cardProps} playbackRef={registerPlayback} />
+      ) : (
+        <BlurredThumbnail thumbhash={post.thumbhash} />
+      )}
     </View>
   );
 });

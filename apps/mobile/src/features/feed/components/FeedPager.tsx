@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type Ref, useEffect, useImperativeHandle } from 'react';
+import { type ReactElement, type Ref, useEffect, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PagedList } from '@/components/ui';
+import type { Playback } from '@/features/playback';
 import { CARD_HEADER_HEIGHT_PX, PostCardSkeleton } from '@/features/player';
 import { useBottomInset } from '@/lib/useBottomInset';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
@@ -40,9 +41,20 @@ export function FeedPager({
   onPanelOpenChange,
 }: FeedPagerProps): ReactElement {
   const query = useFeedQuery(feedName);
+  const [playbackByPostId] = useState(() => new Map<string, Playback>());
+
+  /** Starts a preloaded video from the scroll event, before the render that activates its page. */
+  function switchPlayback(nextPostId: string): void {
+    playbackByPostId.forEach((playback, postId) => {
+      if (postId !== nextPostId) playback.pause();
+    });
+    playbackByPostId.get(nextPostId)?.play();
+  }
+
   const { listRef, activeIndex, handleScroll, pinActivePost, resetPosition } = useFeedPosition(
     query.items,
     pageHeight,
+    switchPlayback,
   );
   const isFocused = useIsFocused();
   const isVisible = !useIsInBackground() && isFocused;
@@ -103,6 +115,7 @@ export function FeedPager({
             post={item}
             height={pageHeight}
             isLoaded={isLoaded(index)}
+            playbackByPostId={playbackByPostId}
             isActive={index === activeIndex}
             isPanelOpen={isPanelOpen && index === activeIndex}
             onPanelOpenChange={onPanelOpenChange}

@@ -16,7 +16,11 @@ interface FeedPosition {
 }
 
 /** Tracks the page that covers most of the list. When its post is removed, the next one follows. */
-export function useFeedPosition(posts: readonly Post[], pageHeight: number): FeedPosition {
+export function useFeedPosition(
+  posts: readonly Post[],
+  pageHeight: number,
+  onScrollToPost: (postId: string) => void,
+): FeedPosition {
   const listRef = useRef<FlatList<Post>>(null);
   const scrolledPage = useRef({ index: 0, height: pageHeight });
   const [pin, setPin] = useState<{ postId: string | undefined; index: number } | null>(null);
@@ -44,6 +48,8 @@ export function useFeedPosition(posts: readonly Post[], pageHeight: number): Fee
       const index = clampIndex(Math.round(nativeEvent.contentOffset.y / pageHeight));
       if (index === scrolledPage.current.index) return;
       scrolledPage.current.index = index;
+      const post = posts[index];
+      if (post) onScrollToPost(post.id);
       pinIndex(index);
     }),
     pinActivePost: useLatestCallback(() => {

@@ -5,7 +5,7 @@ import {
   formatChordSymbol,
   listShapeMidiNotes,
 } from '@riffcue/music';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -34,8 +34,7 @@ function createDrawing({
   isActive = false,
   isLeftHanded = false,
   voicingIndex = 0,
-}: ChordDiagramProps): { description: string; content: ReactElement } | null {
-  const color = isActive ? colors.primary : colors.foreground;
+}: Omit<ChordDiagramProps, 'width'>): { description: string; content: ReactElement } | null {
   if (instrument === 'piano') {
     return {
       description: 'on piano',
@@ -43,7 +42,7 @@ function createDrawing({
     };
   }
   if (!tuning) return null;
-  const fretboardProps = { stringCount: tuning.stringNames.length, color, isLeftHanded };
+  const fretboardProps = { stringCount: tuning.stringNames.length, isLeftHanded };
 
   if (instrument === 'bass') {
     const markers = findBassChordTones(symbol, listShapeMidiNotes(tuning)).map(
@@ -72,12 +71,21 @@ function createDrawing({
 }
 
 /** A guitar voicing, the chord tones on a bass neck, or piano keys. Null without a tuning. */
-export const ChordDiagram = memo(function ChordDiagram(
-  props: ChordDiagramProps,
-): ReactElement | null {
-  const drawing = createDrawing(props);
+export const ChordDiagram = memo(function ChordDiagram({
+  symbol,
+  setup,
+  width,
+  isActive,
+  isLeftHanded,
+  voicingIndex,
+}: ChordDiagramProps): ReactElement | null {
+  // A fretboard inherits its colour, so only piano keys are redrawn when isActive changes.
+  const areKeysActive = isActive && setup.instrument === 'piano';
+  const drawing = useMemo(
+    () => createDrawing({ symbol, setup, isActive: areKeysActive, isLeftHanded, voicingIndex }),
+    [symbol, setup, areKeysActive, isLeftHanded, voicingIndex],
+  );
   if (!drawing) return null;
-  const { symbol, width } = props;
   return (
     <View
       accessible
@@ -85,7 +93,12 @@ export const ChordDiagram = memo(function ChordDiagram(
       aria-label={`${formatChordSymbol(symbol)} ${drawing.description}`}
       pointerEvents="none"
     >
-      <Svg width={width} height={width * HEIGHT_TO_WIDTH_RATIO} viewBox={VIEW_BOX}>
+      <Svg
+        width={width}
+        height={width * HEIGHT_TO_WIDTH_RATIO}
+        viewBox={VIEW_BOX}
+        color={isActive ? colors.primary : colors.foreground}
+      >
         {drawing.content}
       </Svg>
     </View>

@@ -24,17 +24,15 @@ interface FretboardProps {
   firstFret: number;
   markers: readonly FretMarker[];
   barre?: Voicing['barre'];
-  color: string;
   isLeftHanded: boolean;
 }
 
-/** Draws four frets into the 68 by 78 view box of ChordDiagram. */
+/** Draws four frets into the 68 by 78 view box of ChordDiagram, with markers in its `color`. */
 export function Fretboard({
   stringCount,
   firstFret,
   markers,
   barre,
-  color,
   isLeftHanded,
 }: FretboardProps): ReactElement {
   const [left, right] = firstFret === 1 ? [7, 61] : [firstFret < 10 ? 14 : 19, 63];
@@ -81,8 +79,12 @@ export function Fretboard({
           {firstFret}
         </SvgText>
       )}
-      <Path d={paths.muted} stroke={colors['muted-foreground']} strokeWidth={1.1} />
-      <Path d={paths.open} fill="none" stroke={colors.foreground} strokeWidth={1.1} />
+      {paths.muted !== '' && (
+        <Path d={paths.muted} stroke={colors['muted-foreground']} strokeWidth={1.1} />
+      )}
+      {paths.open !== '' && (
+        <Path d={paths.open} fill="none" stroke={colors.foreground} strokeWidth={1.1} />
+      )}
       {barre && (
         <Path
           d={createLinePath(
@@ -91,13 +93,15 @@ export function Fretboard({
             getX(barre.lastStringIndex),
             getY(barre.fret),
           )}
-          stroke={color}
+          stroke="currentColor"
           strokeWidth={2 * dotRadius}
           strokeLinecap="round"
         />
       )}
-      <Path d={paths.hollow} fill={colors.card} stroke={color} strokeWidth={1.4} />
-      <Path d={paths.filled} fill={color} />
+      {paths.hollow !== '' && (
+        <Path d={paths.hollow} fill={colors.card} stroke="currentColor" strokeWidth={1.4} />
+      )}
+      <Path d={paths.filled} fill="currentColor" />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { cn } from '@/lib/class-names';
 import { useLatestCallback } from '@/lib/useLatestCallback';
 import { useLayoutSize } from '@/lib/useLayoutSize';
+import { useTransitionState } from '@/lib/useTransitionState';
 
 import { ScoreText, StaffLine } from './ScoreRows';
 import { createScoreRows, listEventRowIndexes } from '../model/score-layout';
@@ -39,7 +40,7 @@ export const TabScore = memo(function TabScore({
   const lastDragTimeMs = useRef(0);
   const isMotionReduced = useReducedMotion();
   const [viewport, onLayout] = useLayoutSize();
-  const [windowIndex, setWindowIndex] = useState(0);
+  const [windowIndex, setWindowIndex] = useTransitionState(0);
   const [textHeights, setTextHeights] = useState<Record<number, number>>({});
   const contentWidth = Math.floor(viewport.width) - 2 * HORIZONTAL_PADDING;
   const rows = useMemo(() => createScoreRows(tab, contentWidth), [tab, contentWidth]);

@@ -1,5 +1,5 @@
 import { findTabCursor, type Tab } from '@riffcue/music';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedReaction,
@@ -10,6 +10,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { clamp } from '@/lib/clamp';
 import { useLayoutSize } from '@/lib/useLayoutSize';
+import { useTransitionState } from '@/lib/useTransitionState';
 
 import { StaffDrawing } from './StaffDrawing';
 import { StaffLabels } from './StaffLabels';
@@ -56,7 +57,7 @@ export const TabStrip = memo(function TabStrip({
   });
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
 
-  const [firstTileIndex, setFirstTileIndex] = useState(0);
+  const [firstTileIndex, setFirstTileIndex] = useTransitionState(0);
   useAnimatedReaction(
     () => findFloorIndex(tileXs, scrollX.get()),
     (tileIndex, previousTileIndex) => {

@@ -1,13 +1,18 @@
 import type { ChordMark, Instrument } from '@riffcue/contracts';
-import { type DiagramInstrument, formatChordSymbol, resolveDiagramSetup } from '@riffcue/music';
+import {
+  type DiagramInstrument,
+  formatChordSymbol,
+  hasDiagrams,
+  resolveDiagramSetup,
+} from '@riffcue/music';
 import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { ChordDiagram } from '@/features/notation';
 import { usePlayerPreferences } from '@/features/preferences';
 import { cn } from '@/lib/class-names';
 
+import { PrerenderedDiagram } from './PrerenderedDiagram';
 import { RangeProgress } from './RangeProgress';
 import { useActiveMarkIndex } from '../hooks/useActiveMarkIndex';
 import type { Playback } from '../hooks/usePlayback';
@@ -59,6 +64,11 @@ export const ChordOverlay = memo(function ChordOverlay({
     () => resolveDiagramSetup({ instrument, tuning }, diagramInstrument),
     [instrument, tuning, diagramInstrument],
   );
+  // The longest name sets the width, so the overlay keeps its size from chord to chord.
+  const longestLength = useMemo(
+    () => Math.max(3, ...chordMarks.map(({ chord }) => chord.length)),
+    [chordMarks],
+  );
   // Before the first mark, that mark is shown dimmed so that the viewer can prepare it.
   const shownIndex = Math.max(0, activeIndex);
   const mark = chordMarks[shownIndex];
@@ -67,8 +77,6 @@ export const ChordOverlay = memo(function ChordOverlay({
   const isActive = activeIndex >= 0;
   const name = formatChordSymbol(mark.chord);
   const { fontSize, maxNameWidth, diagramWidth, upcomingFontSize } = METRICS[size];
-  // The longest name sets the width, so the overlay keeps its size from chord to chord.
-  const longestLength = Math.max(3, ...chordMarks.map(({ chord }) => chord.length));
   const nameWidth = Math.min(maxNameWidth, longestLength * CHORD_CHARACTER_WIDTH_EM * fontSize);
   const [nextChord = '', ...laterChords] = listUpcomingChords(
     chordMarks,
@@ -117,13 +125,16 @@ export const ChordOverlay = memo(function ChordOverlay({
           </Text>
         </Text>
       </View>
-      <ChordDiagram
-        symbol={mark.chord}
-        setup={setup}
-        width={diagramWidth}
-        isActive={isActive}
-        isLeftHanded={isLeftHanded}
-      />
+      {hasDiagrams(setup) && (
+        <PrerenderedDiagram
+          chordMarks={chordMarks}
+          index={shownIndex}
+          setup={setup}
+          width={diagramWidth}
+          isActive={isActive}
+          isLeftHanded={isLeftHanded}
+        />
+      )}
     </View>
   );
 });

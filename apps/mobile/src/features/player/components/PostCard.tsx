@@ -1,13 +1,13 @@
 import { DEFAULT_LOOP_THRESHOLD_MS, type Post } from '@riffcue/contracts';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, type Ref, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, ScreenHeader } from '@/components/ui';
 import { CommentsSheet } from '@/features/comments';
-import { VideoSurface } from '@/features/playback';
+import { type Playback, VideoSurface } from '@/features/playback';
 import { usePlayerPreferences } from '@/features/preferences';
 import { useLatestCallback } from '@/lib/useLatestCallback';
 
@@ -19,6 +19,7 @@ import { PracticePanel } from './panel/PracticePanel';
 import { PostMenu } from './PostMenu';
 
 interface PostCardProps {
+  playbackRef?: Ref<Playback>;
   /** A published post. Its video starts loading when the card mounts. */
   post: Post;
   /** Only the active card plays. */
@@ -35,6 +36,7 @@ interface PostCardProps {
 
 /** A post that fills its parent: the video, its overlays and actions, and the practice panel. */
 export const PostCard = memo(function PostCard({
+  playbackRef,
   post,
   isActive,
   isPanelOpen,
@@ -49,6 +51,7 @@ export const PostCard = memo(function PostCard({
   const [isZoomed, setIsZoomed] = useState(false);
   const [areCommentsOpen, setAreCommentsOpen] = useState(opensComments);
   const playback = usePostPlayback(post, { isActive, isLoopEnabled, isPanelOpen });
+  useImperativeHandle(playbackRef, () => playback, [playback]);
 
   const toggleLoop = useLatestCallback(() => setIsLoopEnabled(!isLoopEnabled));
   const openComments = useLatestCallback(() => setAreCommentsOpen(true));

@@ -1,14 +1,15 @@
 import type { ChordMark } from '@riffcue/contracts';
 import { type DiagramSetup, formatChordSymbol } from '@riffcue/music';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { PressableScale, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { ChordDiagram } from '@/features/notation';
 import { fitChordFontSize } from '@/features/playback';
 import { usePlayerPreferences } from '@/features/preferences';
 import { cn } from '@/lib/class-names';
 import { formatClockTime } from '@/lib/format';
+import { playHaptic } from '@/lib/haptics';
 
 export const CHORD_CARD_GAP_PX = 8;
 export const CHORD_CARD_SIZES = {
@@ -24,17 +25,17 @@ interface ChordCardProps {
   mark: ChordMark;
   setup: DiagramSetup;
   size: ChordCardSize;
-  /** The width of the unmounted cards before this one. */
-  marginLeft: number;
+  index: number;
   isActive: boolean;
   onSeek: (positionMs: number) => void;
 }
 
+/** A card mounts at every chord change, so it has no PressableScale with its animation state. */
 export const ChordCard = memo(function ChordCard({
   mark,
   setup,
   size,
-  marginLeft,
+  index,
   isActive,
   onSeek,
 }: ChordCardProps): ReactElement {
@@ -46,17 +47,22 @@ export const ChordCard = memo(function ChordCard({
   const isSmall = size === 'small';
 
   return (
-    <PressableScale
+    <Pressable
+      role="button"
       aria-label={`${name} at ${time}`}
-      isSelected={isActive}
-      haptic="selection"
+      aria-pressed={isActive}
+      accessibilityState={{ selected: isActive }}
       className={cn(
-        'items-center rounded-card border px-2.5',
+        'items-center rounded-card border px-2.5 active:opacity-80',
         isSmall ? 'flex-row justify-between py-1 pr-1.5' : 'py-2',
         isActive ? 'border-primary bg-primary/10' : 'border-border bg-card',
       )}
-      style={{ width, marginLeft, marginRight: CHORD_CARD_GAP_PX }}
-      onPress={() => onSeek(mark.atMs)}
+      // The card sets the row's height but takes no width, so mounting it moves no other card.
+      style={{ width, marginRight: -width, left: index * (width + CHORD_CARD_GAP_PX) }}
+      onPress={() => {
+        playHaptic('selection');
+        onSeek(mark.atMs);
+      }}
     >
       <View className={isSmall ? 'shrink' : 'flex-row items-center justify-between self-stretch'}>
         <View className="shrink justify-center" style={{ minHeight: fontSize * 1.4 }}>
@@ -82,6 +88,6 @@ export const ChordCard = memo(function ChordCard({
           isLeftHanded={isLeftHanded}
         />
       </View>
-    </PressableScale>
+    </Pressable>
   );
 });

@@ -1,11 +1,12 @@
 import { findActiveMarkIndex } from '@riffcue/music';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { type Playback, useActiveMarkIndex, usePlaybackState } from '@/features/playback';
 import { sizes } from '@/lib/theme';
 import { useLatestCallback } from '@/lib/useLatestCallback';
+import { useTransitionState } from '@/lib/useTransitionState';
 
 import { CHORD_CARD_GAP_PX, CHORD_CARD_SIZES, ChordCard, type ChordCardSize } from './ChordCard';
 import type { PracticeChords } from '../../model/practice-chords';
@@ -20,45 +21,89 @@ interface ChordCardListProps {
   size: ChordCardSize;
 }
 
+interface MountedCardsProps extends ChordCardListProps {
+  /** The index of the first card in the viewport. */
+  windowIndex: number;
+  visibleCount: number;
+  onActiveIndexChange: (activeIndex: number) => void;
+}
+
 /**
- * Every chord of a post in a row that follows playback. A FlatList would mount the target of a seek
- * or loop only after scrolling to it, so this keeps those cards mounted beside the visible ones.
+ * A FlatList would mount the target of a seek or loop only after scrolling to it, so this keeps the
+ * active card and the first cards of the loop mounted beside those around the viewport.
  */
-export function ChordCardList({ playback, chords, size }: ChordCardListProps): ReactElement {
-  const { marks, setup } = chords;
-  const scrollRef = useRef<ScrollView>(null);
-  const dragTimestampMs = useRef(0);
-  const isMotionReduced = useReducedMotion();
+function MountedCards({
+  playback,
+  chords: { marks, setup },
+  size,
+  windowIndex,
+  visibleCount,
+  onActiveIndexChange,
+}: MountedCardsProps): ReactElement[] {
   const activeIndex = useActiveMarkIndex(playback, marks);
   const restartIndex = usePlaybackState(playback, ({ loopRange }) =>
     findActiveMarkIndex(marks, loopRange?.startMs ?? 0),
   );
-  const [scrolledIndex, setScrolledIndex] = useState(activeIndex);
+  useEffect(() => onActiveIndexChange(activeIndex), [activeIndex, onActiveIndexChange]);
+
+  const isInWindow = (index: number, firstIndex: number, overscanCount = 0): boolean =>
+    index >= firstIndex - overscanCount && index < firstIndex + visibleCount + overscanCount;
+  const isMounted = (index: number): boolean =>
+    index === activeIndex ||
+    isInWindow(index, windowIndex, OVERSCAN_COUNT) ||
+    isInWindow(index, restartIndex);
+
+  return marks.flatMap((mark, index) =>
+    isMounted(index) ? (
+      <ChordCard
+        key={mark.atMs}
+        mark={mark}
+        index={index}
+        setup={setup}
+        size={size}
+        isActive={index === activeIndex}
+        onSeek={playback.seekTo}
+      />
+    ) : (
+      []
+    ),
+  );
+}
+
+/** Every chord of a post in a row that follows playback. */
+export function ChordCardList(props: ChordCardListProps): ReactElement {
+  const { chords, size } = props;
+  const scrollRef = useRef<ScrollView>(null);
+  const dragTimestampMs = useRef(0);
+  const followedIndex = useRef(0);
+  const scrolledIndex = useRef(0);
+  const [windowIndex, setWindowIndex] = useTransitionState(() =>
+    findActiveMarkIndex(chords.marks, props.playback.getPositionMs()),
+  );
+  const isMotionReduced = useReducedMotion();
   const itemWidth = CHORD_CARD_SIZES[size].width + CHORD_CARD_GAP_PX;
   const visibleCount = Math.ceil(useWindowDimensions().width / itemWidth);
 
-  const followActiveMark = useLatestCallback((canAnimate: boolean) => {
+  const followCard = useLatestCallback((index: number, canAnimate: boolean = true) => {
+    followedIndex.current = index;
     if (Date.now() - dragTimestampMs.current < FOLLOW_DELAY_MS) return;
-    const isNearby = Math.abs(activeIndex - scrolledIndex) <= visibleCount;
+    const isNearby = Math.abs(index - scrolledIndex.current) <= visibleCount;
     scrollRef.current?.scrollTo({
-      x: Math.max(0, activeIndex) * itemWidth,
+      x: Math.max(0, index) * itemWidth,
       animated: canAnimate && isNearby && !isMotionReduced,
     });
   });
-  useEffect(() => followActiveMark(true), [activeIndex, followActiveMark]);
+
+  function moveWindow(offsetX: number): void {
+    const index = Math.round(offsetX / itemWidth);
+    if (index === scrolledIndex.current) return;
+    scrolledIndex.current = index;
+    setWindowIndex(index);
+  }
 
   function recordDrag(): void {
     dragTimestampMs.current = Date.now();
   }
-
-  const isInWindow = (index: number, firstIndex: number, overscanCount = 0): boolean =>
-    index >= firstIndex - overscanCount && index < firstIndex + visibleCount + overscanCount;
-  const mountedEntries = [...marks.entries()].filter(
-    ([index]) =>
-      isInWindow(index, scrolledIndex, OVERSCAN_COUNT) ||
-      isInWindow(index, activeIndex) ||
-      isInWindow(index, restartIndex),
-  );
 
   return (
     <ScrollView
@@ -68,27 +113,20 @@ export function ChordCardList({ playback, chords, size }: ChordCardListProps): R
       style={{ flexGrow: size === 'large' ? 1 : 0, flexShrink: 0 }}
       contentContainerStyle={{
         paddingLeft: sizes.gutter,
-        width: marks.length * itemWidth + 2 * sizes.gutter - CHORD_CARD_GAP_PX,
+        width: chords.marks.length * itemWidth + 2 * sizes.gutter - CHORD_CARD_GAP_PX,
       }}
       scrollEventThrottle={50}
-      onScroll={({ nativeEvent }) =>
-        setScrolledIndex(Math.round(nativeEvent.contentOffset.x / itemWidth))
-      }
-      onContentSizeChange={() => followActiveMark(false)}
+      onScroll={({ nativeEvent }) => moveWindow(nativeEvent.contentOffset.x)}
+      onContentSizeChange={() => followCard(followedIndex.current, false)}
       onScrollBeginDrag={recordDrag}
       onScrollEndDrag={recordDrag}
     >
-      {mountedEntries.map(([index, mark], entryIndex) => (
-        <ChordCard
-          key={mark.atMs}
-          mark={mark}
-          setup={setup}
-          size={size}
-          marginLeft={(index - 1 - (mountedEntries[entryIndex - 1]?.[0] ?? -1)) * itemWidth}
-          isActive={index === activeIndex}
-          onSeek={playback.seekTo}
-        />
-      ))}
+      <MountedCards
+        {...props}
+        windowIndex={windowIndex}
+        visibleCount={visibleCount}
+        onActiveIndexChange={followCard}
+      />
     </ScrollView>
   );
 }
