@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconTile, InstrumentGradient, PressableScale, Text } from '@/components/ui';
 import { formatCompactCount } from '@/lib/format';
-import { CATEGORY_LABELS } from '@/lib/labels';
+import { CATEGORY_LABELS, hasTabStaff } from '@/lib/labels';
 import { formatQuantity } from '@/lib/locale-format';
 import { useAppNavigation } from '@/lib/navigation';
 import { applyOpacity, colors } from '@/lib/theme';
@@ -31,7 +31,9 @@ function summarizeContent({ chordMarks, tabText, instrument, category }: Post): 
   const chords = [...new Set(chordMarks.map((mark) => formatChordSymbol(mark.chord)))];
   while (chords.length > 1 && chords.join(' ').length > MAX_SUMMARY_LENGTH) chords.pop();
   if (chords.length > 0) return chords.join(' ');
-  if (tabText) return instrument === 'drums' ? 'Drum tab' : `${CATEGORY_LABELS[category]} tab`;
+  if (tabText && hasTabStaff(instrument)) {
+    return instrument === 'drums' ? 'Drum tab' : `${CATEGORY_LABELS[category]} tab`;
+  }
   return CATEGORY_LABELS[category];
 }
 
