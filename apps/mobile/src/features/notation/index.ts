@@ -6,3 +6,4 @@ export { TabStrip } from './components/TabStrip';
 export { TabTextButton } from './components/TabTextButton';
 export { useParsedTab } from './hooks/useParsedTab';
 export { MONOSPACE_ADVANCE_EM } from './model/text-wrap';
+export { useVoicingPrefetch } from './hooks/useVoicingPrefetch';

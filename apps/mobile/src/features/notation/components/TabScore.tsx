@@ -13,8 +13,9 @@ import { ScoreText, StaffLine } from './ScoreRows';
 import { createScoreRows, listEventRowIndexes } from '../model/score-layout';
 
 const HORIZONTAL_PADDING = 12;
-/** The window of mounted lines moves in steps of this height, and overhangs by one step. */
-const WINDOW_STEP = 160;
+/** The window of mounted lines moves by less than a line's height, so a step mounts one line. */
+const WINDOW_STEP = 80;
+const OVERSCAN_HEIGHT = 160;
 /** After the user scrolls, the score does not follow the cursor for this long. */
 const FOLLOW_SUSPENSION_MS = 3000;
 
@@ -65,8 +66,8 @@ export const TabScore = memo(function TabScore({
     },
   );
 
-  const windowTop = (windowIndex - 1) * WINDOW_STEP;
-  const windowBottom = (windowIndex + 2) * WINDOW_STEP + viewport.height;
+  const windowTop = windowIndex * WINDOW_STEP - OVERSCAN_HEIGHT;
+  const windowBottom = (windowIndex + 1) * WINDOW_STEP + viewport.height + OVERSCAN_HEIGHT;
   return (
     <View className={cn('overflow-hidden rounded-card border border-border bg-card', className)}>
       <ScrollView

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, {
+  type DerivedValue,
   type SharedValue,
   useAnimatedStyle,
   useDerivedValue,
@@ -21,6 +22,21 @@ interface RangeProgressProps {
   className?: string;
 }
 
+const ProgressTrack = memo(function ProgressTrack({
+  progress,
+  className,
+}: {
+  progress: DerivedValue<number>;
+  className?: string;
+}): ReactElement {
+  const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
+  return (
+    <View className={cn('h-[3px] overflow-hidden rounded-full bg-white/20', className)}>
+      <Animated.View style={[FILL_STYLE, fillStyle]} />
+    </View>
+  );
+});
+
 /** A decorative bar that fills as positionMs moves from startMs to endMs. */
 export function RangeProgress({
   positionMs,
@@ -32,10 +48,5 @@ export function RangeProgress({
     const fraction = clamp((positionMs.get() - startMs) / Math.max(1, endMs - startMs), 0, 1);
     return Math.round(fraction * STEP_COUNT) / STEP_COUNT;
   });
-  const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
-  return (
-    <View className={cn('h-[3px] overflow-hidden rounded-full bg-white/20', className)}>
-      <Animated.View style={[FILL_STYLE, fillStyle]} />
-    </View>
-  );
+  return <ProgressTrack progress={progress} className={className} />;
 }

@@ -1,6 +1,6 @@
 import type { ChordMark } from '@riffcue/contracts';
 import { type DiagramSetup, formatChordSymbol } from '@riffcue/music';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui';
@@ -30,40 +30,21 @@ interface ChordCardProps {
   onSeek: (positionMs: number) => void;
 }
 
-/** A card mounts at every chord change, so it has no PressableScale with its animation state. */
-export const ChordCard = memo(function ChordCard({
+const CardContent = memo(function CardContent({
   mark,
   setup,
   size,
-  index,
   isActive,
-  onSeek,
-}: ChordCardProps): ReactElement {
+}: Omit<ChordCardProps, 'index' | 'onSeek'>): ReactElement {
   const isLeftHanded = usePlayerPreferences((preferences) => preferences.isLeftHanded);
-  const { width, nameWidth, fontSize, diagramWidth } = CHORD_CARD_SIZES[size];
+  const { nameWidth, fontSize, diagramWidth } = CHORD_CARD_SIZES[size];
   const name = formatChordSymbol(mark.chord);
   const nameFontSize = Math.max(MIN_FONT_SIZE, fitChordFontSize(name, nameWidth, fontSize));
   const time = formatClockTime(mark.atMs);
   const isSmall = size === 'small';
 
   return (
-    <Pressable
-      role="button"
-      aria-label={`${name} at ${time}`}
-      aria-pressed={isActive}
-      accessibilityState={{ selected: isActive }}
-      className={cn(
-        'items-center rounded-card border px-2.5 active:opacity-80',
-        isSmall ? 'flex-row justify-between py-1 pr-1.5' : 'py-2',
-        isActive ? 'border-primary bg-primary/10' : 'border-border bg-card',
-      )}
-      // The card sets the row's height but takes no width, so mounting it moves no other card.
-      style={{ width, marginRight: -width, left: index * (width + CHORD_CARD_GAP_PX) }}
-      onPress={() => {
-        playHaptic('selection');
-        onSeek(mark.atMs);
-      }}
-    >
+    <>
       <View className={isSmall ? 'shrink' : 'flex-row items-center justify-between self-stretch'}>
         <View className="shrink justify-center" style={{ minHeight: fontSize * 1.4 }}>
           <Text
@@ -88,6 +69,42 @@ export const ChordCard = memo(function ChordCard({
           isLeftHanded={isLeftHanded}
         />
       </View>
+    </>
+  );
+});
+
+/** A card mounts at every chord change, so it has no PressableScale with its animation state. */
+export const ChordCard = memo(function ChordCard({
+  mark,
+  setup,
+  size,
+  index,
+  isActive,
+  onSeek,
+}: ChordCardProps): ReactElement {
+  const { width } = CHORD_CARD_SIZES[size];
+  // The border and the background change at once; the name and the diagram follow in time slices.
+  const isContentActive = useDeferredValue(isActive);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${formatChordSymbol(mark.chord)} at ${formatClockTime(mark.atMs)}`}
+      aria-pressed={isActive}
+      accessibilityState={{ selected: isActive }}
+      className={cn(
+        'items-center rounded-card border px-2.5 active:opacity-80',
+        size === 'small' ? 'flex-row justify-between py-1 pr-1.5' : 'py-2',
+        isActive ? 'border-primary bg-primary/10' : 'border-border bg-card',
+      )}
+      // The card sets the row's height but takes no width, so mounting it moves no other card.
+      style={{ width, marginRight: -width, left: index * (width + CHORD_CARD_GAP_PX) }}
+      onPress={() => {
+        playHaptic('selection');
+        onSeek(mark.atMs);
+      }}
+    >
+      <CardContent mark={mark} setup={setup} size={size} isActive={isContentActive} />
     </Pressable>
   );
 });

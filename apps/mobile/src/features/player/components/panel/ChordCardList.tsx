@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useVoicingPrefetch } from '@/features/notation';
 import { type Playback, useActiveMarkIndex, usePlaybackState } from '@/features/playback';
 import { sizes } from '@/lib/theme';
 import { useLatestCallback } from '@/lib/useLatestCallback';
@@ -13,7 +14,11 @@ import type { PracticeChords } from '../../model/practice-chords';
 
 /** After a drag, the list stays where the viewer left it for this long. */
 const FOLLOW_DELAY_MS = 3000;
+/** A scroll animation takes about 300 ms, so a shorter chord would be moving for most of its time. */
+const MIN_ANIMATED_CHORD_MS = 600;
 const OVERSCAN_COUNT = 4;
+/** Keeps the mounting of one offscreen card out of the frames that draw a chord change. */
+const OVERSCAN_DELAY_MS = 100;
 
 interface ChordCardListProps {
   playback: Playback;
@@ -53,44 +58,48 @@ function MountedCards({
     isInWindow(index, windowIndex, OVERSCAN_COUNT) ||
     isInWindow(index, restartIndex);
 
-  return marks.flatMap((mark, index) =>
-    isMounted(index) ? (
-      <ChordCard
-        key={mark.atMs}
-        mark={mark}
-        index={index}
-        setup={setup}
-        size={size}
-        isActive={index === activeIndex}
-        onSeek={playback.seekTo}
-      />
-    ) : (
-      []
-    ),
-  );
+  return marks
+    .map((mark, index) =>
+      isMounted(index) ? (
+        <ChordCard
+          key={mark.atMs}
+          mark={mark}
+          index={index}
+          setup={setup}
+          size={size}
+          isActive={index === activeIndex}
+          onSeek={playback.seekTo}
+        />
+      ) : null,
+    )
+    .filter((card) => card !== null);
 }
 
 /** Every chord of a post in a row that follows playback. */
 export function ChordCardList(props: ChordCardListProps): ReactElement {
-  const { chords, size } = props;
+  const { playback, chords, size } = props;
   const scrollRef = useRef<ScrollView>(null);
   const dragTimestampMs = useRef(0);
   const followedIndex = useRef(0);
   const scrolledIndex = useRef(0);
   const [windowIndex, setWindowIndex] = useTransitionState(() =>
-    findActiveMarkIndex(chords.marks, props.playback.getPositionMs()),
+    findActiveMarkIndex(chords.marks, playback.getPositionMs()),
   );
   const isMotionReduced = useReducedMotion();
   const itemWidth = CHORD_CARD_SIZES[size].width + CHORD_CARD_GAP_PX;
   const visibleCount = Math.ceil(useWindowDimensions().width / itemWidth);
+  useVoicingPrefetch(chords.marks, chords.setup);
 
   const followCard = useLatestCallback((index: number, canAnimate: boolean = true) => {
     followedIndex.current = index;
     if (Date.now() - dragTimestampMs.current < FOLLOW_DELAY_MS) return;
     const isNearby = Math.abs(index - scrolledIndex.current) <= visibleCount;
+    const { playbackRate } = playback.stateStore.getState();
+    const remainingMs = (chords.marks[index + 1]?.atMs ?? Infinity) - playback.getPositionMs();
+    const hasTimeToAnimate = remainingMs / playbackRate >= MIN_ANIMATED_CHORD_MS;
     scrollRef.current?.scrollTo({
       x: Math.max(0, index) * itemWidth,
-      animated: canAnimate && isNearby && !isMotionReduced,
+      animated: canAnimate && isNearby && hasTimeToAnimate && !isMotionReduced,
     });
   });
 
@@ -98,7 +107,7 @@ export function ChordCardList(props: ChordCardListProps): ReactElement {
     const index = Math.round(offsetX / itemWidth);
     if (index === scrolledIndex.current) return;
     scrolledIndex.current = index;
-    setWindowIndex(index);
+    setWindowIndex(index, Math.abs(index - windowIndex) === 1 ? OVERSCAN_DELAY_MS : 0);
   }
 
   function recordDrag(): void {
