@@ -4,8 +4,8 @@ import { expect, test } from 'vitest';
 import { replaceDatabaseName } from '../../dev/server/local-database';
 import { useTestServer } from '../support/test-server';
 import { connectTestSocket, waitForSocketEvent } from '../support/test-socket';
-import { waitUntil } from '../support/wait-until';
 import { createTestUsers } from '../support/test-users';
+import { waitUntil } from '../support/wait-until';
 
 const server = useTestServer({ environment: { LOG_LEVEL: 'silent' } });
 
