@@ -1,6 +1,7 @@
 /** The stages that training and evaluation run one at a time. */
 export { type ChromaFrame, computeChromaFrames, listRotations } from './chords/chroma';
 export { type DecoderSettings, decodeTriads } from './chords/decode-triads';
+export { selectPowerChords } from './chords/power-chords';
 export { type NamingSettings, resolveQualities } from './chords/qualities';
 export { computeTriadEvidence, type TriadEvidence } from './chords/triad-evidence';
 export { formatTriad, getTriadIndex } from './chords/triads';

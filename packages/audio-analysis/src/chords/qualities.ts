@@ -16,7 +16,6 @@ export interface NamingSettings extends PowerChordSettings {
   suspensionMargin: number;
   /** The weight of a sounding third as evidence against a sus chord. */
   thirdWeight: number;
-  variantChangePenalty: number;
 }
 
 /** A chord that a triad may turn out to be. Intervals are semitones above the root. */
@@ -39,6 +38,7 @@ const MINOR_VARIANTS = [{ suffix: 'm7', addedInterval: 10, replacesThird: false 
 
 /** How far the evidence must favour a seventh over the plain triad, relative to the clearest note. */
 const SEVENTH_MARGIN = 0.3;
+const VARIANT_CHANGE_PENALTY = 5;
 const MAX_LEAD_IN_THIRD = 0.25;
 const MAX_LEAD_IN_FRAMES = 26;
 
@@ -76,7 +76,7 @@ function resolveVariants(
   const frameScores = intervalFrames.map((frame) =>
     copyVector([0, ...variants.map((variant) => scoreVariant(variant, frame, settings))]),
   );
-  const changePenalties = createVector(frameScores.length, () => settings.variantChangePenalty);
+  const changePenalties = createVector(frameScores.length, () => VARIANT_CHANGE_PENALTY);
   const parts = decodeSegments(frameScores, { changePenalties });
   return dropLeadIn(parts, intervalFrames).map((part, index) => ({
     symbol: formatTriad(triadIndex, variants[part.stateIndex - 1]?.suffix),

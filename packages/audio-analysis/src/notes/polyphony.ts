@@ -5,7 +5,7 @@ import { computeSum, createVector, findMaximum } from '../signal/vector';
 export interface Polyphony {
   /** The probability that a note is held. */
   pitched: Float32Array;
-  /** From 0 to 4: the evidence for two pitch classes held together, or three sounding at once. */
+  /** The evidence for two pitch classes held together, or three sounding at once. */
   harmonic: Float32Array;
 }
 
