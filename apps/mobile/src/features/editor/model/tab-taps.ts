@@ -12,6 +12,8 @@ interface TabTap extends TabSyncPoint {
   unit: TapUnit;
   /** The duration of the last whole bar of this pass, if there was one. */
   barDurationMs?: number;
+  /** The atMs of the point that ends the tapped bar provisionally, until the next tap. */
+  estimatedEndMs?: number;
 }
 
 export interface TabTapState {
@@ -84,6 +86,7 @@ export function applyTabTap(
   const { atMs, eventIndex, unit } = tap;
   const previousTap = state.previousTap && state.previousTap.atMs < atMs ? state.previousTap : null;
   const points = state.syncPoints.filter((point) => {
+    if (point.atMs === previousTap?.estimatedEndMs) return false;
     if (previousTap && point.atMs <= atMs) return point.atMs <= previousTap.atMs;
     const radiusMs = point.eventIndex === eventIndex ? CORRECTION_RADIUS_MS : MIN_ITEM_GAP_MS;
     return Math.abs(point.atMs - atMs) >= radiusMs;
@@ -104,17 +107,16 @@ export function applyTabTap(
     }
   }
 
-  points.push({ atMs, eventIndex });
-  if ((followingPoint?.eventIndex ?? -1) <= (eventIndex ?? -1)) {
-    const latestMs = followingPoint ? followingPoint.atMs - MIN_ITEM_GAP_MS : durationMs;
-    points.push(
-      ...createBarEndPoints(tab, tap, barDurationMs ?? DEFAULT_BAR_DURATION_MS, latestMs),
-    );
-  }
+  const latestMs = followingPoint ? followingPoint.atMs - MIN_ITEM_GAP_MS : durationMs;
+  const estimatedPoints =
+    (followingPoint?.eventIndex ?? -1) <= (eventIndex ?? -1)
+      ? createBarEndPoints(tab, tap, barDurationMs ?? DEFAULT_BAR_DURATION_MS, latestMs)
+      : [];
+  points.push({ atMs, eventIndex }, ...estimatedPoints);
   return {
     syncPoints: sortByTime(points),
     nextEventIndex:
       eventIndex === null ? state.nextEventIndex : findNextEventIndex(tab, eventIndex, unit),
-    previousTap: { ...tap, barDurationMs },
+    previousTap: { ...tap, barDurationMs, estimatedEndMs: estimatedPoints[0]?.atMs },
   };
 }
