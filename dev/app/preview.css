@@ -15,3 +15,8 @@ textarea {
 [aria-label='Timeline'] .overflow-hidden {
   overflow: clip;
 }
+
+/* A fling moves the pager by one page, as it does on a phone. */
+[data-testid='feed-pager'] > * > * {
+  scroll-snap-stop: always;
+}

@@ -23,8 +23,7 @@ async function renderFeed(respond: () => unknown) {
   return listFeed;
 }
 
-async function scrollToPage(pageIndex: number) {
-  const pager = await screen.findByTestId('feed-pager');
+async function scrollPager(pager: ReturnType<typeof screen.getByTestId>, pageIndex: number) {
   const contentSize = { ...PAGE_SIZE, height: POSTS.length * PAGE_SIZE.height };
   const contentOffset = { x: 0, y: pageIndex * PAGE_SIZE.height };
   await act(async () => {
@@ -33,6 +32,10 @@ async function scrollToPage(pageIndex: number) {
       nativeEvent: { contentOffset, contentSize, layoutMeasurement: PAGE_SIZE },
     });
   });
+}
+
+async function scrollToPage(pageIndex: number) {
+  await scrollPager(await screen.findByTestId('feed-pager'), pageIndex);
 }
 
 /** expected lists the loaded videos in alphabetical order, the playing ones in upper case. */
@@ -53,6 +56,16 @@ it('plays the page on screen and preloads only its neighbours', async () => {
   await waitForPlayers('aBc');
   await scrollToPage(3);
   await waitForPlayers('cDe');
+});
+
+it('switches to the next video in the scroll event, before its page renders', async () => {
+  await renderFeed(() => buildPage(POSTS));
+  await scrollToPage(0);
+  await waitForPlayers('Ab');
+  const rendering = scrollPager(screen.getByTestId('feed-pager'), 0.6);
+  const playingStates = fakeVideoPlayers.map(({ playing }) => playing);
+  await rendering;
+  expect(playingStates).toEqual([false, true]);
 });
 
 it('keeps the active post through a refetch, and moves on when it is deleted', async () => {

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
@@ -96,6 +96,30 @@ it('bounds the video cache, and clears it at sign-out once the last player is re
   expect(clearVideoCacheAsync).not.toHaveBeenCalled();
   await screen.unmountAsync();
   await waitFor(() => expect(clearVideoCacheAsync).toHaveBeenCalledTimes(1));
+});
+
+it('shows only the active chord in the overlay, with the next one prerendered', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  try {
+    const chordMarks = ['Am', 'C', 'G'].map((chord, index) => ({ atMs: index * 6000, chord }));
+    await renderPlayer(buildPost({ chordMarks }));
+    await pressButton('Pause video');
+    const listDiagramChords = (includeHiddenElements: boolean) =>
+      screen
+        .getAllByLabelText(/ frets /, { includeHiddenElements })
+        .map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel).split(' ')[0]);
+    expect([listDiagramChords(false), listDiagramChords(true)]).toEqual([['Am'], ['Am', 'C']]);
+
+    for (let stepCount = 0; stepCount < 3; stepCount += 1) {
+      fireEvent(screen.getByLabelText('Video position'), 'accessibilityAction', {
+        nativeEvent: { actionName: 'increment' },
+      });
+    }
+    await act(() => jest.advanceTimersByTimeAsync(200));
+    expect([listDiagramChords(false), listDiagramChords(true)]).toEqual([['C'], ['G', 'C']]);
+  } finally {
+    jest.useRealTimers();
+  }
 });
 
 it('seeks, slows down and counts in from the panel, with the screen awake', async () => {

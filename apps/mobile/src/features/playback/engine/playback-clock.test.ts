@@ -35,7 +35,7 @@ afterEach(() => void vi.useRealTimers());
 it.each([0.25, 0.5, 1, 1.25])('follows the player between time events at rate %d', (rate) => {
   const { clock, measureMaximumErrorMs } = createClockFixture((elapsedMs) => elapsedMs * rate);
   clock.start(rate, 90_000);
-  vi.advanceTimersByTime(20);
+  vi.advanceTimersByTime(40);
   expect(measureMaximumErrorMs(5000)).toBeLessThan(1);
 });
 
@@ -44,6 +44,14 @@ it('does not run ahead of a player that starts 180 ms late', () => {
   fixture.clock.start(1, 90_000);
   expect(fixture.measureMaximumErrorMs(1000)).toBeLessThanOrEqual(16);
   expect(fixture.onAdvance).toHaveBeenCalledOnce();
+});
+
+it('does not run ahead of a player that waits after its first audio buffer', () => {
+  const fixture = createClockFixture((elapsedMs) =>
+    Math.max(Math.min(elapsedMs, 21), elapsedMs - 70),
+  );
+  fixture.clock.start(1, 90_000);
+  expect(fixture.measureMaximumErrorMs(1000)).toBeLessThanOrEqual(16);
 });
 
 it('does not read the player during steady playback', () => {

@@ -13,6 +13,8 @@ const SLOW_POLL_INTERVAL_MS = 100;
 const FAST_POLL_COUNT = 30;
 /** The audio pipeline's latency settles within these delays after a start or a rate change. */
 const VERIFICATION_DELAYS_MS = [40, 60, 100, 150];
+/** A starting player can advance by one audio buffer and wait, so this much is not extrapolated. */
+const START_CONFIRMATION_MS = 25;
 const DRIFT_TOLERANCE_MS = 6;
 /** A reported position further than this from the clock is a discontinuity, not drift. */
 const DISCONTINUITY_THRESHOLD_MS = 400;
@@ -84,22 +86,26 @@ export function createPlaybackClock(options: PlaybackClockOptions): PlaybackCloc
     }, delayMs);
   }
 
-  function pollUntilAdvancing(previousMs: number, pollCount: number): void {
+  function pollUntilAdvancing(previousMs: number, pollCount: number, startMs: number): void {
     const positionMs = readPlayerPositionMs();
     const isStalled = pollCount >= FAST_POLL_COUNT;
     const stepMs = positionMs - previousMs;
     // Until a seek or a native loop takes effect, the player still reports the old position.
     const isNearClock = Math.abs(positionMs - getPositionMs()) < DISCONTINUITY_THRESHOLD_MS;
-    if (stepMs > 0 && stepMs < DISCONTINUITY_THRESHOLD_MS && (isNearClock || isStalled)) {
+    const isAdvancing = stepMs > 0 && stepMs < DISCONTINUITY_THRESHOLD_MS;
+    const isStarting =
+      positionMs > startMs && positionMs - startMs < START_CONFIRMATION_MS * run.rate;
+    if (isAdvancing && !isStarting && (isNearClock || isStalled)) {
       anchorAt(positionMs);
       scheduleVerification(0);
       onAdvance();
       return;
     }
     pollTimer = setTimeout(
-      () => pollUntilAdvancing(positionMs, pollCount + 1),
+      () => pollUntilAdvancing(positionMs, pollCount + 1, startMs),
       isStalled ? SLOW_POLL_INTERVAL_MS : FAST_POLL_INTERVAL_MS,
     );
+    if (isAdvancing && isStarting) anchorStore.setState(createStoppedAnchor(positionMs));
     if (isStalled) onStall();
   }
 
@@ -118,7 +124,7 @@ export function createPlaybackClock(options: PlaybackClockOptions): PlaybackCloc
         anchorAt(readPlayerPositionMs());
         scheduleVerification(0);
       } else {
-        pollUntilAdvancing(Infinity, 0);
+        pollUntilAdvancing(Infinity, 0, getPositionMs());
       }
     },
     reportPosition(positionMs) {

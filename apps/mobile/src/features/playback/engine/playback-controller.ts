@@ -17,7 +17,7 @@ const SCRUB_SEEK_INTERVAL_MS = 80;
 /** A file's duration differs from durationMs by up to a few frames. */
 const DURATION_TOLERANCE_MS = 150;
 /** Frames and audio already queued still play after a seek, so a loop range restarts this early. */
-const OUTPUT_LATENCY_MS = 30;
+const OUTPUT_LATENCY_MS = 50;
 
 /** Holds the position and the requested state, which outlive any one attached player. */
 export function createPlaybackController(initialSettings: PlaybackSettings): PlaybackController {
