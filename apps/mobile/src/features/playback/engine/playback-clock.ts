@@ -105,7 +105,10 @@ export function createPlaybackClock(options: PlaybackClockOptions): PlaybackCloc
       () => pollUntilAdvancing(positionMs, pollCount + 1, startMs),
       isStalled ? SLOW_POLL_INTERVAL_MS : FAST_POLL_INTERVAL_MS,
     );
-    if (isAdvancing && isStarting) anchorStore.setState(createStoppedAnchor(positionMs));
+    // The first buffer is counted before it is presented, so the clock follows one poll later.
+    if (isStarting && stepMs >= 0 && previousMs > getPositionMs()) {
+      anchorStore.setState(createStoppedAnchor(previousMs));
+    }
     if (isStalled) onStall();
   }
 
