@@ -105,9 +105,10 @@ export function createPlaybackClock(options: PlaybackClockOptions): PlaybackCloc
       () => pollUntilAdvancing(positionMs, pollCount + 1, startMs),
       isStalled ? SLOW_POLL_INTERVAL_MS : FAST_POLL_INTERVAL_MS,
     );
-    // The first buffer is counted before it is presented, so the clock follows one poll later.
-    if (isStarting && stepMs >= 0 && previousMs > getPositionMs()) {
-      anchorStore.setState(createStoppedAnchor(previousMs));
+    // The first buffer is counted at once, and the clock follows it no faster than it plays.
+    if (isStarting && stepMs >= 0) {
+      const reachableMs = getPositionMs() + FAST_POLL_INTERVAL_MS * run.rate;
+      anchorStore.setState(createStoppedAnchor(Math.min(positionMs, reachableMs)));
     }
     if (isStalled) onStall();
   }
