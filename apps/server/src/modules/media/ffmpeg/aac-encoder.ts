@@ -19,8 +19,8 @@ const AAC_ARGS = [
   ...['-c:a', 'aac', '-b:a', '320k', '-aac_coder', 'fast'],
   // Noise substitution and intensity stereo cost 20 dB of SNR, for bits that 320 kbps can spare.
   ...['-aac_pns', '0', '-aac_is', '0'],
-  // Mid/side coding in every band skips a search that takes a fifth of the time.
-  ...['-aac_ms', '1'],
+  // At this bitrate, mid/side coding and temporal noise shaping cost time and gain no SNR.
+  ...['-aac_ms', '0', '-aac_tns', '0'],
 ];
 
 /** Resolves to frameCount ADTS frames, from startFrame of the stream that one encoder would write. */
