@@ -3,8 +3,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { type ClockAnchor, computeArrivalTimestampMs, computePositionMs } from './clock-anchor';
 
-/** The mean delay from a state change to its pixels: a render, half a frame, then one frame. */
-const RENDER_LATENCY_MS = 28;
+/** The measured mean delay from a timer, through a React render, to its pixels. */
+const RENDER_LATENCY_MS = 40;
 /** A running clock that is corrected by less than this keeps its active mark. */
 const HYSTERESIS_MS = 50;
 

@@ -4,8 +4,8 @@ import type { StoreApi } from 'zustand';
 
 import { type ClockAnchor, computePositionMs } from '../engine/clock-anchor';
 
-/** A frame reaches the display one refresh interval after it is computed. */
-const DISPLAY_LATENCY_MS = 16;
+/** A frame is displayed one refresh after it is computed, and then stays for another. */
+const DISPLAY_LATENCY_MS = 28;
 
 /** Evaluates the clock on the UI thread at each frame while it runs. */
 export function useAnimatedPosition(anchorStore: StoreApi<ClockAnchor>): SharedValue<number> {
