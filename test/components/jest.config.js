@@ -29,6 +29,9 @@ function createProject(platform) {
       `/node_modules/(?!${UNTRANSPILED_PACKAGE_PATTERN})`,
       '/react-native-(reanimated|worklets)/plugin/',
       '/@react-native/(babel-|codegen)',
+      // Jest loads the snapshot resolvers of both projects concurrently. If one is not in its cache,
+      // the require hook of the other transforms Babel's own plugins, and the run fails.
+      '/jest-expo/src/snapshot/',
     ],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/components/support/empty-module.ts',
