@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { sendUploadPatch } from '../../dev/upload-client';
 import { findCounterMismatches, findTablesContaining } from '../support/database-checks';
@@ -74,7 +74,7 @@ async function createActiveUser() {
   return { user, otherUser, otherPost, identifiers };
 }
 
-test('leaves no row or file of the account and corrects counters and scores', async () => {
+it('leaves no row or file of the account and corrects counters and scores', async () => {
   const { user, otherUser, otherPost, identifiers } = await createActiveUser();
   expect((await findTablesContaining(server, identifiers)).length).toBeGreaterThan(20);
   expect(await listStoredKeys(server, user)).toHaveLength(4);
@@ -97,7 +97,7 @@ test('leaves no row or file of the account and corrects counters and scores', as
   });
 });
 
-test('completes a deletion whose first attempt failed halfway', async () => {
+it('completes a deletion whose first attempt failed halfway', async () => {
   const { user, otherUser, identifiers } = await createActiveUser();
   // A row that references the user's post makes the step that deletes posts fail.
   await server.queryRows('CREATE TABLE post_references (post_id uuid REFERENCES posts)');
@@ -120,7 +120,7 @@ test('completes a deletion whose first attempt failed halfway', async () => {
   expect(await findCounterMismatches(server)).toEqual([]);
 });
 
-test('ends sessions, sockets and the live session, and frees the email', async () => {
+it('ends sessions, sockets and the live session, and frees the email', async () => {
   const [user, viewer] = await createTestUsers(server, 2);
   const sessionId = await insertLiveSession(server, user);
   const endEvent = waitForSocketEvent(

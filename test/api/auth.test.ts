@@ -1,5 +1,5 @@
 import { DAY_MS } from '@riffcue/server';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { createApiClient } from '../../dev/api-client';
 import { useTestServer } from '../support/test-server';
@@ -14,7 +14,7 @@ import {
 
 const server = useTestServer();
 
-test('signs up an account without a profile', async () => {
+it('signs up an account without a profile', async () => {
   const email = createTestEmail();
   const { token, user } = await server.guest.signUp({ body: { email, password: 'open chords' } });
 
@@ -22,7 +22,7 @@ test('signs up an account without a profile', async () => {
   expect(await createApiClient(server.url, token).getCurrentUser()).toEqual({ user });
 });
 
-test('matches email regardless of letter case and surrounding whitespace', async () => {
+it('matches email regardless of letter case and surrounding whitespace', async () => {
   const user = await createTestUser(server);
   const body = { email: ` ${user.email.toUpperCase()} `, password: user.password };
 
@@ -36,7 +36,7 @@ test('matches email regardless of letter case and surrounding whitespace', async
   });
 });
 
-test('matches a password in either Unicode normalization form', async () => {
+it('matches a password in either Unicode normalization form', async () => {
   const email = createTestEmail();
   const password = 'étude número 9';
   const { user } = await server.guest.signUp({ body: { email, password } });
@@ -47,7 +47,7 @@ test('matches a password in either Unicode normalization form', async () => {
   expect(session.user.id).toBe(user.id);
 });
 
-test('creates one account for concurrent sign-ups with one email', async () => {
+it('creates one account for concurrent sign-ups with one email', async () => {
   const body = { email: createTestEmail(), password: 'open chords' };
   const results = await Promise.allSettled([1, 2, 3].map(() => server.guest.signUp({ body })));
 
@@ -57,7 +57,7 @@ test('creates one account for concurrent sign-ups with one email', async () => {
   expect(errorCodes).toEqual(['email_in_use', 'email_in_use']);
 });
 
-test('returns the same error for a wrong password and an unknown email', async () => {
+it('returns the same error for a wrong password and an unknown email', async () => {
   const account = await createTestAccount(server);
   for (const email of [account.email, createTestEmail()]) {
     await expect(server.guest.signIn({ body: { email, password: 'wrong' } })).rejects.toMatchObject(
@@ -69,7 +69,7 @@ test('returns the same error for a wrong password and an unknown email', async (
   }
 });
 
-test('names each invalid field', async () => {
+it('names each invalid field', async () => {
   await expect(
     server.guest.signUp({ body: { email: 'riff', password: 'short' } }),
   ).rejects.toMatchObject({
@@ -78,7 +78,7 @@ test('names each invalid field', async () => {
   });
 });
 
-test('stores an Argon2id password hash and a SHA-256 token hash', async () => {
+it('stores an Argon2id password hash and a SHA-256 token hash', async () => {
   const account = await createTestAccount(server);
   const rows = await server.queryRows(
     `SELECT password_hash FROM users JOIN sessions ON user_id = users.id
@@ -88,7 +88,7 @@ test('stores an Argon2id password hash and a SHA-256 token hash', async () => {
   expect(rows).toEqual([{ password_hash: expect.stringMatching(/^\$argon2id\$/) }]);
 });
 
-test('sign-out revokes one session and disconnects only its socket', async () => {
+it('revokes one session at sign-out and disconnects only its socket', async () => {
   const account = await createTestAccount(server);
   const otherSession = await signInAgain(server, account);
   const disconnection = waitForDisconnect(await connectTestSocket(server, account));
@@ -103,7 +103,7 @@ test('sign-out revokes one session and disconnects only its socket', async () =>
   expect(otherSocket.connected).toBe(true);
 });
 
-test('disconnects a socket whose revocation event was lost, and no other socket', async () => {
+it('disconnects a socket whose revocation event was lost, and no other socket', async () => {
   const [account, otherAccount] = await createTestUsers(server, 2);
   const socket = await connectTestSocket(server, account);
   const otherSocket = await connectTestSocket(server, otherAccount);
@@ -117,7 +117,7 @@ test('disconnects a socket whose revocation event was lost, and no other socket'
   expect(await otherSocket.emitWithAck('unknown')).toMatchObject({ error: { code: 'not_found' } });
 });
 
-test('expires a session after 60 idle days and renews one that is in use', async () => {
+it('expires a session after 60 idle days and renews one that is in use', async () => {
   const idleAccount = await createTestAccount(server);
   const activeAccount = await createTestAccount(server);
   const idleSocket = await connectTestSocket(server, idleAccount);

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { useTestServer } from '../support/test-server';
 import { createTestUser } from '../support/test-users';
@@ -15,7 +15,7 @@ async function uploadAvatar(user, image) {
   return response.user.avatarUrl;
 }
 
-test('is stored as an upright 512 px square without location data', async () => {
+it('is stored as an upright 512 px square without location data', async () => {
   // Orientation 6 turns the red left half into the top half.
   const photo = await createImage(600, 800, 'red')
     .extend({ right: 600, background: 'blue' })
@@ -41,7 +41,7 @@ test('is stored as an upright 512 px square without location data', async () => 
   expect(red - blue).toBeGreaterThan(200);
 });
 
-test('deletes the previous file on replacement and on removal', async () => {
+it('deletes the previous file on replacement and on removal', async () => {
   const user = await createTestUser(server);
   const firstUrl = await uploadAvatar(user, await createImage(8, 8, 'red').png().toBuffer());
   const secondUrl = await uploadAvatar(user, await createImage(8, 8, 'red').webp().toBuffer());
@@ -54,7 +54,7 @@ test('deletes the previous file on replacement and on removal', async () => {
   expect((await fetch(secondUrl)).status).toBe(404);
 });
 
-test('refuses a file that is not a photo and keeps the current avatar', async () => {
+it('refuses a file that is not a photo and keeps the current avatar', async () => {
   const user = await createTestUser(server);
   const photo = await createImage(400, 400, 'red').jpeg().toBuffer();
   const avatarUrl = await uploadAvatar(user, photo);

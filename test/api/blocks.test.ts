@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { listIds } from '../support/collect-pages';
 import { useTestServer } from '../support/test-server';
@@ -9,7 +9,7 @@ import { createTestUser, createTestUsers } from '../support/test-users';
 const NOT_FOUND = { code: 'not_found' };
 const server = useTestServer();
 
-test('a block hides both users and ends their follows, which an unblock does not restore', async () => {
+it('hides both users and ends their follows, which an unblock does not restore', async () => {
   const [blocker, blockedUser] = await createTestUsers(server, 2);
   const [blockerInput, blockedInput] = [blocker, blockedUser].map(({ id }) => ({ params: { id } }));
   await blocker.api.followUser(blockedInput);
@@ -31,7 +31,7 @@ test('a block hides both users and ends their follows, which an unblock does not
   expect((await blocker.api.listBlockedUsers()).items).toEqual([]);
 });
 
-test('each side of a mutual block ends only its own', async () => {
+it('ends only the caller’s side of a mutual block', async () => {
   const [firstUser, secondUser] = await createTestUsers(server, 2);
   const params = { id: secondUser.id };
   await firstUser.api.blockUser({ params });
@@ -42,7 +42,7 @@ test('each side of a mutual block ends only its own', async () => {
   await expect(firstUser.api.getUser({ params })).rejects.toMatchObject(NOT_FOUND);
 });
 
-test('rejects a block of oneself or of an unknown user', async () => {
+it('rejects a block of oneself or of an unknown user', async () => {
   const { id, api } = await createTestUser(server);
   await expect(api.blockUser({ params: { id } })).rejects.toMatchObject({ status: 422 });
   await expect(api.blockUser({ params: { id: randomUUID() } })).rejects.toMatchObject(NOT_FOUND);

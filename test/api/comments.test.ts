@@ -1,4 +1,4 @@
-import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeAll, beforeEach, expect, it } from 'vitest';
 
 import { collectPages, listIds } from '../support/collect-pages';
 import { insertTestPost } from '../support/insert-test-post';
@@ -29,7 +29,7 @@ async function getCommentCount() {
   return (await postAuthor.api.getPost({ params })).post.commentCount;
 }
 
-test('stores text verbatim, apart from outer whitespace and line endings', async () => {
+it('stores text verbatim, apart from outer whitespace and line endings', async () => {
   const comment = await createComment(commenter, "  <b>0:12</b>\r\n'); -- 100% \n");
 
   expect(comment).toMatchObject({
@@ -41,7 +41,7 @@ test('stores text verbatim, apart from outer whitespace and line endings', async
   expect(await getCommentCount()).toBe(1);
 });
 
-test('accepts 500 code points and rejects 501 or blank text', async () => {
+it('accepts 500 code points and rejects 501 or blank text', async () => {
   const text = '🎸'.repeat(500);
   expect((await createComment(commenter, text)).text).toBe(text);
   await expect(createComment(commenter, `${text}!`)).rejects.toMatchObject({
@@ -53,7 +53,7 @@ test('accepts 500 code points and rejects 501 or blank text', async () => {
   });
 });
 
-test('pages newest first without repeats while comments arrive', async () => {
+it('pages newest first without repeats while comments arrive', async () => {
   const comments = [];
   for (let index = 0; index < 25; index++)
     comments.unshift(await createComment(commenter, `Comment ${index}`));
@@ -65,7 +65,7 @@ test('pages newest first without repeats while comments arrive', async () => {
   expect(listIds(listedComments)).toEqual(listIds(comments));
 });
 
-test('creates one comment for concurrent requests with one idempotency key', async () => {
+it('creates one comment for concurrent requests with one idempotency key', async () => {
   const comments = await Promise.all(
     [1, 2, 3].map(() => createComment(commenter, 'Once', 'key-1')),
   );
@@ -78,7 +78,7 @@ test('creates one comment for concurrent requests with one idempotency key', asy
   expect((await createComment(postAuthor, 'Once', 'key-1')).authorId).toBe(postAuthor.id);
 });
 
-test('deletes a comment and its notification for its author', async () => {
+it('deletes a comment and its notification for its author', async () => {
   const { id } = await createComment(commenter, 'Regret');
   await commenter.api.deleteComment({ params: { id } });
 
@@ -87,7 +87,7 @@ test('deletes a comment and its notification for its author', async () => {
   expect(JSON.stringify(await postAuthor.api.listNotifications())).not.toContain('Regret');
 });
 
-test('returns hidden text in no response once the post’s author hides it', async () => {
+it('returns hidden text in no response once the post’s author hides it', async () => {
   const { id } = await createComment(commenter, 'Insult', 'key-2');
   await postAuthor.api.deleteComment({ params: { id } });
 
@@ -97,7 +97,7 @@ test('returns hidden text in no response once the post’s author hides it', asy
   expect(JSON.stringify(await postAuthor.api.listNotifications())).not.toContain('Insult');
 });
 
-test('hides the comments of both sides of a block from each other', async () => {
+it('hides the comments of both sides of a block from each other', async () => {
   const [blocker, blockedUser] = await createTestUsers(server, 2);
   const blockerComment = await createComment(blocker, 'First');
   const blockedComment = await createComment(blockedUser, 'Second');

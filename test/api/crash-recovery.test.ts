@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 
 import { connectClient } from '@riffcue/server';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { buildTusHeaders, getUploadOffset, uploadFile } from '../../dev/upload-client';
 import { findCounterMismatches, findTablesContaining } from '../support/database-checks';
@@ -117,7 +117,7 @@ describe('after SIGKILL during an upload, processing and an account deletion', (
 
   afterAll(() => Promise.all([killedChild?.stop('SIGKILL'), restartedChild?.stop()]));
 
-  test('resumes the upload from the stored offset', async () => {
+  it('resumes the upload from the stored offset', async () => {
     const uploadUrl = upload.uploadUrl.replace(server.url, restartedChild.url);
     expect(await getUploadOffset(uploadUrl, uploader.token)).toBe(acknowledgedBytes);
     await uploadFile(uploadUrl, uploader.token, video);
@@ -126,18 +126,18 @@ describe('after SIGKILL during an upload, processing and an account deletion', (
     await expectPublishedOnce(uploader, [likedPost.id, upload.post.id]);
   });
 
-  test('publishes each interrupted post once and leaves no work directory', async () => {
+  it('publishes each interrupted post once and leaves no work directory', async () => {
     await expectPublishedOnce(author, processingPostIds);
     expect(await listWorkDirectories(killedChild.processId)).toEqual([]);
   });
 
-  test('completes the account deletion', async () => {
+  it('completes the account deletion', async () => {
     expect(await listStoredKeys(server, deletedUser)).toEqual([]);
     const tables = await findTablesContaining(server, [deletedUser.id, deletedUser.email]);
     expect(tables.filter((name) => !name.startsWith('graphile_worker.'))).toEqual([]);
   });
 
-  test('keeps every counter equal to its rows', async () => {
+  it('keeps every counter equal to its rows', async () => {
     const { post } = await uploader.api.getPost({ params: { id: likedPost.id } });
     expect(post).toMatchObject({ likeCount: 1, commentCount: 0 });
     expect(await findCounterMismatches(server)).toEqual([]);

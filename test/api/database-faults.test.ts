@@ -1,5 +1,5 @@
 import { connectClient } from '@riffcue/server';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { replaceDatabaseName } from '../../dev/server/local-database';
 import { useTestServer } from '../support/test-server';
@@ -9,7 +9,7 @@ import { waitUntil } from '../support/wait-until';
 
 const server = useTestServer({ environment: { LOG_LEVEL: 'silent' } });
 
-test('returns 503 while the database is unreachable and recovers without a restart', async () => {
+it('returns 503 while the database is unreachable and recovers without a restart', async () => {
   const [user, follower] = await createTestUsers(server, 2);
   const [{ name }] = await server.queryRows('SELECT current_database() AS name');
   const client = await connectClient(
@@ -46,7 +46,7 @@ test('returns 503 while the database is unreachable and recovers without a resta
   });
 });
 
-test('has PostgreSQL end a connection whose peer is unreachable for 25 s', async () => {
+it('has PostgreSQL end a connection whose peer is unreachable for 25 s', async () => {
   // On a Unix socket only reset_val shows these settings.
   const [{ settings }] = await server.queryRows(
     `SELECT json_object_agg(name, reset_val::integer) AS settings FROM pg_settings WHERE name LIKE 'tcp%'`,

@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { createApiClient } from '../../dev/api-client';
 import { loadDemoDataOnce, TEST_LOGIN } from '../../dev/demo';
@@ -7,7 +7,7 @@ import { useTestServer } from '../support/test-server';
 
 const server = useTestServer();
 
-test('finishes an interrupted load without duplicates, and loads only once', async () => {
+it('finishes an interrupted load without duplicates, and loads only once', async () => {
   const loadDemoData = () => loadDemoDataOnce(server.url, server.context.config.databaseUrl);
   const originalFetch = fetch;
   let uploadCount = 0;

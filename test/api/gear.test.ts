@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { listIds } from '../support/collect-pages';
 import { insertTestPost } from '../support/insert-test-post';
@@ -18,7 +18,7 @@ async function saveGear({ api, handle, displayName }, gear) {
   return (await api.updateProfile({ body })).user.gear;
 }
 
-test('adds, renames, reorders and removes items in one request that is safe to repeat', async () => {
+it('adds, renames, reorders and removes items in one request that is safe to repeat', async () => {
   const user = await createTestUser(server, { gear: GEAR });
   const [guitar, , amp] = user.gear;
   const gear = [amp, { type: 'other', name: 'Capo' }, { ...guitar, name: 'Esquire' }];
@@ -29,12 +29,12 @@ test('adds, renames, reorders and removes items in one request that is safe to r
   expect(await saveGear(user, gear)).toEqual(savedGear);
 });
 
-test('keeps two items of the same name apart', async () => {
+it('keeps two items of the same name apart', async () => {
   const user = await createTestUser(server, { gear: [GEAR[1]] });
   expect(new Set(listIds(await saveGear(user, [GEAR[1], GEAR[1]]))).size).toBe(2);
 });
 
-test('refuses the id of another user’s item and changes nothing', async () => {
+it('refuses the id of another user’s item and changes nothing', async () => {
   const owner = await createTestUser(server, { gear: GEAR });
   const nonOwner = await createTestUser(server, { skillLevel: 'beginner' });
 
@@ -46,7 +46,7 @@ test('refuses the id of another user’s item and changes nothing', async () => 
   expect((await nonOwner.api.getCurrentUser()).user.skillLevel).toBe('beginner');
 });
 
-test('lists the published posts of an item, also after its removal from the profile', async () => {
+it('lists the published posts of an item, also after its removal from the profile', async () => {
   const user = await createTestUser(server, { gear: GEAR });
   const [guitar, pedal] = user.gear;
   const post = await insertTestPost(server, user, { gearIds: [guitar.id, pedal.id] });
@@ -59,7 +59,7 @@ test('lists the published posts of an item, also after its removal from the prof
   expect(items).toMatchObject([{ id: post.id, gearItems: [guitar, pedal] }]);
 });
 
-test('completes a name from the items that other users list most often', async () => {
+it('completes a name from the items that other users list most often', async () => {
   for (const name of ['Höfner 500/1', 'Höfner 500/1', 'hofner 500/1', 'Hofner Club']) {
     await createTestUser(server, { gear: [{ type: 'instrument', name }] });
   }

@@ -1,5 +1,5 @@
 import { decodeJwt, errors, UnsecuredJWT } from 'jose';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { FAKE_GOOGLE_AUTHORIZATION_PATH } from '../../dev/google-issuer-settings';
 import { createFakeGoogleIssuer } from '../../dev/server/fake-google-issuer';
@@ -16,7 +16,7 @@ async function signInWithGoogle(server: TestServer, email = createTestEmail(), c
 describe('with a client id', () => {
   const server = useTestServer();
 
-  test('creates one account for a Google subject, whatever its later email', async () => {
+  it('creates one account for a Google subject, whatever its later email', async () => {
     const email = createTestEmail();
     const { user } = await signInWithGoogle(server, email.toUpperCase(), { sub: '1001' });
     expect(user).toMatchObject({ email, hasPassword: false, hasProfile: false });
@@ -25,7 +25,7 @@ describe('with a client id', () => {
     expect((await signInWithGoogle(server, createTestEmail(), claims)).user.id).toBe(user.id);
   });
 
-  test('does not merge with a password account that has the same email', async () => {
+  it('does not merge with a password account that has the same email', async () => {
     const account = await createTestAccount(server);
     await expect(signInWithGoogle(server, account.email)).rejects.toMatchObject({
       status: 409,
@@ -33,7 +33,7 @@ describe('with a client id', () => {
     });
   });
 
-  test.each([
+  it.each([
     ['another issuer', { iss: 'https://issuer.example.com' }],
     ['another audience', { aud: 'another-client' }],
     ['a past expiry', { exp: 1 }],
@@ -44,7 +44,7 @@ describe('with a client id', () => {
     await expect(signInWithGoogle(server, undefined, claims)).rejects.toMatchObject(INVALID_TOKEN);
   });
 
-  test('rejects a token that is signed by another key, unsigned or malformed', async () => {
+  it('rejects a token that is signed by another key, unsigned or malformed', async () => {
     const otherKeyToken = await createFakeGoogleIssuer().issueIdToken(createTestEmail());
     const unsignedToken = new UnsecuredJWT(decodeJwt(otherKeyToken)).encode();
     for (const idToken of [otherKeyToken, unsignedToken, 'a.b.c']) {
@@ -54,7 +54,7 @@ describe('with a client id', () => {
     }
   });
 
-  test('accepts the token with which the local issuer redirects', async () => {
+  it('accepts the token with which the local issuer redirects', async () => {
     const email = createTestEmail();
     const query = new URLSearchParams({ redirect_uri: server.url, state: 'state-1', email });
     const response = await fetch(`${server.url}${FAKE_GOOGLE_AUTHORIZATION_PATH}?${query}`, {
@@ -67,7 +67,7 @@ describe('with a client id', () => {
     expect((await server.guest.signInWithGoogle({ body })).user.email).toBe(email);
   });
 
-  test('the local issuer refuses a client on another computer', async () => {
+  it('refuses a client on another computer at the local issuer', async () => {
     const socket = { remoteAddress: '192.0.2.2', localAddress: '192.0.2.1' };
     const query = { redirect_uri: server.url, email: createTestEmail() };
     const response = { sendStatus: vi.fn() };
@@ -79,7 +79,7 @@ describe('with a client id', () => {
 describe('without a client id', () => {
   const server = useTestServer({ environment: { GOOGLE_CLIENT_IDS: '' } });
 
-  test('rejects every token', async () => {
+  it('rejects every token', async () => {
     await expect(signInWithGoogle(server)).rejects.toMatchObject(INVALID_TOKEN);
   });
 });
@@ -90,7 +90,7 @@ describe('when the key set cannot be fetched', () => {
     environment: { LOG_LEVEL: 'silent' },
   });
 
-  test('returns 503', async () => {
+  it('returns 503', async () => {
     await expect(signInWithGoogle(server)).rejects.toMatchObject({ status: 503 });
   });
 });

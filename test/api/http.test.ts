@@ -1,6 +1,6 @@
 import { endpoints } from '@riffcue/contracts';
 import { createLogger } from '@riffcue/server';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { sendRequest } from '../../dev/api-client';
 import { waitForResetCode } from '../support/reset-code';
@@ -16,25 +16,25 @@ async function readError(response: Response) {
   return [response.status, (await response.json()).error.code];
 }
 
-test('answers an unknown route with a JSON 404 and security headers', async () => {
+it('answers an unknown route with a JSON 404 and security headers', async () => {
   const response = await fetch(`${server.url}/unknown`);
   expect(response.headers.get('X-Content-Type-Options')).toBe('nosniff');
   expect(response.headers.has('X-Powered-By')).toBe(false);
   expect(await readError(response)).toEqual([404, 'not_found']);
 });
 
-test('reads a JSON body that is sent without its Content-Type', async () => {
+it('reads a JSON body that is sent without its Content-Type', async () => {
   const body = JSON.stringify({ email: 'cat@example.com', password: 'open chords' });
   expect((await fetch(`${server.url}/auth/signup`, { method: 'POST', body })).status).toBe(201);
 });
 
-test('rejects a JSON body over 256 KB', async () => {
+it('rejects a JSON body over 256 KB', async () => {
   const body = { email: 'a'.repeat(256 * 1024) };
   const response = await sendRequest(server.url, undefined, endpoints.signIn, { body });
   expect(await readError(response)).toEqual([413, 'payload_too_large']);
 });
 
-test.each([
+it.each([
   ['http://localhost:8081', 'http://localhost:8081'],
   ['http://localhost.example.com', null],
 ])('answers Origin %s with allowed origin %s', async (origin, expectedOrigin) => {
@@ -42,7 +42,7 @@ test.each([
   expect(response.headers.get('Access-Control-Allow-Origin')).toBe(expectedOrigin);
 });
 
-test('logs request ids and job durations, and no secret', async () => {
+it('logs request ids and job durations, and no secret', async () => {
   const user = await createTestUser(server);
   await server.guest.requestPasswordReset({ body: { email: user.email } });
   const code = await waitForResetCode(server, user.email);

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 
 import {
@@ -20,7 +20,7 @@ function startWorkers(...handlers: JobHandler[]) {
   onTestFinished(startJobWorkers(server.context, handlers));
 }
 
-test('runs a job only when its transaction commits', async () => {
+it('runs a job only when its transaction commits', async () => {
   const job = defineJob('transactional', payloadSchema);
   const run = vi.fn();
   startWorkers(createJobHandler(job, { run }));
@@ -38,7 +38,7 @@ test('runs a job only when its transaction commits', async () => {
   expect(run).toHaveBeenCalledExactlyOnceWith({ index: 1 }, expect.anything());
 });
 
-test('runs two heavy jobs at a time and light jobs beside them', async () => {
+it('runs two heavy jobs at a time and light jobs beside them', async () => {
   const heavyJob = defineJob('heavy', payloadSchema);
   const lightJob = defineJob('light', payloadSchema);
   const completionController = new AbortController();
@@ -63,7 +63,7 @@ test('runs two heavy jobs at a time and light jobs beside them', async () => {
   expect(runHeavyJob).toHaveBeenCalledTimes(8);
 });
 
-test('calls onExhausted once maxAttemptCount is reached', async () => {
+it('calls onExhausted once maxAttemptCount is reached', async () => {
   const run = vi.fn().mockRejectedValue(new Error('failure'));
   const onExhausted = vi.fn();
   const handler = createJobHandler(defineJob('failing', payloadSchema), {
@@ -83,7 +83,7 @@ test('calls onExhausted once maxAttemptCount is reached', async () => {
   expect(onExhausted).toHaveBeenCalledTimes(2);
 });
 
-test('recovers the job of a worker without a heartbeat, and no other job', async () => {
+it('recovers the job of a worker without a heartbeat, and no other job', async () => {
   const job = defineJob('locked', payloadSchema);
   for (const [index, workerId] of ['live-worker', 'dead-worker'].entries()) {
     await enqueueJob(server.context.database.write, job, { index }, { jobKey: workerId });
@@ -105,7 +105,7 @@ test('recovers the job of a worker without a heartbeat, and no other job', async
   ).toHaveLength(1);
 });
 
-test('recovers a job that a live worker has locked but does not run', async () => {
+it('recovers a job that a live worker has locked but does not run', async () => {
   const job = defineJob('lost', payloadSchema);
   const run = vi.fn();
   await server.queryRows('DELETE FROM worker_heartbeats');

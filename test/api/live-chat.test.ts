@@ -1,5 +1,5 @@
 import { CHAT_INTERVAL_MS } from '@riffcue/contracts';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import {
   connectTestPeer,
@@ -33,7 +33,7 @@ function insertBlock(blockerId: string, blockedId: string) {
 }
 
 describe('chat:send', () => {
-  test('delivers text unchanged to the session, and to later viewers as history', async () => {
+  it('delivers text unchanged to the session, and to later viewers as history', async () => {
     const { hostSocket, sessionId, first, second } = await startSessionWithViewers();
     const text = `<b>Am7</b>'; -- 🎸`;
     const received = waitForSocketEvent(hostSocket, 'chat:message');
@@ -44,7 +44,7 @@ describe('chat:send', () => {
     expect((await joinTestSession(server, second, sessionId)).snapshot.messages).toEqual([message]);
   });
 
-  test('accepts 200 code points, and spends no interval on a refused message', async () => {
+  it('accepts 200 code points, and spends no interval on a refused message', async () => {
     const { first } = await startSessionWithViewers();
     await expect(first.sendChat('🎸'.repeat(201))).rejects.toMatchObject({
       fields: { text: 'Max 200 characters' },
@@ -57,7 +57,7 @@ describe('chat:send', () => {
     await expect(first.sendChat('Again')).resolves.toMatchObject({ message: { text: 'Again' } });
   });
 
-  test('requires the socket to have joined', async () => {
+  it('requires the socket to have joined', async () => {
     const { sessionId, first } = await startSessionWithViewers();
     const socket = await connectTestSocket(server, first);
     await expect(
@@ -67,7 +67,7 @@ describe('chat:send', () => {
     });
   });
 
-  test('hides the messages of blocked users from each other, live and in the history', async () => {
+  it('hides the messages of blocked users from each other, live and in the history', async () => {
     const { hostSocket, sessionId, first, second } = await startSessionWithViewers();
     await insertBlock(first.id, second.id);
     const received = [first, second].map(({ id, socket }) =>
@@ -87,7 +87,7 @@ describe('chat:send', () => {
 });
 
 describe('the audience', () => {
-  test('counts users, not sockets, and never the host', async () => {
+  it('counts users, not sockets, and never the host', async () => {
     const { host, hostSocket, sessionId, first, second } = await startSessionWithViewers();
     await joinTestSession(server, first, sessionId);
     const readViewerCount = async () =>
@@ -107,7 +107,7 @@ describe('the audience', () => {
     expect(items.map(({ id }) => id)).toEqual([first.id]);
   });
 
-  test('relays hearts to the others, in bounded batches', async () => {
+  it('relays hearts to the others, in bounded batches', async () => {
     const { sessionId, first, second } = await startSessionWithViewers();
     const received = waitForSocketEvent(second.socket, 'hearts');
     await expect(
@@ -119,7 +119,7 @@ describe('the audience', () => {
     expect(await received).toEqual({ sessionId, count: 3 });
   });
 
-  test('keeps a removed viewer out of the media, the chat and the history', async () => {
+  it('keeps a removed viewer out of the media, the chat and the history', async () => {
     const { host, sessionId, first, second } = await startSessionWithViewers();
     const peer = await connectTestPeer(server, first, sessionId, 'viewer');
     await first.sendChat('Spam');
@@ -139,7 +139,7 @@ describe('the audience', () => {
     expect((await joinTestSession(server, second, sessionId)).snapshot.messages).toEqual([]);
   });
 
-  test('ends the stream for a viewer whom the host blocks', async () => {
+  it('ends the stream for a viewer whom the host blocks', async () => {
     const { host, sessionId, first } = await startSessionWithViewers();
     const peer = await connectTestPeer(server, first, sessionId, 'viewer');
     const ended = waitForSocketEvent(first.socket, 'live:end');

@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 
 import { startServerProcess } from '../support/server-process';
 import { joinTestSession, sendSocketEvent, startTestBroadcast } from '../support/test-live';
@@ -8,7 +8,7 @@ import { createTestUsers } from '../support/test-users';
 
 const server = useLiveTestServer();
 
-test('shares chat, its limit and the viewer count between two API processes, and outlives one', async () => {
+it('shares chat, its limit and the viewer count between two API processes, and outlives one', async () => {
   const second = await startServerProcess(server.context.config, {
     SERVER_ROLES: 'api',
     DATABASE_POOL_SIZE: '4',

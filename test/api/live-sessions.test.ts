@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import {
   connectTestPeer,
@@ -22,7 +22,7 @@ async function createHostAndFollower() {
 }
 
 describe('live:start', () => {
-  test('goes live on the first video frame and notifies followers once', async () => {
+  it('goes live on the first video frame and notifies followers once', async () => {
     const { host, follower } = await createHostAndFollower();
     const followerSocket = await connectTestSocket(server, follower);
     const notified = waitForSocketEvent(followerSocket, 'notification');
@@ -53,7 +53,7 @@ describe('live:start', () => {
     expect((await follower.api.listNotifications({ query: {} })).items).toHaveLength(1);
   });
 
-  test('keeps one open session per host under concurrent starts', async () => {
+  it('keeps one open session per host under concurrent starts', async () => {
     const { host, follower } = await createHostAndFollower();
     const { socket, sessionId } = await startTestBroadcast(server, host);
     const viewer = await joinTestSession(server, follower, sessionId);
@@ -69,14 +69,14 @@ describe('live:start', () => {
     expect(rows).toEqual([{ state: 'starting' }]);
   });
 
-  test('normalizes the title and drops the tuning of an instrument that has none', async () => {
+  it('normalizes the title and drops the tuning of an instrument that has none', async () => {
     const socket = await connectTestSocket(server, await createTestUser(server));
     const input = { title: '  ii–V–I \n jam ', instrument: 'piano', tuning: 'Drop D' };
     const { session } = await sendSocketEvent(socket, 'live:start', input);
     expect(session).toMatchObject({ title: 'ii–V–I jam', tuning: '', state: 'starting' });
   });
 
-  test('names the invalid field', async () => {
+  it('names the invalid field', async () => {
     const socket = await connectTestSocket(server, await createTestUser(server));
     const cases = [
       [{ title: ' ' }, { title: 'Give your jam a title' }],
@@ -93,7 +93,7 @@ describe('live:start', () => {
 });
 
 describe('live:end', () => {
-  test('tells viewers, closes the media and reports a summary', async () => {
+  it('tells viewers, closes the media and reports a summary', async () => {
     const [host, viewer] = await createTestUsers(server, 2);
     const { socket, sessionId } = await startTestBroadcast(server, host);
     const counted = waitForSocketEvent(socket, 'viewers');
@@ -129,7 +129,7 @@ describe('live:end', () => {
     });
   });
 
-  test('ends the session of a suspended host', async () => {
+  it('ends the session of a suspended host', async () => {
     const { host, follower } = await createHostAndFollower();
     const { sessionId } = await startTestBroadcast(server, host);
     const { socket } = await joinTestSession(server, follower, sessionId);
@@ -141,7 +141,7 @@ describe('live:end', () => {
 });
 
 describe('GET /live-sessions', () => {
-  test('lists followed hosts first, and filters by scope', async () => {
+  it('lists followed hosts first, and filters by scope', async () => {
     const { host, follower } = await createHostAndFollower();
     const followed = await startTestBroadcast(server, host);
     const other = await startTestBroadcast(server, await createTestUser(server));
@@ -157,7 +157,7 @@ describe('GET /live-sessions', () => {
   });
 });
 
-test('ends the stream and its media when a password change revokes the host’s session', async () => {
+it('ends the stream and its media when a password change revokes the host’s session', async () => {
   const { host, follower } = await createHostAndFollower();
   const { sessionId } = await startTestBroadcast(server, await signInAgain(server, host));
   const { socket } = await joinTestSession(server, follower, sessionId);

@@ -1,4 +1,4 @@
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { startSecondServer } from '../support/start-test-server';
 import {
@@ -24,7 +24,7 @@ async function expectPlayback(target: { url: string }, sessionId: string) {
 }
 
 describe('WHIP and WHEP', () => {
-  test('lets only the host publish, or delete the publishing resource', async () => {
+  it('lets only the host publish, or delete the publishing resource', async () => {
     const [host, nonOwner] = await createTestUsers(server, 2);
     const { sessionId, publisher } = await startTestBroadcast(server, host);
 
@@ -39,7 +39,7 @@ describe('WHIP and WHEP', () => {
     await server.waitForPeerOwners(sessionId, []);
   });
 
-  test('refuses malformed offers and leaves the stream running', async () => {
+  it('refuses malformed offers and leaves the stream running', async () => {
     const host = await createTestUser(server);
     const { sessionId, publisher } = await startTestBroadcast(server, host);
     const offers = ['', '{"sdp":1}', '\0\ud800', publisher.offer.slice(0, 200), 'a'.repeat(70_000)];
@@ -55,7 +55,7 @@ describe('WHIP and WHEP', () => {
     await expectPlayback(server, sessionId);
   });
 
-  test('keeps the session through a relay crash, and carries media after the restart', async () => {
+  it('keeps the session through a relay crash, and carries media after the restart', async () => {
     const host = await createTestUser(server);
     const { sessionId, publisher } = await startTestBroadcast(server, host);
 
@@ -70,14 +70,14 @@ describe('WHIP and WHEP', () => {
 });
 
 describe('the relay role', () => {
-  test('supervises a relay of its own', async () => {
+  it('supervises a relay of its own', async () => {
     const ownServer = await startSecondServer(server, { environment: LIVE_ENVIRONMENT });
     onTestFinished(ownServer.stop);
     const { sessionId } = await startTestBroadcast(ownServer, await createTestUser(ownServer));
     await expectPlayback(ownServer, sessionId);
   });
 
-  test('names LIVE_UDP_PORT when the port is in use', async () => {
+  it('names LIVE_UDP_PORT when the port is in use', async () => {
     const environment = {
       ...LIVE_ENVIRONMENT,
       LIVE_UDP_PORT: String(server.relay.udpPort),
@@ -87,7 +87,7 @@ describe('the relay role', () => {
     );
   });
 
-  test('is required, or RELAY_URL, to start a session', async () => {
+  it('is required, or RELAY_URL, to start a session', async () => {
     const plainServer = await startSecondServer(server, { environment: { LOG_LEVEL: 'silent' } });
     onTestFinished(plainServer.stop);
     await expect(

@@ -1,6 +1,6 @@
 import { LIVE_SIGNAL_TIMEOUT_MS, MAX_LIVE_DURATION_MS } from '@riffcue/contracts';
 import { startTestRelay } from '@riffcue/live-relay/testing';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { startTestServer, type TestServer } from '../support/start-test-server';
 import { createTestDatabase } from '../support/test-database';
@@ -74,7 +74,7 @@ async function startSilentBroadcast() {
 }
 
 describe('live session timeouts', () => {
-  test('ends a silent session, and one that never started, after exactly 60 s', async () => {
+  it('ends a silent session, and one that never started, after exactly 60 s', async () => {
     const active = await startBroadcast();
     const silent = await startSilentBroadcast();
     const unstarted = await createTestSession(server, await createTestUser(server));
@@ -92,7 +92,7 @@ describe('live session timeouts', () => {
     expect(await readSession(active.sessionId)).toMatchObject({ state: 'live' });
   });
 
-  test('keeps a session whose host reconnects in time, until exactly 4 hours', async () => {
+  it('keeps a session whose host reconnects in time, until exactly 4 hours', async () => {
     const { host, sessionId } = await startSilentBroadcast();
     const limitMs = nowMs + MAX_LIVE_DURATION_MS;
     nowMs += LIVE_SIGNAL_TIMEOUT_MS - 1;
@@ -106,7 +106,7 @@ describe('live session timeouts', () => {
     expect(await waitForEndReason(sessionId)).toBe('time_limit');
   });
 
-  test('applies both timeouts across a restart, and keeps a session that still has signal', async () => {
+  it('applies both timeouts across a restart, and keeps a session that still has signal', async () => {
     const old = await startBroadcast();
     nowMs += MAX_LIVE_DURATION_MS - LIVE_SIGNAL_TIMEOUT_MS;
     const active = await startBroadcast();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ReportInput } from '@riffcue/contracts';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 
 import { parseOperatorCommand } from '../../apps/server/src/modules/moderation';
 import { insertLiveSession } from '../support/insert-live-session';
@@ -30,7 +30,7 @@ function createReport(targetType: ReportInput['targetType'], targetId: string, d
   return reporter.api.createReport({ body: { targetType, targetId, reason: 'spam', details } });
 }
 
-test('lists a reported post once with its video, and removes it with its media', async () => {
+it('lists a reported post once with its video, and removes it with its media', async () => {
   const post = await publishTestPost(reportedUser, { caption: 'Buy followers' }, Buffer.alloc(100));
   await createReport('post', post.id, 'An advert');
   await createReport('post', post.id);
@@ -55,7 +55,7 @@ test('lists a reported post once with its video, and removes it with its media',
   expect(await runCommand('list-reports')).toBe('No open reports.');
 });
 
-test('removes a reported comment, whose control characters the list escapes', async () => {
+it('removes a reported comment, whose control characters the list escapes', async () => {
   const params = await insertTestPost(server, reporter);
   const { comment } = await reportedUser.api.createComment({
     params,
@@ -68,7 +68,7 @@ test('removes a reported comment, whose control characters the list escapes', as
   expect((await reporter.api.listComments({ params })).items).toEqual([]);
 });
 
-test('keeps a report after a block and the target’s deletion, until it is dismissed', async () => {
+it('keeps a report after a block and the target’s deletion, until it is dismissed', async () => {
   const post = await insertTestPost(server, reportedUser, { caption: 'Deleted later' });
   await reportedUser.api.blockUser({ params: { id: reporter.id } });
   await createReport('post', post.id);
@@ -80,7 +80,7 @@ test('keeps a report after a block and the target’s deletion, until it is dism
   expect(await runCommand('list-reports')).toBe('No open reports.');
 });
 
-test('ends a reported stream', async () => {
+it('ends a reported stream', async () => {
   const sessionId = await insertLiveSession(server, reportedUser);
   const endEvent = waitForSocketEvent(
     (await joinTestSession(server, reporter, sessionId)).socket,
@@ -92,7 +92,7 @@ test('ends a reported stream', async () => {
   expect(await endEvent).toEqual({ sessionId });
 });
 
-test('suspends a user from the operator process, and restores them', async () => {
+it('suspends a user from the operator process, and restores them', async () => {
   const params = await insertTestPost(server, reportedUser);
   const sessionId = await insertLiveSession(server, reportedUser);
   const endEvent = waitForSocketEvent(
@@ -120,7 +120,7 @@ test('suspends a user from the operator process, and restores them', async () =>
   expect((await reporter.api.getPost({ params })).post.id).toBe(params.id);
 });
 
-test('deletes the account of a suspended user', async () => {
+it('deletes the account of a suspended user', async () => {
   await insertTestPost(server, reportedUser);
   await runCommand('suspend-user', reportedUser.handle);
 
@@ -130,14 +130,14 @@ test('deletes the account of a suspended user', async () => {
   expect(await server.queryRows('SELECT FROM users WHERE id = $1', [reportedUser.id])).toEqual([]);
 });
 
-test('rejects a report of oneself, an unpublished post or an unknown target', async () => {
+it('rejects a report of oneself, an unpublished post or an unknown target', async () => {
   const post = await insertTestPost(server, reportedUser, { status: 'uploading' });
   await expect(createReport('user', reporter.id)).rejects.toMatchObject({ status: 422 });
   await expect(createReport('post', post.id)).rejects.toMatchObject({ status: 404 });
   await expect(createReport('comment', randomUUID())).rejects.toMatchObject({ status: 404 });
 });
 
-test('explains an unknown command, a malformed argument and a missing target', async () => {
+it('explains an unknown command, a malformed argument and a missing target', async () => {
   await expect(runCommand('ban')).rejects.toThrow('Usage: npm run operator');
   await expect(runCommand('remove-post', '12')).rejects.toThrow('"12" is not a valid post-id');
   await expect(runCommand('suspend-user', 'nobody')).rejects.toThrow('User @nobody does not exist');

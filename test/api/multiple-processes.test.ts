@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, it } from 'vitest';
 
 import { createApiClient } from '../../dev/api-client';
 import { getUploadOffset, sendUploadPatch, uploadFile } from '../../dev/upload-client';
@@ -23,7 +23,7 @@ beforeAll(async () => {
 });
 afterAll(() => secondApi.stop());
 
-test('resumes on one API process an upload that began on the other', async () => {
+it('resumes on one API process an upload that began on the other', async () => {
   const user = await createTestUser(server);
   const content = randomBytes(300_000);
   const { post, uploadUrl } = await user.api.createPost({
@@ -41,14 +41,14 @@ test('resumes on one API process an upload that began on the other', async () =>
   expect(content.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
 });
 
-test('delivers a notification to a socket on the other API process', async () => {
+it('delivers a notification to a socket on the other API process', async () => {
   const [followee, follower] = await createTestUsers(server, 2);
   const delivery = waitForSocketEvent(await connectTestSocket(secondApi, followee), 'notification');
   await follower.api.followUser({ params: { id: followee.id } });
   expect(await delivery).toMatchObject({ type: 'follow', actorId: follower.id });
 });
 
-test('loses no acknowledged write when database connections drop, and recovers in both processes', async () => {
+it('loses no acknowledged write when database connections drop, and recovers in both processes', async () => {
   const [author, commenter] = await createTestUsers(server, 2);
   const params = { id: (await publishTestPost(author)).id };
   const notifiedTexts = new Set();

@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 
 import { enqueueLiveNotifications } from '../../apps/server/src/modules/notifications';
 import { collectPages, listIds } from '../support/collect-pages';
@@ -29,7 +29,7 @@ async function listTypes(user = recipient) {
   return (await user.api.listNotifications()).items.map(({ type }) => type);
 }
 
-test.each(['follow', 'like', 'comment'] as const)(
+it.each(['follow', 'like', 'comment'] as const)(
   'delivers a %s notification to the recipient’s socket only, and lists it',
   async (type) => {
     const event = waitForSocketEvent(await connectTestSocket(server, recipient), 'notification');
@@ -57,7 +57,7 @@ test.each(['follow', 'like', 'comment'] as const)(
   },
 );
 
-test.each(['follow', 'like', 'comment'] as const)(
+it.each(['follow', 'like', 'comment'] as const)(
   'omits only %s notifications when that type is off',
   async (disabledType) => {
     await recipient.api.updateNotificationSettings({ body: { [disabledType]: false } });
@@ -69,7 +69,7 @@ test.each(['follow', 'like', 'comment'] as const)(
   },
 );
 
-test('updates only the settings that a request names', async () => {
+it('updates only the settings that a request names', async () => {
   await recipient.api.updateNotificationSettings({ body: { like: false, live: false } });
   await recipient.api.updateNotificationSettings({ body: { like: true, follow: false } });
 
@@ -77,13 +77,13 @@ test('updates only the settings that a request names', async () => {
   expect(settings).toEqual({ follow: false, like: true, comment: true, live: false });
 });
 
-test('creates no notification for a user’s own like or comment', async () => {
+it('creates no notification for a user’s own like or comment', async () => {
   await recipient.api.likePost({ params: post });
   await recipient.api.createComment({ params: post, body: { text: 'Thanks' } });
   expect(await listTypes()).toEqual([]);
 });
 
-test('does not notify again after an unlike and like, or an unfollow and follow', async () => {
+it('does not notify again after an unlike and like, or an unfollow and follow', async () => {
   await Promise.all([actionByType.follow(), actionByType.like()]);
   const firstPage = await recipient.api.listNotifications();
 
@@ -95,7 +95,7 @@ test('does not notify again after an unlike and like, or an unfollow and follow'
   expect(await recipient.api.listNotifications()).toEqual(firstPage);
 });
 
-test('marks throughId and older notifications as read, over all pages', async () => {
+it('marks throughId and older notifications as read, over all pages', async () => {
   for (let index = 0; index < 22; index++) await actionByType.comment();
   expect(await recipient.api.getUnreadCount()).toEqual({ unreadCount: 22 });
   const throughId = (await recipient.api.listNotifications()).items[1].id;
@@ -109,7 +109,7 @@ test('marks throughId and older notifications as read, over all pages', async ()
   expect(items.map(({ read }) => read)).toEqual([false, ...Array(21).fill(true)]);
 });
 
-test('hides and does not count the notifications of a blocked user', async () => {
+it('hides and does not count the notifications of a blocked user', async () => {
   await actionByType.like();
   await recipient.api.blockUser({ params: { id: actor.id } });
 
@@ -117,7 +117,7 @@ test('hides and does not count the notifications of a blocked user', async () =>
   expect(await recipient.api.getUnreadCount()).toEqual({ unreadCount: 0 });
 });
 
-test('notifies each follower of a live session once, over several batches', async () => {
+it('notifies each follower of a live session once, over several batches', async () => {
   const host = actor;
   const [mutualFollower, mutedFollower] = await createTestUsers(server, 2);
   for (const { api } of [recipient, mutualFollower, mutedFollower])

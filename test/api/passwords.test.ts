@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createApiClient } from '../../dev/api-client';
 import { findResetCode } from '../support/reset-code';
@@ -26,7 +26,7 @@ function confirmReset({ email, code }: { email: string; code: string }) {
 }
 
 describe('password reset', () => {
-  test('replaces the password, signs in, and ends other sessions and their sockets', async () => {
+  it('replaces the password, signs in, and ends other sessions and their sockets', async () => {
     const account = await createAccountWithCode();
     const disconnection = waitForDisconnect(await connectTestSocket(server, account));
 
@@ -39,7 +39,7 @@ describe('password reset', () => {
     await signInAgain(server, { ...account, password: NEW_PASSWORD });
   });
 
-  test('accepts a code once, also under concurrent use', async () => {
+  it('accepts a code once, also under concurrent use', async () => {
     const account = await createAccountWithCode();
     const results = await Promise.allSettled([confirmReset(account), confirmReset(account)]);
 
@@ -47,23 +47,26 @@ describe('password reset', () => {
     await expect(confirmReset(account)).rejects.toMatchObject(INVALID_CODE);
   });
 
-  test.each([
+  it.each([
     [4, 'fulfilled'],
     [5, 'rejected'],
-  ])('after %i wrong attempts the correct code is %s', async (attemptCount, expectedStatus) => {
-    const account = await createAccountWithCode();
-    const code = account.code === '000000' ? '111111' : '000000';
-    await Promise.all(
-      Array.from({ length: attemptCount }, () =>
-        expect(confirmReset({ ...account, code })).rejects.toMatchObject(INVALID_CODE),
-      ),
-    );
+  ])(
+    'answers the correct code after %i wrong attempts as %s',
+    async (attemptCount, expectedStatus) => {
+      const account = await createAccountWithCode();
+      const code = account.code === '000000' ? '111111' : '000000';
+      await Promise.all(
+        Array.from({ length: attemptCount }, () =>
+          expect(confirmReset({ ...account, code })).rejects.toMatchObject(INVALID_CODE),
+        ),
+      );
 
-    const [result] = await Promise.allSettled([confirmReset(account)]);
-    expect(result.status).toBe(expectedStatus);
-  });
+      const [result] = await Promise.allSettled([confirmReset(account)]);
+      expect(result.status).toBe(expectedStatus);
+    },
+  );
 
-  test('rejects a code after 15 minutes and accepts a new one', async () => {
+  it('rejects a code after 15 minutes and accepts a new one', async () => {
     const account = await createAccountWithCode();
     server.clock.advanceBy(15 * 60_000);
     await expect(confirmReset(account)).rejects.toMatchObject(INVALID_CODE);
@@ -72,7 +75,7 @@ describe('password reset', () => {
     expect((await confirmReset({ ...account, code })).user.id).toBe(account.id);
   });
 
-  test('answers an unknown email alike and sends no mail', async () => {
+  it('answers an unknown email alike and sends no mail', async () => {
     const email = createTestEmail();
     expect(await requestResetCode(email)).toBeUndefined();
     await expect(confirmReset({ email, code: '123456' })).rejects.toMatchObject(INVALID_CODE);
@@ -80,7 +83,7 @@ describe('password reset', () => {
 });
 
 describe('password change', () => {
-  test('keeps the current session and revokes other sessions and the reset code', async () => {
+  it('keeps the current session and revokes other sessions and the reset code', async () => {
     const account = await createAccountWithCode();
     const otherSession = await signInAgain(server, account);
     const socket = await connectTestSocket(server, account);
@@ -98,7 +101,7 @@ describe('password change', () => {
     await signInAgain(server, { ...account, password: NEW_PASSWORD });
   });
 
-  test('rejects a wrong currentPassword without ending the session', async () => {
+  it('rejects a wrong currentPassword without ending the session', async () => {
     const account = await createTestAccount(server);
     await expect(
       account.api.changePassword({ body: { currentPassword: 'wrong', newPassword: NEW_PASSWORD } }),

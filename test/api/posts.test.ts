@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { getUploadOffset, uploadFile } from '../../dev/upload-client';
 import {
@@ -54,7 +54,7 @@ function expectFieldError(request, field) {
 }
 
 describe('createPost', () => {
-  test('stores every field and shows the post to others only once it is published', async () => {
+  it('stores every field and shows the post to others only once it is published', async () => {
     const details = {
       caption: "Rock'); --",
       tuning: 'Drop D',
@@ -87,7 +87,7 @@ describe('createPost', () => {
     });
   });
 
-  test('publishes a post with every field at its limit', async () => {
+  it('publishes a post with every field at its limit', async () => {
     const fields = {
       caption: '🎸'.repeat(300),
       tuning: '🎸'.repeat(30),
@@ -102,12 +102,12 @@ describe('createPost', () => {
     expect(post).toMatchObject({ ...fields, durationMs: 90_000 });
   });
 
-  test('stores no tuning for drums and no blank tab', async () => {
+  it('stores no tuning for drums and no blank tab', async () => {
     const { post } = await createPost({ instrument: 'drums', tabText: ' \n ' });
     expect(post).toMatchObject({ tuning: '', tabText: null });
   });
 
-  test.each([
+  it.each([
     ['trimEndMs', { trimEndMs: 95_000 }],
     ['trimEndMs', { trimStartMs: 1001 }],
     ['fileSizeBytes', { fileSizeBytes: 200 * 1024 * 1024 + 1 }],
@@ -131,10 +131,10 @@ describe('createPost', () => {
     expectFieldError(createPost(overrides), field),
   );
 
-  test("rejects another user's gear", () =>
+  it("rejects another user's gear", () =>
     expectFieldError(createPost({ gearIds: [viewer.gear[0].id] }), 'gearIds'));
 
-  test('creates one post for concurrent and late requests with one Idempotency-Key', async () => {
+  it('creates one post for concurrent and late requests with one Idempotency-Key', async () => {
     const results = await Promise.all(Array.from({ length: 6 }, () => createPost({}, 'key-1')));
     const [{ post, uploadUrl }] = results;
     expect(results).toEqual(Array(6).fill(results[0]));
@@ -151,7 +151,7 @@ describe('createPost', () => {
     expect(otherResult.post.authorId).toBe(viewer.id);
   });
 
-  test('processes a post whose uploadId is already complete, and uses that upload once', async () => {
+  it('processes a post whose uploadId is already complete, and uses that upload once', async () => {
     const { uploadId } = await uploadTestFile(author, FILE);
     await expectFieldError(createPost({ uploadId, fileSizeBytes: 999 }), 'fileSizeBytes');
     await expect(
@@ -177,7 +177,7 @@ describe('updatePost', () => {
     });
   });
 
-  test.each([
+  it.each([
     ['chordMarks', { chordMarks: [{ atMs: 4001, chord: 'C' }] }],
     ['tuning', { tuning: '' }],
     ['tabSyncPoints', { tabText: TAB_TEXT.replace('5', '7') }],
@@ -188,7 +188,7 @@ describe('updatePost', () => {
     expect(await author.api.getPost({ params: { id: post.id } })).toEqual({ post });
   });
 
-  test('changes the given fields and keeps the others', async () => {
+  it('changes the given fields and keeps the others', async () => {
     expect((await updatePost({ caption: 'New' })).post).toEqual({ ...post, caption: 'New' });
 
     const changes = {
@@ -206,8 +206,8 @@ describe('updatePost', () => {
   });
 });
 
-test.each(['updatePost', 'deletePost', 'retryPost'])(
-  '%s refuses a non-owner',
+it.each(['updatePost', 'deletePost', 'retryPost'])(
+  'refuses %s for a non-owner',
   async (operation) => {
     const callAsViewer = ({ id }) =>
       viewer.api[operation]({ params: { id }, body: { caption: 'Changed' } });
@@ -218,7 +218,7 @@ test.each(['updatePost', 'deletePost', 'retryPost'])(
   },
 );
 
-test('answers a blocked user as if the post did not exist', async () => {
+it('answers a blocked user as if the post did not exist', async () => {
   const blockedUser = await createTestUser(server);
   const { id } = await publishTestPost(author);
   await author.api.blockUser({ params: { id: blockedUser.id } });
@@ -229,7 +229,7 @@ test('answers a blocked user as if the post did not exist', async () => {
   }
 });
 
-test('deletePost removes the media and every row that refers to the post', async () => {
+it('deletes a post with its media and every row that refers to it', async () => {
   const owner = await createTestUser(server);
   const post = await publishTestPost(owner, { chordMarks: [{ atMs: 0, chord: 'E' }] });
   const params = { id: post.id };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { useTestServer } from '../support/test-server';
 import { createTestAccount, createTestUser, createTestUsers } from '../support/test-users';
@@ -13,7 +13,7 @@ const PROFILE = {
   skillLevel: 'advanced',
 };
 
-test('has no profile until setup is saved, and normalizes typed input', async () => {
+it('has no profile until setup is saved, and normalizes typed input', async () => {
   const { api, id, email } = await createTestAccount(server);
   expect((await api.getCurrentUser()).user).toEqual({
     id,
@@ -38,7 +38,7 @@ test('has no profile until setup is saved, and normalizes typed input', async ()
   });
 });
 
-test('gives a contested handle to exactly one account', async () => {
+it('gives a contested handle to exactly one account', async () => {
   const accounts = await Promise.all([createTestAccount(server), createTestAccount(server)]);
   const results = await Promise.allSettled(
     accounts.map(({ api }) => api.updateProfile({ body: { ...PROFILE, handle: 'contested' } })),
@@ -49,7 +49,7 @@ test('gives a contested handle to exactly one account', async () => {
   ]);
 });
 
-test('reports a handle as available to its owner, and to others after a handle change', async () => {
+it('reports a handle as available to its owner, and to others after a handle change', async () => {
   const owner = await createTestUser(server, { handle: 'first.name' });
   const other = await createTestAccount(server);
   const request = { query: { handle: 'First.Name' } };
@@ -61,7 +61,7 @@ test('reports a handle as available to its owner, and to others after a handle c
   expect(await other.api.checkHandle(request)).toEqual({ isAvailable: true });
 });
 
-test('keeps an omitted bio and gear list, and counts the bio in code points', async () => {
+it('keeps an omitted bio and gear list, and counts the bio in code points', async () => {
   const bio = '🎸'.repeat(160);
   const { api, handle, gear } = await createTestUser(server, {
     bio,
@@ -73,7 +73,7 @@ test('keeps an omitted bio and gear list, and counts the bio in code points', as
   expect(user).toMatchObject({ bio, gear });
 });
 
-test('names the invalid field in a 422', async () => {
+it('names the invalid field in a 422', async () => {
   const { api } = await createTestAccount(server);
   const invalidValues = [
     ['handle', 'ab'],
@@ -94,7 +94,7 @@ test('names the invalid field in a 422', async () => {
   }
 });
 
-test('sends no account field to another user', async () => {
+it('sends no account field to another user', async () => {
   const [owner, viewer] = await createTestUsers(server, 2);
   const response = await fetch(`${server.url}/users/${owner.id}`, {
     headers: { Authorization: `Bearer ${viewer.token}` },
@@ -105,7 +105,7 @@ test('sends no account field to another user', async () => {
   expect(body).not.toMatch(/email|password/i);
 });
 
-test('answers 404 for an unknown id and for an account without a profile', async () => {
+it('answers 404 for an unknown id and for an account without a profile', async () => {
   const [account, viewer] = await Promise.all([createTestAccount(server), createTestUser(server)]);
   for (const id of [account.id, randomUUID()]) {
     await expect(viewer.api.getUser({ params: { id } })).rejects.toMatchObject({ status: 404 });

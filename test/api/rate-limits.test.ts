@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { endpoints } from '@riffcue/contracts';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { RATE_LIMIT_RULES } from '../../apps/server/src/infra/rate-limit/rules';
 import { sendRequest } from '../../dev/api-client';
@@ -26,7 +26,7 @@ describe('by user or client address', () => {
   const expireWindows = () => server.queryRows('UPDATE rate_limits SET expire = 0');
   beforeEach(expireWindows);
 
-  test.each([
+  it.each([
     'signUp',
     'signIn',
     'signInWithGoogle',
@@ -65,7 +65,7 @@ describe('by user or client address', () => {
     expect((await callEndpoint()).status).not.toBe(429);
   });
 
-  test.each([
+  it.each([
     ['live:start', SESSION_INPUT],
     ['hearts:send', { sessionId: randomUUID(), count: 1 }],
   ])('limits the socket event %s', async (event, payload) => {
@@ -76,7 +76,7 @@ describe('by user or client address', () => {
     expect(results.filter(({ error }) => error?.code === 'rate_limited')).toHaveLength(1);
   });
 
-  test('limits offers to a live session', async () => {
+  it('limits offers to a live session', async () => {
     const user = await createTestUser(server);
     const path = getSignallingPath(randomUUID(), 'viewer');
 
@@ -85,7 +85,7 @@ describe('by user or client address', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([404, 404, 429]);
   });
 
-  test('counts each user separately', async () => {
+  it('counts each user separately', async () => {
     const [user, otherUser] = await createTestUsers(server, 2);
     const followOtherUser = () => user.api.followUser({ params: { id: otherUser.id } });
     await Promise.all([followOtherUser(), followOtherUser()]);
@@ -94,7 +94,7 @@ describe('by user or client address', () => {
     await otherUser.api.followUser({ params: { id: user.id } });
   });
 
-  test('ignores X-Forwarded-For without TRUST_PROXY', async () => {
+  it('ignores X-Forwarded-For without TRUST_PROXY', async () => {
     const statuses = [];
     for (const address of ['192.0.2.1', '192.0.2.2', '192.0.2.3']) {
       const headers = { 'X-Forwarded-For': address };
@@ -111,7 +111,7 @@ describe('by e-mail address', () => {
     },
   });
 
-  test.each(['signIn', 'requestPasswordReset', 'confirmPasswordReset'] as const)(
+  it.each(['signIn', 'requestPasswordReset', 'confirmPasswordReset'] as const)(
     'limits %s for one email in any letter case',
     async (name) => {
       const limitedEmail = createTestEmail();
@@ -129,7 +129,7 @@ describe('by e-mail address', () => {
     },
   );
 
-  test('stores neither the email nor its unkeyed hash', async () => {
+  it('stores neither the email nor its unkeyed hash', async () => {
     const email = createTestEmail();
     await server.guest.requestPasswordReset({ body: { email } });
 

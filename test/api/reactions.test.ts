@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { collectPages, listIds } from '../support/collect-pages';
 import { findCounterMismatches, findTablesContaining } from '../support/database-checks';
@@ -8,7 +8,7 @@ import { createTestUser, createTestUsers } from '../support/test-users';
 
 const server = useTestServer();
 
-test('sets likes and saves idempotently and independently', async () => {
+it('sets likes and saves idempotently and independently', async () => {
   const [author, viewer] = await createTestUsers(server, 2);
   const params = await insertTestPost(server, author);
   const getPost = async () => (await viewer.api.getPost({ params })).post;
@@ -31,7 +31,7 @@ test('sets likes and saves idempotently and independently', async () => {
   expect(await viewer.api.listSavedPosts()).toEqual({ items: [], nextCursor: null });
 });
 
-test('pages Saved by time of saving, without the posts of a blocked author', async () => {
+it('pages Saved by time of saving, without the posts of a blocked author', async () => {
   const [author, blockedAuthor, viewer] = await createTestUsers(server, 3);
   const posts = await Promise.all(Array.from({ length: 23 }, () => insertTestPost(server, author)));
   for (const params of [...posts, await insertTestPost(server, blockedAuthor)])
@@ -44,7 +44,7 @@ test('pages Saved by time of saving, without the posts of a blocked author', asy
   expect(listIds(savedPosts)).toEqual(listIds(posts).reverse());
 });
 
-test('refuses a like, save or comment on an unpublished post', async () => {
+it('refuses a like, save or comment on an unpublished post', async () => {
   const author = await createTestUser(server);
   const params = await insertTestPost(server, author, { status: 'processing' });
   for (const name of ['likePost', 'savePost', 'createComment'] as const) {
@@ -54,7 +54,7 @@ test('refuses a like, save or comment on an unpublished post', async () => {
   }
 });
 
-test('deleting a post deletes its likes, saves, comments and notifications', async () => {
+it('deleting a post deletes its likes, saves, comments and notifications', async () => {
   const [author, viewer] = await createTestUsers(server, 2);
   const params = await insertTestPost(server, author);
   await viewer.api.likePost({ params });
@@ -72,7 +72,7 @@ test('deleting a post deletes its likes, saves, comments and notifications', asy
   await expect(viewer.api.unlikePost({ params })).rejects.toMatchObject({ code: 'not_found' });
 });
 
-test('keeps counters equal to rows after 200 concurrent likes, unlikes, comments and deletions', async () => {
+it('keeps counters equal to rows after 200 concurrent likes, unlikes, comments and deletions', async () => {
   const [author, ...users] = await createTestUsers(server, 21);
   const keptPost = await insertTestPost(server, author);
   const deletedPost = await insertTestPost(server, author);

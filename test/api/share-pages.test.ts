@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { insertTestPost } from '../support/insert-test-post';
 import { useTestServer } from '../support/test-server';
@@ -6,7 +6,7 @@ import { createTestUser } from '../support/test-users';
 
 const server = useTestServer({ environment: { SERVER_ROLES: 'api' } });
 
-test('links a guest into the app and shows nothing of the post or user', async () => {
+it('links a guest into the app and shows nothing of the post or user', async () => {
   const author = await createTestUser(server);
   const post = await insertTestPost(server, author, { caption: 'Members only' });
 
@@ -18,7 +18,7 @@ test('links a guest into the app and shows nothing of the post or user', async (
   }
 });
 
-test('answers 404 for a malformed id without echoing it', async () => {
+it('answers 404 for a malformed id without echoing it', async () => {
   const response = await fetch(`${server.url}/share/posts/${encodeURIComponent('<b>x')}`);
   expect(response.status).toBe(404);
   expect(await response.text()).not.toContain('<b>');

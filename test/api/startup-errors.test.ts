@@ -1,6 +1,6 @@
 import { connectClient, createLogger, migrateDatabase, StartupError } from '@riffcue/server';
 import pg from 'pg';
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { createDatabaseIfMissing, replaceDatabaseName } from '../../dev/server/local-database';
 import { runEntryPoint } from '../support/server-process';
@@ -17,7 +17,7 @@ async function expectStartupError(startup: Promise<unknown>, expectedMessage: st
   await expect(startup).rejects.toThrow(expectedMessage);
 }
 
-test('the production entry prints one line and exits with 1 when PostgreSQL is unreachable', async () => {
+it('prints one line and exits with 1 when PostgreSQL is unreachable', async () => {
   const databaseUrl = `postgresql:///riffcue?host=${server.storageDirectory}`;
 
   await expect(
@@ -28,7 +28,7 @@ test('the production entry prints one line and exits with 1 when PostgreSQL is u
   });
 });
 
-test('names a port that is in use', async () => {
+it('names a port that is in use', async () => {
   const { port } = new URL(server.url);
 
   await expectStartupError(
@@ -37,7 +37,7 @@ test('names a port that is in use', async () => {
   );
 });
 
-test('names a missing ffmpeg, which only the worker role needs', async () => {
+it('names a missing ffmpeg, which only the worker role needs', async () => {
   const environment = { FFMPEG_PATH: `${server.storageDirectory}/ffmpeg` };
 
   await expectStartupError(
@@ -47,14 +47,14 @@ test('names a missing ffmpeg, which only the worker role needs', async () => {
   await (await startSecondServer(server, { environment })).stop();
 });
 
-test('names a STORAGE_URL that is not a directory', async () => {
+it('names a STORAGE_URL that is not a directory', async () => {
   await expectStartupError(
     startSecondServer(server, { environment: { STORAGE_URL: import.meta.url } }),
     'Check STORAGE_URL.',
   );
 });
 
-test('names a missing database', async () => {
+it('names a missing database', async () => {
   await expectStartupError(
     connectClient(getMissingDatabaseUrl()),
     /createdb .*--encoding=UTF8 .* riffcue_test_missing$/,
@@ -80,7 +80,7 @@ describe('a PostgreSQL server that is not set up', () => {
 
   const denyPermission = () => Promise.reject(createDatabaseError('42501'));
 
-  test.each([
+  it.each([
     [
       'a missing role',
       '28000',
@@ -97,7 +97,7 @@ describe('a PostgreSQL server that is not set up', () => {
     await expectStartupError(connectClient(server.context.config.databaseUrl), expectedMessage);
   });
 
-  test('names a role without CREATEDB', async () => {
+  it('names a role without CREATEDB', async () => {
     mockStatement('CREATE DATABASE', denyPermission);
 
     await expectStartupError(
@@ -106,7 +106,7 @@ describe('a PostgreSQL server that is not set up', () => {
     );
   });
 
-  test.each([
+  it.each([
     [
       'an old version',
       'server_version',

@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { startSecondServer, type TestServerOptions } from '../support/start-test-server';
 import { createTestDatabase } from '../support/test-database';
@@ -15,7 +15,7 @@ async function startTemporaryServer(options?: TestServerOptions) {
   return secondServer;
 }
 
-test('migrates once when two servers start together', async () => {
+it('migrates once when two servers start together', async () => {
   const database = await createTestDatabase('template0');
   onTestFinished(database.drop);
   const environment = { DATABASE_URL: database.url };
@@ -28,14 +28,14 @@ test('migrates once when two servers start together', async () => {
   expect(await servers[0].queryRows(sql)).toEqual(await server.queryRows(sql));
 });
 
-test('serves only the health checks without the api role', async () => {
+it('serves only the health checks without the api role', async () => {
   const worker = await startTemporaryServer({ environment: { SERVER_ROLES: 'worker' } });
   const response = await fetch(`${worker.url}/health`);
   expect([response.status, await response.json()]).toEqual([200, { status: 'ready' }]);
   await expect(createTestAccount(worker)).rejects.toMatchObject({ status: 404 });
 });
 
-test('finishes a running request at shutdown and lets sockets reconnect', async () => {
+it('finishes a running request at shutdown and lets sockets reconnect', async () => {
   let finishRequest: (() => void) | undefined;
   const stoppingServer = await startTemporaryServer({
     services: {
@@ -63,7 +63,7 @@ test('finishes a running request at shutdown and lets sockets reconnect', async 
   await shutdown;
 });
 
-test('publishes the closing message of the socket adapter before the pools close', async () => {
+it('publishes the closing message of the socket adapter before the pools close', async () => {
   const server = await startTemporaryServer();
   const publishMessage = vi.spyOn(server.context.io.sockets.adapter, 'doPublish');
 

@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 
 import { createProductionServices, DAY_MS } from '@riffcue/server';
-import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { getUploadOffset, sendUploadPatch, uploadFile } from '../../dev/upload-client';
 import { downloadMedia } from '../support/inspect-media';
@@ -67,7 +67,7 @@ describe.each(stores)('$name storage', ({ environment, getFailingUrl }) => {
     }
   }
 
-  test('overwrites, reads and deletes objects, and reports a missing one as null', async () => {
+  it('overwrites, reads and deletes objects, and reports a missing one as null', async () => {
     const { storage } = server.context;
     await storage.writeObject('users/a/file', Buffer.from('old'));
     await storage.writeObject('users/a/file', Buffer.from('0123456789'));
@@ -82,7 +82,7 @@ describe.each(stores)('$name storage', ({ environment, getFailingUrl }) => {
     expect(await storage.readObject('users/a/file')).toBeNull();
   });
 
-  test('deletePrefix removes more than a page of objects and none of a longer name', async () => {
+  it('deletes a prefix with more than a page of objects, and no longer prefix', async () => {
     const { storage } = server.context;
     const keys = [
       ...Array.from({ length: 105 }, (_, index) => `users/b/${index % 3}/${index}`),
@@ -94,7 +94,7 @@ describe.each(stores)('$name storage', ({ environment, getFailingUrl }) => {
     expect(await listStoredKeys(server, { id: 'bb' })).toEqual(['0']);
   });
 
-  test('keeps only the video and the thumbnail of a published post', async () => {
+  it('keeps only the video and the thumbnail of a published post', async () => {
     await server.waitForJobs();
     const prefix = `posts/${publishedPost.id}`;
     expect(await listStoredKeys(server, author)).toEqual([
@@ -103,7 +103,7 @@ describe.each(stores)('$name storage', ({ environment, getFailingUrl }) => {
     ]);
   });
 
-  test.each([
+  it.each([
     ['bytes=0-1', 206, 0, 2],
     ['bytes=2199000-', 206, 2_199_000, FILE.length],
     ['bytes=-100', 206, FILE.length - 100, FILE.length],
@@ -124,7 +124,7 @@ describe.each(stores)('$name storage', ({ environment, getFailingUrl }) => {
     ).toBe(true);
   });
 
-  test('answers HEAD with the size, and a range past the end with 416', async () => {
+  it('answers HEAD with the size, and a range past the end with 416', async () => {
     const { videoUrl } = publishedPost;
     expect((await fetch(videoUrl, { method: 'HEAD' })).headers.get('Content-Length')).toBe(
       `${FILE.length}`,
@@ -134,7 +134,7 @@ describe.each(stores)('$name storage', ({ environment, getFailingUrl }) => {
     );
   });
 
-  test('refuses a media URL that is unsigned, names another key or has expired', async () => {
+  it('refuses a media URL that is unsigned, names another key or has expired', async () => {
     const { videoUrl } = publishedPost;
     expect((await fetch(videoUrl.split('?')[0])).status).toBe(403);
     expect((await fetch(videoUrl.replace('video.mp4', 'thumbnail.jpg'))).status).toBe(403);
@@ -143,7 +143,7 @@ describe.each(stores)('$name storage', ({ environment, getFailingUrl }) => {
     expect((await fetch(videoUrl)).status).toBe(403);
   });
 
-  test('leaves no file of a post that is deleted during processing', async () => {
+  it('leaves no file of a post that is deleted during processing', async () => {
     const user = await createTestUser(server);
     const { mediaProcessor } = server.context;
     const { transcodeVideo } = mediaProcessor;
@@ -168,7 +168,7 @@ describe.each(stores)('$name storage', ({ environment, getFailingUrl }) => {
     expect(await listStoredKeys(server, user)).toEqual([]);
   });
 
-  test('answers 503 while the store fails, keeps acknowledged bytes, and recovers', async () => {
+  it('answers 503 while the store fails, keeps acknowledged bytes, and recovers', async () => {
     const body = buildPostInput({ fileSizeBytes: FILE.length });
     const { post, uploadUrl } = await author.api.createPost({ body });
     await sendUploadPatch(uploadUrl, author.token, 0, FILE.subarray(0, 5000));
@@ -188,7 +188,7 @@ describe.each(stores)('$name storage', ({ environment, getFailingUrl }) => {
     expect((await downloadMedia(videoUrl)).equals(FILE)).toBe(true);
   });
 
-  test('fails a post as retryable while the store fails, and publishes it on retry', async () => {
+  it('fails a post as retryable while the store fails, and publishes it on retry', async () => {
     const { uploadId } = await uploadTestFile(author, Buffer.alloc(1000));
     await breakStorage('writeObject');
     const { post } = await author.api.createPost({ body: buildPostInput({ uploadId }) });

@@ -3,7 +3,7 @@ import { request as createHttpRequest } from 'node:http';
 
 import { MAX_FILE_SIZE_BYTES } from '@riffcue/contracts';
 import { HOUR_MS } from '@riffcue/server';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import {
   buildTusHeaders,
@@ -67,7 +67,7 @@ describe('resuming', () => {
   });
   afterAll(() => secondServer.stop());
 
-  test('goes on from the offset after a dropped connection', async () => {
+  it('goes on from the offset after a dropped connection', async () => {
     const { post, uploadUrl } = await createPost();
     (await startStalledPatch(uploadUrl, 1_300_000)).request.destroy();
     expect(await getUploadOffset(uploadUrl, owner.token)).toBe(1_300_000);
@@ -75,7 +75,7 @@ describe('resuming', () => {
     await expectPublishedFile(post);
   });
 
-  test.each(['the same', 'another'])(
+  it.each(['the same', 'another'])(
     'takes over from a stalled request on %s server',
     async (target) => {
       const { post, uploadUrl } = await createPost();
@@ -88,7 +88,7 @@ describe('resuming', () => {
     },
   );
 
-  test('holds more locks than the pool has connections, and survives losing their connection', async () => {
+  it('holds more locks than the pool has connections, and survives losing their connection', async () => {
     const posts = await Promise.all(Array.from({ length: 10 }, () => createPost()));
     const patches = await Promise.all(
       posts.map(({ uploadUrl }) => startStalledPatch(uploadUrl, 100)),
@@ -105,7 +105,7 @@ describe('resuming', () => {
   });
 });
 
-test('refuses a wrong offset and bytes past fileSizeBytes before storing any', async () => {
+it('refuses a wrong offset and bytes past fileSizeBytes before storing any', async () => {
   const createUpload = (fileSizeBytes) => owner.api.createUpload({ body: { fileSizeBytes } });
   await expect(createUpload(MAX_FILE_SIZE_BYTES + 1)).rejects.toMatchObject({
     fields: { fileSizeBytes: 'Max 200 MB' },
@@ -117,7 +117,7 @@ test('refuses a wrong offset and bytes past fileSizeBytes before storing any', a
   expect(await getUploadOffset(uploadUrl, owner.token)).toBe(0);
 });
 
-test('does not let a guest or another user read, write or delete an upload', async () => {
+it('does not let a guest or another user read, write or delete an upload', async () => {
   const nonOwner = await createTestUser(server);
   const body = { fileSizeBytes: 100 };
   const { uploadId, uploadUrl } = await owner.api.createUpload({ body });
@@ -134,7 +134,7 @@ test('does not let a guest or another user read, write or delete an upload', asy
   expect(await getUploadOffset(uploadUrl, owner.token)).toBe(0);
 });
 
-test('limits a user to 20 unfinished uploads until one is deleted', async () => {
+it('limits a user to 20 unfinished uploads until one is deleted', async () => {
   const user = await createTestUser(server);
   const createUpload = () => user.api.createUpload({ body: { fileSizeBytes: 1 } });
   const { uploadId } = await uploadTestFile(user, Buffer.alloc(10));
@@ -150,7 +150,7 @@ test('limits a user to 20 unfinished uploads until one is deleted', async () => 
   expect(await listStoredKeys(server, user)).toEqual([]);
 });
 
-test('leaves no file when the post is deleted during its upload', async () => {
+it('leaves no file when the post is deleted during its upload', async () => {
   const user = await createTestUser(server);
   const { post, uploadUrl } = await createPost(user);
   const { request, response } = await startStalledPatch(uploadUrl, 1000, user);
@@ -162,7 +162,7 @@ test('leaves no file when the post is deleted during its upload', async () => {
   expect(await listStoredKeys(server, user)).toEqual([]);
 });
 
-test('expires an upload 24 hours after its last byte', async () => {
+it('expires an upload 24 hours after its last byte', async () => {
   const user = await createTestUser(server);
   const unattachedUpload = await uploadTestFile(user, Buffer.alloc(1000));
   const { post, uploadUrl } = await createPost(user);
@@ -192,7 +192,7 @@ test('expires an upload 24 hours after its last byte', async () => {
 describe('while no worker runs', () => {
   const apiServer = useTestServer({ environment: { SERVER_ROLES: 'api' } });
 
-  test('does not expire the upload of a post that waits for processing', async () => {
+  it('does not expire the upload of a post that waits for processing', async () => {
     const user = await createTestUser(apiServer);
     const { post } = await uploadTestPost(user, {}, Buffer.alloc(1000));
 

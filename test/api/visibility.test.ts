@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 
 import { listIds } from '../support/collect-pages';
 import { insertTestPost } from '../support/insert-test-post';
@@ -8,7 +8,7 @@ import { createTestUser } from '../support/test-users';
 const server = useTestServer({ environment: { SERVER_ROLES: 'api' } });
 beforeEach(() => server.queryRows('DELETE FROM users'));
 
-test.each([
+it.each([
   ['is blocked by the viewer', 'INSERT INTO blocks VALUES ($1, $2)'],
   ['blocks the viewer', 'INSERT INTO blocks VALUES ($2, $1)'],
   ['is suspended', 'UPDATE users SET suspended_at = now() WHERE id = $2 AND id <> $1'],

@@ -1,10 +1,10 @@
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { FanOutQueue } from './fan-out-queue';
 
-test('runs one task per turn, reports overload, and drops tasks older than 1 s', async () => {
+it('runs one task per turn, reports overload, and drops tasks older than 1 s', async () => {
   const clock = vi.spyOn(performance, 'now').mockReturnValue(0);
   onTestFinished(() => clock.mockRestore());
   const queue = new FanOutQueue();

@@ -2,7 +2,7 @@ import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 
 import fc from 'fast-check';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { createRelayClient } from './control/relay-client';
 import type { PeerRole } from './media';
@@ -50,7 +50,7 @@ async function findRoom(id: string) {
 }
 
 describe('the relay process', () => {
-  test('forwards media within a room only', async () => {
+  it('forwards media within a room only', async () => {
     const otherViewer = await connectPeer('other', 'viewer');
     await expectMediaFlow(await connectPeer('a', 'publisher'), await connectPeer('a', 'viewer'));
     expect(otherViewer.byteCounts).toEqual({ audio: 0, video: 0 });
@@ -61,13 +61,13 @@ describe('the relay process', () => {
     expect(await findRoom('other')).toMatchObject({ hasVideoFrame: false, silenceMs: null });
   });
 
-  test('refuses a command without the secret', async () => {
+  it('refuses a command without the secret', async () => {
     const response = await fetch(`${relay.url}/list-rooms`, { method: 'POST', body: '{}' });
     expect(response.status).toBe(401);
     await expect(createRelayClient(relay.url, 'other').listRooms()).rejects.toThrow('bearer token');
   });
 
-  test('keeps a room flowing while another receives malformed offers and packets', async () => {
+  it('keeps a room flowing while another receives malformed offers and packets', async () => {
     const [publisher, viewer] = [
       await connectPeer('b', 'publisher'),
       await connectPeer('b', 'viewer'),
@@ -97,7 +97,7 @@ describe('the relay process', () => {
     expect(relay.failures).toEqual([]);
   });
 
-  test('replaces the publisher, and disconnects only the peers that match a filter', async () => {
+  it('replaces the publisher, and disconnects only the peers that match a filter', async () => {
     await postOffer('c', 'first', 'publisher');
     const { peerId } = await postOffer('c', 'second', 'publisher');
     await postOffer('c', 'viewer', 'viewer');
@@ -107,14 +107,14 @@ describe('the relay process', () => {
     expect((await findRoom('c'))?.ownerIds).toEqual(['second']);
   });
 
-  test('restarts on the same ports after a crash', async () => {
+  it('restarts on the same ports after a crash', async () => {
     process.kill(relay.getProcessId()!, 'SIGKILL');
     await expect.poll(() => relay.client.listRooms(), POLL_OPTIONS).toEqual([]);
     expect(relay.failures).toEqual([new Error('relay exited with SIGKILL')]);
     await expectMediaFlow(await connectPeer('d', 'publisher'), await connectPeer('d', 'viewer'));
   });
 
-  test('advertises publicIp, and limits the viewers of an owner and of the relay', async () => {
+  it('advertises publicIp, and limits the viewers of an owner and of the relay', async () => {
     const publicRelay = await startTestRelay(SECRET, { publicIp: '127.0.0.9', maxViewerCount: 4 });
     onTestFinished(publicRelay.stop);
     const { answer } = await postOffer('e', 'host', 'publisher', publicRelay);

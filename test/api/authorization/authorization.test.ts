@@ -1,5 +1,5 @@
 import { endpoints } from '@riffcue/contracts';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { type Actors, createActorCache } from './actors';
 import { ENDPOINT_ROWS } from './endpoint-rows';
@@ -33,7 +33,7 @@ async function collectStatuses(
   return statuses;
 }
 
-test('the table has a row for every route and socket event of the server', () => {
+it('has a table row for every route and socket event of the server', () => {
   const routeNames = server.modules.flatMap(({ routes = [] }) => routes.map(({ name }) => name));
   const rawRouteKeys = server.modules.flatMap(({ rawRoutes = [] }) =>
     rawRoutes.flatMap(({ methods, path }) => methods.map((method) => `${method} ${path}`)),
@@ -48,7 +48,7 @@ test('the table has a row for every route and socket event of the server', () =>
   expect(Object.keys(SOCKET_EVENT_ROWS).sort()).toEqual(events.sort());
 });
 
-test.each(Object.entries(ENDPOINT_ROWS))('authorizes endpoint %s', async (name, row) => {
+it.each(Object.entries(ENDPOINT_ROWS))('authorizes endpoint %s', async (name, row) => {
   const actors = await getActors(row);
   const input = await row.prepare?.(actors);
   const statuses = await collectStatuses(actors, (token) =>
@@ -57,7 +57,7 @@ test.each(Object.entries(ENDPOINT_ROWS))('authorizes endpoint %s', async (name, 
   expect(statuses).toEqual(row.expected);
 });
 
-test.each(Object.entries(RAW_ROUTE_ROWS))('authorizes route %s', async (routeKey, row) => {
+it.each(Object.entries(RAW_ROUTE_ROWS))('authorizes route %s', async (routeKey, row) => {
   const actors = await getActors(row);
   const request = await row.prepare(actors);
   const statuses = await collectStatuses(actors, (token) =>
@@ -66,7 +66,7 @@ test.each(Object.entries(RAW_ROUTE_ROWS))('authorizes route %s', async (routeKey
   expect(statuses).toEqual(row.expected);
 });
 
-test.each(Object.entries(SOCKET_EVENT_ROWS))('authorizes socket event %s', async (event, row) => {
+it.each(Object.entries(SOCKET_EVENT_ROWS))('authorizes socket event %s', async (event, row) => {
   const actors = await getActors(row);
   const payload = await row.prepare!(actors);
   const statuses = await collectStatuses(actors, async (token) => {
@@ -79,7 +79,7 @@ test.each(Object.entries(SOCKET_EVENT_ROWS))('authorizes socket event %s', async
   expect(statuses).toEqual(row.expected);
 });
 
-test('answers 404 to a non-owner on every route of an unpublished post', async () => {
+it('answers 404 to a non-owner on every route of an unpublished post', async () => {
   const { nonOwner, unpublishedPost } = await getActors({});
   const statuses = new Set();
   for (const endpoint of Object.values(endpoints).filter(({ path }) =>
@@ -94,7 +94,7 @@ test('answers 404 to a non-owner on every route of an unpublished post', async (
   expect([...statuses]).toEqual([404]);
 });
 
-test('refuses an account without a profile wherever a profile is required', async () => {
+it('refuses an account without a profile wherever a profile is required', async () => {
   const account = await createTestAccount(server);
   const params = { id: account.id, userId: account.id };
   const errorCodes = new Set();

@@ -1,5 +1,5 @@
 import { buildEndpointPath, endpoints } from '@riffcue/contracts';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { BAD_CURSORS, BAD_TEXTS, BAD_VALUES, generateMutations } from './mutations';
 import { type RequestInput, sendRequest } from '../../../dev/api-client';
@@ -62,7 +62,7 @@ function* generateBadInputs(endpoint, input: RequestInput) {
   yield { ...input, idempotencyKey: '\xff'.repeat(6000) };
 }
 
-test.each(
+it.each(
   Object.entries(ENDPOINT_ROWS).filter(
     ([name]) => endpoints[name].params || endpoints[name].query || endpoints[name].body,
   ),
@@ -88,7 +88,7 @@ test.each(
   }
 });
 
-test('createPost without an uploadId returns no 5xx', async () => {
+it('createPost without an uploadId returns no 5xx', async () => {
   const { token, api } = await createTestUser(server);
   for (const body of generateMutations(
     addOptionalFields(endpoints.createPost.body, buildPostInput()),
@@ -100,7 +100,7 @@ test('createPost without an uploadId returns no 5xx', async () => {
   }
 });
 
-test.each(Object.entries(RAW_ROUTE_ROWS))('route %s returns no 5xx', async (routeKey, row) => {
+it.each(Object.entries(RAW_ROUTE_ROWS))('route %s returns no 5xx', async (routeKey, row) => {
   const actors = await getActors(row);
   const request = await row.prepare(actors);
   const changes = [
@@ -122,28 +122,25 @@ test.each(Object.entries(RAW_ROUTE_ROWS))('route %s returns no 5xx', async (rout
   }
 });
 
-test.each(Object.entries(SOCKET_EVENT_ROWS))(
-  'socket event %s returns no 5xx',
-  async (event, row) => {
-    const actors = await getActors(row);
-    const validPayload = await row.prepare!(actors);
-    const socket = await connectForPayload(server, actors.owner.token, validPayload);
-    for (const payload of generateMutations(validPayload)) {
-      const { error } = await socket.emitWithAck(event, payload);
-      expect
-        .soft(getSocketStatus(error?.code), JSON.stringify(payload).slice(0, 400))
-        .toBeLessThan(500);
-    }
-    socket.close();
-  },
-);
+it.each(Object.entries(SOCKET_EVENT_ROWS))('socket event %s returns no 5xx', async (event, row) => {
+  const actors = await getActors(row);
+  const validPayload = await row.prepare!(actors);
+  const socket = await connectForPayload(server, actors.owner.token, validPayload);
+  for (const payload of generateMutations(validPayload)) {
+    const { error } = await socket.emitWithAck(event, payload);
+    expect
+      .soft(getSocketStatus(error?.code), JSON.stringify(payload).slice(0, 400))
+      .toBeLessThan(500);
+  }
+  socket.close();
+});
 
-test('refuses a socket whose token is malformed', async () => {
+it('refuses a socket whose token is malformed', async () => {
   for (const token of BAD_VALUES)
     await expect(connectTestSocket(server, { token })).rejects.toThrow('unauthenticated');
 });
 
-test.each([
+it.each([
   ['truncated JSON', '{"email":', {}],
   ['an unknown charset', '{}', { 'Content-Type': 'application/json; charset=unknown' }],
   ['corrupt gzip', '{}', { 'Content-Encoding': 'gzip' }],

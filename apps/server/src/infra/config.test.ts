@@ -3,7 +3,7 @@ import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
 
 import pg from 'pg';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { parseConfig, readEnvironment } from './config';
 
@@ -14,7 +14,7 @@ const REQUIRED_VARIABLES = {
   SIGNING_SECRET: 's'.repeat(32),
 };
 
-test('applies defaults to absent and blank variables', () => {
+it('applies defaults to absent and blank variables', () => {
   expect(parseConfig({ ...REQUIRED_VARIABLES, PORT: ' ', SMTP_URL: '' })).toMatchObject({
     publicUrl: 'https://api.example.com',
     host: '127.0.0.1',
@@ -25,7 +25,7 @@ test('applies defaults to absent and blank variables', () => {
   });
 });
 
-test('defaults the database role to the operating system user when $USER is not set', () => {
+it('defaults the database role to the operating system user when $USER is not set', () => {
   const { user } = pg.defaults;
   onTestFinished(() => {
     pg.defaults.user = user;
@@ -37,19 +37,19 @@ test('defaults the database role to the operating system user when $USER is not 
   expect(new pg.Client(parseConfig(REQUIRED_VARIABLES).databaseUrl).user).toBe(userInfo().username);
 });
 
-test('names every missing variable', () => {
+it('names every missing variable', () => {
   expect(() => parseConfig({})).toThrow(
     /DATABASE_URL: is required\s+PUBLIC_URL: is required\s+STORAGE_URL: is required\s+SIGNING_SECRET/,
   );
 });
 
-test('requires RELAY_URL for a relay that runs apart from the API', () => {
+it('requires RELAY_URL for a relay that runs apart from the API', () => {
   expect(() => parseConfig({ ...REQUIRED_VARIABLES, SERVER_ROLES: 'relay' })).toThrow(
     'RELAY_URL: is required',
   );
 });
 
-test.each([
+it.each([
   ['DATABASE_URL', 'mysql://user:hunter2@db'],
   ['DATABASE_URL', 'postgresql://user:hunter#2@db/riffcue'],
   ['PUBLIC_URL', 'api.example.com'],
@@ -65,7 +65,7 @@ test.each([
   expect(parseInvalidConfig).not.toThrow(value);
 });
 
-test.each([
+it.each([
   ['true', true],
   ['2', 2],
   ['loopback, 10.0.0.0/8', 'loopback, 10.0.0.0/8'],
@@ -73,7 +73,7 @@ test.each([
   expect(parseConfig({ ...REQUIRED_VARIABLES, TRUST_PROXY: value }).trustProxy).toBe(expected);
 });
 
-test('reads a .env file with a BOM and CRLF, overridden by the environment', () => {
+it('reads a .env file with a BOM and CRLF, overridden by the environment', () => {
   const directory = mkdtempSync(path.join(tmpdir(), 'riffcue-config-'));
   onTestFinished(() => {
     rmSync(directory, { recursive: true });

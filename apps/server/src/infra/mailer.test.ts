@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 import { inspect } from 'node:util';
 
 import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 
 import { createSmtpMailer } from './mailer';
 
@@ -27,7 +27,7 @@ async function createTestMailer(handlers) {
   return createSmtpMailer(smtpUrl, 'Riffcue <no-reply@example.com>');
 }
 
-test('delivers a message with the credentials in smtpUrl', async () => {
+it('delivers a message with the credentials in smtpUrl', async () => {
   const deliveries = [];
   const mailer = await createTestMailer({
     async onData(stream, { user, envelope }, callback) {
@@ -46,7 +46,7 @@ test('delivers a message with the credentials in smtpUrl', async () => {
   ]);
 });
 
-test('reports a refusal without the address of the recipient', async () => {
+it('reports a refusal without the address of the recipient', async () => {
   const mailer = await createTestMailer({
     onRcptTo: ({ address }, _session, callback) => callback(new Error(`<${address}> is unknown`)),
   });

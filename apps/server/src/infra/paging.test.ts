@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import {
   buildTimePage,
@@ -16,7 +16,7 @@ const timeCursorArbitrary = fc.record({
     .map((date) => date.toISOString().replace('Z', '123+05:30')),
 });
 
-test('nextCursor decodes to the last item when more rows follow', () => {
+it('returns the last item as nextCursor when more rows follow', () => {
   const rowsArbitrary = fc.array(timeCursorArbitrary, {
     minLength: PAGE_SIZE - 1,
     maxLength: PAGE_QUERY_LIMIT,
@@ -33,7 +33,7 @@ test('nextCursor decodes to the last item when more rows follow', () => {
   );
 });
 
-test('rejects arbitrary text and JSON as a time cursor', () => {
+it('rejects arbitrary text and JSON as a time cursor', () => {
   const cursorArbitrary = fc.oneof(fc.string({ minLength: 1 }), fc.jsonValue().map(encodeCursor));
   fc.assert(
     fc.property(cursorArbitrary, (cursor) => {

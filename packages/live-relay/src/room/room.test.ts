@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { RtpPacket } from 'rtp.js/packets';
 import { dataViewToNodeBuffer, nodeBufferToDataView } from 'rtp.js/utils';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { OUTPUT_SSRC } from '../media';
 import { encodeTransportFeedback } from '../rtp/transport-feedback';
@@ -26,7 +26,7 @@ const getSequenceNumbers = (messages: { sequenceNumber: number }[]) =>
   messages.map(({ sequenceNumber }) => sequenceNumber);
 
 describe('forwarding', () => {
-  test('starts video at a keyframe, and shares one request among the viewers that wait', () => {
+  it('starts video at a keyframe, and shares one request among the viewers that wait', () => {
     const { harness, publisher, viewer } = createRoomWithPeers();
     harness.join('viewer');
     publisher.send(createTestPacket('video', 7));
@@ -41,7 +41,7 @@ describe('forwarding', () => {
     expect(publisher.takeMessages('pictureLoss')).toEqual([]);
   });
 
-  test('uses the payload type of each viewer, and a playout delay of 400 to 2000 ms', () => {
+  it('uses the payload type of each viewer, and a playout delay of 400 to 2000 ms', () => {
     const { harness, publisher, viewer } = createRoomWithPeers();
     const other = harness.join('viewer', createTestOffer('viewer').replaceAll('102', '125'));
     publisher.send(createKeyframe(0));
@@ -55,7 +55,7 @@ describe('forwarding', () => {
     expect(other.takeMedia('video')).toMatchObject([{ ...expected, payloadType: 125 }]);
   });
 
-  test('sends only audio to a viewer that lacks the video codec', () => {
+  it('sends only audio to a viewer that lacks the video codec', () => {
     const harness = new RoomHarness();
     const publisher = harness.join('publisher');
     const viewer = harness.join('viewer', createTestOffer('viewer').replaceAll('H264', 'AV1'));
@@ -66,7 +66,7 @@ describe('forwarding', () => {
     expect(publisher.takeMessages('pictureLoss')).toEqual([]);
   });
 
-  test('continues sequence numbers and timestamps when the publisher reconnects', () => {
+  it('continues sequence numbers and timestamps when the publisher reconnects', () => {
     const { harness, publisher, viewer } = createRoomWithPeers();
     publisher.send(createTestPacket('audio', 65_535, { timestamp: 2 ** 32 - 960 }));
     publisher.send(createTestPacket('audio', 0, { timestamp: 0 }));
@@ -81,7 +81,7 @@ describe('forwarding', () => {
     ]);
   });
 
-  test('extrapolates sender reports onto the outgoing timestamps', () => {
+  it('extrapolates sender reports onto the outgoing timestamps', () => {
     const { harness, publisher, viewer } = createRoomWithPeers();
     publisher.send(createTestPacket('audio', 0, { timestamp: 5000 }));
     publisher.send(
@@ -100,7 +100,7 @@ describe('forwarding', () => {
     ]);
   });
 
-  test('ignores media that a viewer sends', () => {
+  it('ignores media that a viewer sends', () => {
     const { harness, viewer } = createRoomWithPeers();
     harness.join('viewer').send(createKeyframe(0));
     expect(viewer.packets).toEqual([]);
@@ -109,7 +109,7 @@ describe('forwarding', () => {
 });
 
 describe('loss recovery', () => {
-  test('requests a missing packet until its RTX arrives, and forwards it once', () => {
+  it('requests a missing packet until its RTX arrives, and forwards it once', () => {
     const { harness, publisher, viewer } = createRoomWithPeers();
     publisher.send(createKeyframe(65_535));
     publisher.send(createTestPacket('video', 1));
@@ -126,7 +126,7 @@ describe('loss recovery', () => {
     ]);
   });
 
-  test('requests a keyframe instead of the packets lost in an outage', () => {
+  it('requests a keyframe instead of the packets lost in an outage', () => {
     const harness = new RoomHarness();
     const publisher = harness.join('publisher');
     publisher.send(createKeyframe(0));
@@ -136,7 +136,7 @@ describe('loss recovery', () => {
     expect(publisher.packets).toEqual([writePictureLoss(SOURCE_SSRCS.video)]);
   });
 
-  test('retransmits identical bytes to a viewer, within a budget', () => {
+  it('retransmits identical bytes to a viewer, within a budget', () => {
     const { publisher, viewer } = createRoomWithPeers();
     publisher.send(createKeyframe(50));
     const [original] = viewer.packets.splice(0);
@@ -144,7 +144,7 @@ describe('loss recovery', () => {
     expect(viewer.packets).toEqual(new Array(100).fill(original));
   });
 
-  test('retransmits audio only before its playout time', () => {
+  it('retransmits audio only before its playout time', () => {
     const { harness, publisher, viewer } = createRoomWithPeers();
     publisher.send(createTestPacket('audio', 0));
     harness.advanceBy(500);
@@ -154,7 +154,7 @@ describe('loss recovery', () => {
     expect(getSequenceNumbers(viewer.takeMedia('audio'))).toEqual([2]);
   });
 
-  test('reports arrival times to the publisher', () => {
+  it('reports arrival times to the publisher', () => {
     const { harness, publisher } = createRoomWithPeers();
     publisher.send(createTestPacket('audio', 0, { transportSequenceNumber: 5 }));
     harness.nowMs += 3;
@@ -168,7 +168,7 @@ describe('loss recovery', () => {
   });
 });
 
-test('keeps forwarding after corrupted packets from both roles', () => {
+it('keeps forwarding after corrupted packets from both roles', () => {
   const validPackets = [
     createKeyframe(1),
     createTestPacket('audio', 2, { transportSequenceNumber: 9 }),

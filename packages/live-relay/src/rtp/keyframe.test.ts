@@ -1,8 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { isKeyframeStart } from './keyframe';
 
-test.each([
+it.each([
   ['H264', 'a single SPS', '6742e01f', true],
   ['H264', 'an SPS after an SEI in a STAP-A', '780002060500026742', true],
   ['H264', 'a truncated STAP-A', '78ffff06', false],
@@ -14,6 +14,6 @@ test.each([
   ['VP8', 'a continuation packet', '8080812250', false],
   ['VP8', 'a truncated descriptor', '9080', false],
   ['opus', 'any payload', '6742', false],
-] as const)('isKeyframeStart of %s with %s', (codecName, _description, hex, expected) => {
+] as const)('classifies %s with %s', (codecName, _description, hex, expected) => {
   expect(isKeyframeStart(codecName, Buffer.from(hex, 'hex'))).toBe(expected);
 });

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { decodeTransportFeedback, encodeTransportFeedback } from './transport-feedback';
 
 describe('transport feedback', () => {
-  test('round-trips lost, reordered and late packets across the sequence number wrap', () => {
+  it('round-trips lost, reordered and late packets across the sequence number wrap', () => {
     const timeArbitrary = fc.nat(20_000).map((ticks) => 1_000_000 + ticks / 4);
     const timesArbitrary = fc.array(fc.option(timeArbitrary, { nil: undefined }), {
       size: 'medium',
@@ -26,7 +26,7 @@ describe('transport feedback', () => {
     fc.assert(property, { seed: 8 });
   });
 
-  test('decodes run-length and one-bit vector chunks', () => {
+  it('decodes run-length and one-bit vector chunks', () => {
     const body = Buffer.from('000a' + '0004' + '00000100' + '2002' + '9000' + '040810', 'hex');
     expect(decodeTransportFeedback(body)).toEqual([
       { sequenceNumber: 10, arrivalTimeMs: 65 },
@@ -35,7 +35,7 @@ describe('transport feedback', () => {
     ]);
   });
 
-  test('rejects a body that is shorter than its status count requires', () => {
+  it('rejects a body that is shorter than its status count requires', () => {
     const body = Buffer.from('000a00040000010020040408', 'hex');
     expect(() => decodeTransportFeedback(body)).toThrow(RangeError);
   });

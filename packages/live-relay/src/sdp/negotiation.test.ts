@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { parse } from 'sdp-transform';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { RelayError } from '../errors';
 import type { PeerRole } from '../media';
@@ -16,7 +16,7 @@ function negotiate(sdp: string, role: PeerRole) {
 }
 
 describe('negotiation', () => {
-  test('asks a publisher for 256 kbps stereo Opus and baseline H.264, both with NACK', () => {
+  it('asks a publisher for 256 kbps stereo Opus and baseline H.264, both with NACK', () => {
     const [audio, video] = negotiate(PUBLISHER_OFFER, 'publisher').media;
     expect(audio.fmtp[0].config).toMatch(/^stereo=1;.*maxaveragebitrate=256000;.*usedtx=0/);
     expect(audio.rtcpFb).toContainEqual({ payload: 111, type: 'nack' });
@@ -24,18 +24,18 @@ describe('negotiation', () => {
     expect(video.candidates).toMatchObject([{ ip: '127.0.0.1', port: 4002 }]);
   });
 
-  test('selects VP8 for a publisher without baseline H.264', () => {
+  it('selects VP8 for a publisher without baseline H.264', () => {
     const { media } = negotiate(PUBLISHER_OFFER.replace('42e034', '4d001f'), 'publisher');
     expect(media[1].rtp).toEqual([{ payload: 96, codec: 'VP8', rate: 90_000 }]);
   });
 
-  test('offers a viewer both video codecs, in one stream with the audio', () => {
+  it('offers a viewer both video codecs, in one stream with the audio', () => {
     const [audio, video] = negotiate(createTestOffer('viewer'), 'viewer').media;
     expect(video).toMatchObject({ payloads: '102 96', direction: 'sendonly' });
     expect(video.msid[0].id).toBe(audio.msid[0].id);
   });
 
-  test('reads LF line endings and session-level credentials', () => {
+  it('reads LF line endings and session-level credentials', () => {
     const fingerprint = /a=fingerprint.*\r\n/.exec(PUBLISHER_OFFER)![0];
     const sdp = PUBLISHER_OFFER.replaceAll(fingerprint, '').replace('a=group', `${fingerprint}$&`);
     expect(parseOffer(sdp.replaceAll('\r', ''), 'publisher')).toEqual(
@@ -43,7 +43,7 @@ describe('negotiation', () => {
     );
   });
 
-  test.each([
+  it.each([
     ['empty text', ''],
     ['no video section', PUBLISHER_OFFER.split('m=video')[0]],
     ['a data channel', `${PUBLISHER_OFFER}m=application 9 UDP/DTLS/SCTP webrtc-datachannel\r\n`],
@@ -61,7 +61,7 @@ describe('negotiation', () => {
     );
   });
 
-  test('either rejects a mutated offer or answers it with two sections', () => {
+  it('either rejects a mutated offer or answers it with two sections', () => {
     const editArbitrary = fc.tuple(
       fc.nat(PUBLISHER_OFFER.length),
       fc.nat(20),

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { OUTPUT_SSRC } from '../media';
 import { parsePacket } from '../rtp/parse-packet';
@@ -68,13 +68,13 @@ function createSimulation() {
 }
 
 describe('video on a viewer link', () => {
-  test('keeps flowing at 5% loss', () => {
+  it('keeps flowing at 5% loss', () => {
     const simulate = createSimulation();
     simulate(1000);
     expect(simulate(4000, { lossPeriod: 20 }).videoPayloads).toHaveLength(800);
   });
 
-  test.each([
+  it.each([
     ['queuing delay', 300, { capacityBps: 700_000 }],
     ['heavy loss', 400, { lossPeriod: 3 }],
     ['missing feedback', 1100, { isDown: true }],
@@ -85,7 +85,7 @@ describe('video on a viewer link', () => {
     expect(simulate(4000, link)).toMatchObject({ audioCount: 200, videoPayloads: [] });
   });
 
-  test('resumes at a keyframe, with no sequence gap, once a probe finds capacity', () => {
+  it('resumes at a keyframe, with no sequence gap, once a probe finds capacity', () => {
     const simulate = createSimulation();
     const periods = [simulate(2000), simulate(3000, { capacityBps: 700_000 }), simulate(1500)];
 

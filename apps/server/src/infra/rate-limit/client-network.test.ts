@@ -1,8 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { getClientNetwork } from './client-network';
 
-test.each([
+it.each([
   ['192.0.2.1', '::ffff:192.0.2.1', true],
   ['::ffff:192.0.2.1', '::ffff:192.0.2.2', false],
   ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', true],

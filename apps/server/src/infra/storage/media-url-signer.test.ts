@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { createMediaUrlSigner } from './media-url-signer';
 
@@ -15,12 +15,12 @@ const { searchParams } = new URL(signedUrl);
 const expiresAtSeconds = Number(searchParams.get('expires'));
 const signature = searchParams.get('signature');
 
-test('returns the same URL for one week', () => {
+it('returns the same URL for one week', () => {
   expect(createSigner(WEEK_START_MS + WEEK_MS - 1).signUrl(KEY)).toBe(signedUrl);
   expect(createSigner(WEEK_START_MS + WEEK_MS).signUrl(KEY)).not.toBe(signedUrl);
 });
 
-test.each([
+it.each([
   [2 * WEEK_MS - 1, true],
   [2 * WEEK_MS, false],
 ])('%i ms after the start of its week, the validity of a URL is %s', (elapsedMs, expected) => {
@@ -28,7 +28,7 @@ test.each([
   expect(signer.isSignatureValid(KEY, expiresAtSeconds, signature)).toBe(expected);
 });
 
-test('rejects a different key, expiry, signature or secret', () => {
+it('rejects a different key, expiry, signature or secret', () => {
   const signer = createSigner(WEEK_START_MS);
   expect(signer.isSignatureValid(`${KEY}/..`, expiresAtSeconds, signature)).toBe(false);
   expect(signer.isSignatureValid(KEY, expiresAtSeconds + 1, signature)).toBe(false);
