@@ -14,14 +14,6 @@ import { createTestUser, createTestUsers, signInAgain, type TestUser } from '../
 
 const server = useTestServer({ environment: { LOG_LEVEL: 'silent' } });
 
-async function runDelayedJobs() {
-  await server.waitForJobs();
-  await server.queryRows(
-    `SELECT FROM graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), now())`,
-  );
-  await server.waitForJobs();
-}
-
 async function interactWithPost({ api }: TestUser, author: TestUser, postId: string) {
   const params = { id: postId };
   await api.followUser({ params: { id: author.id } });
@@ -82,7 +74,7 @@ it('leaves no row or file of the account and corrects counters and scores', asyn
   await user.api.deleteAccount();
   await server.waitForJobs();
   expect(await listStoredKeys(server, user)).toEqual([]);
-  await runDelayedJobs();
+  await server.runDelayedJobs();
 
   expect(await findTablesContaining(server, identifiers)).toEqual([]);
   expect(await findCounterMismatches(server)).toEqual([]);
@@ -113,8 +105,8 @@ it('completes a deletion whose first attempt failed halfway', async () => {
   });
 
   await server.queryRows('DELETE FROM post_references');
-  await runDelayedJobs();
-  await runDelayedJobs();
+  await server.runDelayedJobs();
+  await server.runDelayedJobs();
   expect(await findTablesContaining(server, identifiers)).toEqual([]);
   expect(await listStoredKeys(server, user)).toEqual([]);
   expect(await findCounterMismatches(server)).toEqual([]);

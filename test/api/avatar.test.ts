@@ -1,10 +1,11 @@
 import sharp from 'sharp';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 
 import { useTestServer } from '../support/test-server';
+import { listStoredKeys } from '../support/test-storage';
 import { createTestUser } from '../support/test-users';
 
-const server = useTestServer();
+const server = useTestServer({ environment: { LOG_LEVEL: 'silent' } });
 
 function createImage(width, height, background) {
   return sharp({ create: { width, height, channels: 3, background } });
@@ -52,6 +53,21 @@ it('deletes the previous file on replacement and on removal', async () => {
   expect((await user.api.deleteAvatar()).user.avatarUrl).toBeNull();
   await server.waitForJobs();
   expect((await fetch(secondUrl)).status).toBe(404);
+});
+
+it('deletes the file of an avatar whose database write fails, and keeps the current one', async () => {
+  const user = await createTestUser(server);
+  const photo = await createImage(8, 8, 'red').png().toBuffer();
+  const avatarUrl = await uploadAvatar(user, photo);
+  await server.queryRows('ALTER TABLE users ADD CONSTRAINT refuse_writes CHECK (false) NOT VALID');
+  onTestFinished(() => server.queryRows('ALTER TABLE users DROP CONSTRAINT refuse_writes'));
+
+  await expect(uploadAvatar(user, photo)).rejects.toMatchObject({ status: 500 });
+  expect(await listStoredKeys(server, user)).toHaveLength(2);
+  await server.runDelayedJobs();
+
+  expect(await listStoredKeys(server, user)).toHaveLength(1);
+  expect((await fetch(avatarUrl)).status).toBe(200);
 });
 
 it('refuses a file that is not a photo and keeps the current avatar', async () => {

@@ -77,6 +77,17 @@ export async function startTestServer({ services, environment }: TestServerOptio
     return (await server.context.database.write.query(sql, values)).rows;
   }
 
+  /** Waits until no job is running or due. */
+  async function waitForJobs() {
+    await waitUntil('the job queue is idle', async () => {
+      const rows = await queryRows(
+        `SELECT FROM graphile_worker.jobs
+         WHERE locked_at IS NOT NULL OR (run_at <= now() AND attempts < max_attempts)`,
+      );
+      return rows.length === 0;
+    });
+  }
+
   return {
     ...server,
     clock,
@@ -85,6 +96,7 @@ export async function startTestServer({ services, environment }: TestServerOptio
     storageDirectory,
     guest: createApiClient(server.url),
     queryRows,
+    waitForJobs,
 
     /** Runs a recurring job now, after any run that is in progress. */
     async runRecurringJob(name: string) {
@@ -100,15 +112,14 @@ export async function startTestServer({ services, environment }: TestServerOptio
       });
     },
 
-    /** Waits until no job is running or due. */
-    async waitForJobs() {
-      await waitUntil('the job queue is idle', async () => {
-        const rows = await queryRows(
-          `SELECT FROM graphile_worker.jobs
-           WHERE locked_at IS NOT NULL OR (run_at <= now() AND attempts < max_attempts)`,
-        );
-        return rows.length === 0;
-      });
+    /** Runs the jobs that wait for a delay or a retry. */
+    async runDelayedJobs() {
+      await waitForJobs();
+      await queryRows(
+        `SELECT graphile_worker.reschedule_jobs(array_agg(id), now()), pg_notify('jobs:insert', '{}')
+         FROM graphile_worker.jobs`,
+      );
+      await waitForJobs();
     },
 
     async stop() {

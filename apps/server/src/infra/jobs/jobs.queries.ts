@@ -1,7 +1,7 @@
 import type { Queryable } from '../database/database';
 
 export interface EnqueueOptions {
-  /** Replaces a waiting job that has the same key. */
+  /** Names the job for deleteJob, and replaces a waiting job that has the same key. */
   jobKey?: string;
   delayMs?: number;
   /** Lower values run first. The default is 0. */
@@ -21,6 +21,10 @@ export async function insertJob(
      )`,
     values: [name, JSON.stringify(payload), jobKey, delayMs, priority],
   });
+}
+
+export async function deleteJob(queryable: Queryable, jobKey: string): Promise<void> {
+  await queryable.query('SELECT FROM graphile_worker.remove_job($1)', [jobKey]);
 }
 
 export async function upsertHeartbeats(queryable: Queryable, workerIds: string[]): Promise<void> {

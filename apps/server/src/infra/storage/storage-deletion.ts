@@ -4,9 +4,9 @@ import { MINUTE_MS } from '../clock';
 import type { ObjectStorage } from './object-storage';
 import type { Queryable } from '../database/database';
 import { createJobHandler, defineJob, enqueueJob, type JobHandler } from '../jobs/job';
+import { deleteJob } from '../jobs/jobs.queries';
 
-/** Longer than any write that can be in progress when its row is deleted. */
-const SECOND_PASS_DELAY_MS = 30 * MINUTE_MS;
+const MAX_WRITE_DURATION_MS = 30 * MINUTE_MS;
 
 const deleteStoragePrefixJob = defineJob(
   'delete_storage_prefix',
@@ -21,9 +21,22 @@ export async function enqueueStorageDeletion(
   transaction: Queryable,
   prefix: string,
 ): Promise<void> {
-  for (const delayMs of [0, SECOND_PASS_DELAY_MS]) {
+  for (const delayMs of [0, MAX_WRITE_DURATION_MS]) {
     await enqueueJob(transaction, deleteStoragePrefixJob, { prefix }, { delayMs });
   }
+}
+
+/**
+ * Call before writing objects that no row refers to yet. They are deleted later, also after a
+ * crash, unless the transaction that stores the reference calls cancelOrphanDeletion.
+ */
+export function scheduleOrphanDeletion(queryable: Queryable, prefix: string): Promise<void> {
+  const options = { jobKey: prefix, delayMs: MAX_WRITE_DURATION_MS };
+  return enqueueJob(queryable, deleteStoragePrefixJob, { prefix }, options);
+}
+
+export function cancelOrphanDeletion(transaction: Queryable, prefix: string): Promise<void> {
+  return deleteJob(transaction, prefix);
 }
 
 export function createStorageDeletionHandler(storage: ObjectStorage): JobHandler {

@@ -1,15 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import path from 'node:path';
-
 import { HANDLE_TAKEN_MESSAGE, type OwnProfile, type ProfileInput } from '@riffcue/contracts';
 
-import { encodeAvatar } from './avatar-image';
-import { HANDLE_CONSTRAINT, swapAvatarKey, updateProfileFields } from './users.queries';
+import { HANDLE_CONSTRAINT, updateProfileFields } from './users.queries';
 import { loadOwnProfile } from './users.service';
 import { ApiError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
 import { isUniqueViolation } from '../../infra/database/errors';
-import { enqueueStorageDeletion, getAvatarPrefix } from '../../infra/storage';
 import { replaceProfileGear } from '../gear';
 
 export async function updateProfile(
@@ -30,32 +25,4 @@ export async function updateProfile(
     });
   }
   return loadOwnProfile(context, userId);
-}
-
-async function setAvatarKey(
-  context: ServerContext,
-  userId: string,
-  avatarKey: string | null,
-): Promise<OwnProfile> {
-  await context.database.runTransaction(async (transaction) => {
-    const unreferencedKey = await swapAvatarKey(transaction, userId, avatarKey);
-    if (unreferencedKey)
-      await enqueueStorageDeletion(transaction, path.posix.dirname(unreferencedKey));
-  });
-  return loadOwnProfile(context, userId);
-}
-
-export async function updateAvatar(
-  context: ServerContext,
-  userId: string,
-  imageBase64: string,
-): Promise<OwnProfile> {
-  const avatar = await encodeAvatar(Buffer.from(imageBase64, 'base64'));
-  const avatarKey = `${getAvatarPrefix(userId, randomUUID())}/avatar.jpg`;
-  await context.storage.writeObject(avatarKey, avatar);
-  return setAvatarKey(context, userId, avatarKey);
-}
-
-export function deleteAvatar(context: ServerContext, userId: string): Promise<OwnProfile> {
-  return setAvatarKey(context, userId, null);
 }

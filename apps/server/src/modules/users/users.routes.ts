@@ -1,4 +1,5 @@
-import { deleteAvatar, updateAvatar, updateProfile } from './profile.service';
+import { deleteAvatar, updateAvatar } from './avatar.service';
+import { updateProfile } from './profile.service';
 import { isHandleAvailable } from './users.queries';
 import { loadCurrentUser, loadUser } from './users.service';
 import type { ServerContext } from '../../infra/context';
