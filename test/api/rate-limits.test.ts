@@ -33,6 +33,7 @@ describe('by user or client address', () => {
     'requestPasswordReset',
     'confirmPasswordReset',
     'changePassword',
+    'updateProfile',
     'createUpload',
     'createPost',
     'retryPost',
