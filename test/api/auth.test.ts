@@ -131,7 +131,7 @@ it('expires a session after 60 idle days and renews one that is in use', async (
   await expect(idleAccount.api.getCurrentUser()).rejects.toMatchObject({ status: 401 });
   await server.runRecurringJob('disconnect_ended_sessions');
   await disconnection;
-  await server.runRecurringJob('expire_sessions');
+  await server.runRecurringJob('prune_sessions');
   expect(await server.queryRows('SELECT user_id FROM sessions')).toEqual([
     { user_id: activeAccount.id },
   ]);

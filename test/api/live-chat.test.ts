@@ -1,6 +1,7 @@
 import { CHAT_INTERVAL_MS } from '@riffcue/contracts';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { listIds } from '../support/collect-pages';
 import {
   connectTestPeer,
   joinTestSession,
@@ -9,7 +10,7 @@ import {
 } from '../support/test-live';
 import { useLiveTestServer } from '../support/test-live-server';
 import { connectTestSocket, waitForSocketEvent } from '../support/test-socket';
-import { createTestUser } from '../support/test-users';
+import { createTestUser, createTestUsers } from '../support/test-users';
 
 const server = useLiveTestServer();
 
@@ -105,6 +106,57 @@ describe('the audience', () => {
     expect(await counted).toEqual({ sessionId, viewerCount: 1 });
     const { items } = await host.api.listLiveViewers({ params: { id: sessionId }, query: {} });
     expect(items.map(({ id }) => id)).toEqual([first.id]);
+  });
+
+  it('counts and lists a viewer who has media but no socket, until they leave or are removed', async () => {
+    const [host, viewer] = await createTestUsers(server, 2);
+    const { socket, sessionId } = await startTestBroadcast(server, host);
+    const params = { id: sessionId, userId: viewer.id };
+    async function expectViewersAfter(runAction, expectedIds: string[]) {
+      const [event, result] = await Promise.all([
+        waitForSocketEvent(socket, 'viewers'),
+        runAction(),
+      ]);
+      expect(event.viewerCount).toBe(expectedIds.length);
+      expect(listIds((await host.api.listLiveViewers({ params, query: {} })).items)).toEqual(
+        expectedIds,
+      );
+      return result;
+    }
+    const connectViewer = () => connectTestPeer(server, viewer, sessionId, 'viewer');
+
+    const firstPeer = await expectViewersAfter(connectViewer, [viewer.id]);
+    await expectViewersAfter(firstPeer.release, []);
+    const secondPeer = await expectViewersAfter(connectViewer, [viewer.id]);
+    await expectViewersAfter(() => host.api.removeLiveViewer({ params }), []);
+
+    await server.waitForPeerOwners(sessionId, [host.id]);
+    secondPeer.close();
+    await expect(connectViewer()).rejects.toMatchObject({ code: 'removed_from_live' });
+  });
+
+  it('keeps a socket that joins again while its leave is still being written', async () => {
+    const { host, sessionId, first } = await startSessionWithViewers();
+    const { write } = server.context.database;
+    const runQuery = write.query.bind(write);
+    let resumeDeletion;
+    const resumption = new Promise((resolve) => (resumeDeletion = resolve));
+    const querySpy = vi.spyOn(write, 'query').mockImplementation(async (statement, values) => {
+      if (String(statement).startsWith('DELETE FROM live_presences')) await resumption;
+      return runQuery(statement, values);
+    });
+    onTestFinished(() => querySpy.mockRestore());
+    const listViewerIds = async () =>
+      listIds((await host.api.listLiveViewers({ params: { id: sessionId }, query: {} })).items);
+
+    const acknowledgements = Promise.all([
+      sendSocketEvent(first.socket, 'live:leave', { sessionId }),
+      sendSocketEvent(first.socket, 'live:join', { sessionId }),
+    ]);
+    await listViewerIds().finally(resumeDeletion);
+    await acknowledgements;
+
+    expect(await listViewerIds()).toContain(first.id);
   });
 
   it('relays hearts to the others, in bounded batches', async () => {

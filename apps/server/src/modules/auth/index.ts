@@ -1,9 +1,9 @@
 import { createAuthRoutes } from './auth.routes';
 import { createResetCodeJobHandler } from './password-reset.service';
-import { deleteExpiredSessions } from './sessions.queries';
 import { disconnectEndedSessions } from './sessions.service';
 import { MINUTE_MS } from '../../infra/clock';
 import type { ServerContext } from '../../infra/context';
+import { createRetentionJob } from '../../infra/jobs/retention-job';
 import type { ServerModule } from '../../infra/server-module';
 
 export { deleteUserSessions } from './sessions.queries';
@@ -13,13 +13,9 @@ export function createAuthModule(context: ServerContext): ServerModule {
   return {
     routes: createAuthRoutes(context),
     jobHandlers: [createResetCodeJobHandler(context)],
-    recurringJobs: [
-      {
-        name: 'expire_sessions',
-        intervalMs: MINUTE_MS,
-        run: () => deleteExpiredSessions(context.database.write, context.clock.now()),
-      },
-    ],
+    recurringJobs: ['sessions', 'password_resets'].map((tableName) =>
+      createRetentionJob(context, { tableName, columnName: 'expires_at', retentionMs: 0 }),
+    ),
     apiProcessJobs: [
       {
         name: 'disconnect_ended_sessions',

@@ -58,10 +58,6 @@ export async function deleteUserSessions(
   return rows.map(({ id }) => id);
 }
 
-export async function deleteExpiredSessions(queryable: Queryable, now: Date): Promise<void> {
-  await queryable.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
-}
-
 /** Returns those of sessionIds that are revoked or expired. */
 export async function selectEndedSessionIds(
   queryable: Queryable,

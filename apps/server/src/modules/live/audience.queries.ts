@@ -1,44 +1,9 @@
 import type { Queryable } from '../../infra/database/database';
 import { PAGE_QUERY_LIMIT, type TimeCursor } from '../../infra/paging';
 
-const PRESENCE_LEASE_SECONDS = 10;
-
 export interface Membership {
   sessionId: string;
   userId: string;
-}
-
-export interface Presence extends Membership {
-  socketId: string;
-}
-
-/** Inserts or renews the presences that the admission rule allows, and returns their socket ids. */
-export async function upsertPresences(
-  queryable: Queryable,
-  presences: Presence[],
-): Promise<Set<string>> {
-  const { rows } = await queryable.query<{ socketId: string }>(
-    `INSERT INTO live_presences (socket_id, session_id, user_id, expires_at)
-     SELECT "socketId", "sessionId", "userId", now() + make_interval(secs => $2)
-     FROM json_to_recordset($1) AS presences ("socketId" text, "sessionId" uuid, "userId" uuid)
-     WHERE is_live_session_open_to("sessionId", "userId")
-     ON CONFLICT (socket_id) DO UPDATE
-       SET session_id = excluded.session_id, expires_at = excluded.expires_at
-     RETURNING socket_id AS "socketId"`,
-    [JSON.stringify(presences), PRESENCE_LEASE_SECONDS],
-  );
-  return new Set(rows.map(({ socketId }) => socketId));
-}
-
-export async function deletePresences(queryable: Queryable, socketIds: string[]): Promise<void> {
-  await queryable.query('DELETE FROM live_presences WHERE socket_id = ANY($1)', [socketIds]);
-}
-
-export async function deleteExpiredPresences(queryable: Queryable): Promise<void> {
-  await queryable.query(
-    `DELETE FROM live_presences WHERE socket_id IN (
-       SELECT socket_id FROM live_presences WHERE expires_at < now() FOR UPDATE SKIP LOCKED)`,
-  );
 }
 
 export async function selectRefusedMemberships(
@@ -57,6 +22,29 @@ export async function insertViewer(queryable: Queryable, viewer: Membership): Pr
   await queryable.query(
     'INSERT INTO live_viewers (session_id, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
     [viewer.sessionId, viewer.userId],
+  );
+}
+
+/** Marks exactly the viewers among connections as receiving media, and adds those who are new. */
+export async function updateMediaViewers(
+  queryable: Queryable,
+  connections: Membership[],
+): Promise<void> {
+  await queryable.query(
+    `WITH connections AS (
+       SELECT * FROM json_to_recordset($1) AS connections ("sessionId" uuid, "userId" uuid)
+     ), disconnected AS (
+       UPDATE live_viewers SET is_receiving_media = false
+       WHERE is_receiving_media AND (session_id, user_id) NOT IN (SELECT * FROM connections)
+     ), added AS (
+       SELECT * FROM connections
+       EXCEPT SELECT session_id, user_id FROM live_viewers WHERE is_receiving_media
+     )
+     INSERT INTO live_viewers (session_id, user_id, is_receiving_media)
+     SELECT "sessionId", "userId", true FROM added JOIN live_sessions ON id = "sessionId"
+     WHERE host_id <> "userId" AND is_live_session_open_to("sessionId", "userId")
+     ON CONFLICT (session_id, user_id) DO UPDATE SET is_receiving_media = true`,
+    [JSON.stringify(connections)],
   );
 }
 
@@ -79,8 +67,8 @@ export async function updateViewerCounts(
 ): Promise<{ sessionId: string; viewerCount: number }[]> {
   const { rows } = await queryable.query<{ sessionId: string; viewerCount: number }>(
     `WITH counts AS (
-       SELECT id AS session_id, count(DISTINCT user_id) AS user_count
-       FROM live_sessions LEFT JOIN live_presences ON session_id = id AND user_id <> host_id
+       SELECT id AS session_id, count(user_id) AS user_count
+       FROM live_sessions LEFT JOIN live_present_users ON session_id = id AND user_id <> host_id
        WHERE state = 'live' GROUP BY id
      )
      UPDATE live_sessions
@@ -100,7 +88,7 @@ export async function selectPresentViewers(
   const { rows } = await queryable.query<TimeCursor>(
     `SELECT user_id AS id, created_at AS "createdAt" FROM live_viewers
      WHERE session_id = $1 AND (created_at, user_id) < ($2, $3)
-       AND user_id IN (SELECT user_id FROM live_presences WHERE session_id = $1)
+       AND user_id IN (SELECT user_id FROM live_present_users WHERE session_id = $1)
        AND is_live_session_open_to($1, user_id)
      ORDER BY created_at DESC, user_id DESC LIMIT $4`,
     [sessionId, cursor.createdAt, cursor.id, PAGE_QUERY_LIMIT],

@@ -6,7 +6,9 @@ import { reconcileSessions } from './session-monitor';
 import { createSignallingRoutes } from './signalling.routes';
 import type { GetRelay } from './signalling.service';
 import { ApiError } from '../../infra/api-error';
+import { DAY_MS } from '../../infra/clock';
 import type { ServerContext } from '../../infra/context';
+import { createRetentionJob } from '../../infra/jobs/retention-job';
 import type { ServerModule } from '../../infra/server-module';
 
 export { endHostSession } from './sessions.service';
@@ -35,6 +37,14 @@ export function createLiveModule(context: ServerContext): ServerModule {
           .catch((error) => context.logger.warn({ error }, 'Presence deletion failed')),
       );
     },
+    recurringJobs: [
+      createRetentionJob(context, {
+        tableName: 'live_sessions',
+        columnName: 'ended_at',
+        retentionMs: 30 * DAY_MS,
+        batchSize: 1,
+      }),
+    ],
     apiProcessJobs: [
       {
         name: 'renew_live_presences',
@@ -52,6 +62,8 @@ export function createLiveModule(context: ServerContext): ServerModule {
     async start() {
       relay = await openRelayConnection(context);
     },
-    stop: () => relay?.stop?.(),
+    async stop() {
+      await Promise.all([presences.waitForWrites(), relay?.stop?.()]);
+    },
   };
 }

@@ -1,6 +1,7 @@
-import { deletePresences, type Presence, upsertPresences } from './audience.queries';
 import { getLiveRoom } from './live-room';
+import { deletePresences, type Presence, upsertPresences } from './presence.queries';
 import type { ServerContext } from '../../infra/context';
+import { createSerialQueue } from '../../infra/serial-queue';
 import type { ClientSocket } from '../../infra/sockets/socket-types';
 
 /** Tracks the one session that each socket of this process is in, and mirrors it to the database. */
@@ -11,10 +12,21 @@ export interface PresenceRegistry {
   leave(socket: ClientSocket, sessionId?: string): Promise<void>;
   /** Renews every lease, and evicts the sockets that the admission rule no longer allows. */
   renewAll(): Promise<void>;
+  waitForWrites(): Promise<void>;
 }
 
 export function createPresenceRegistry({ database }: ServerContext): PresenceRegistry {
   const presenceBySocket = new Map<ClientSocket, Presence>();
+  // On separate connections, a renewal could restore the row that a later `leave` has deleted.
+  const enqueueWrite = createSerialQueue();
+
+  function storePresences(presences: Presence[]): Promise<Set<string>> {
+    return enqueueWrite(() => upsertPresences(database.write, presences));
+  }
+
+  function removePresences(socketIds: string[]): Promise<void> {
+    return enqueueWrite(() => deletePresences(database.write, socketIds));
+  }
 
   function forgetSocket(socket: ClientSocket): void {
     const presence = presenceBySocket.get(socket);
@@ -28,7 +40,7 @@ export function createPresenceRegistry({ database }: ServerContext): PresenceReg
       if (socket.disconnected) return;
       const presence = { socketId: socket.id, sessionId, userId: socket.data.userId };
       presenceBySocket.set(socket, presence);
-      const admittedIds = await upsertPresences(database.write, [presence]);
+      const admittedIds = await storePresences([presence]);
       if (presenceBySocket.get(socket) !== presence) return;
       if (admittedIds.has(socket.id)) void socket.join(getLiveRoom(sessionId));
       else await this.leave(socket);
@@ -38,13 +50,13 @@ export function createPresenceRegistry({ database }: ServerContext): PresenceReg
       const presence = presenceBySocket.get(socket);
       if (!presence || (sessionId && sessionId !== presence.sessionId)) return;
       forgetSocket(socket);
-      await deletePresences(database.write, [socket.id]);
+      await removePresences([socket.id]);
     },
 
     async renewAll() {
       const entries = [...presenceBySocket];
       if (entries.length === 0) return;
-      const admittedIds = await upsertPresences(database.write, [...presenceBySocket.values()]);
+      const admittedIds = await storePresences([...presenceBySocket.values()]);
       const evictedIds: string[] = [];
       for (const [socket, presence] of entries) {
         if (admittedIds.has(socket.id) || presenceBySocket.get(socket) !== presence) continue;
@@ -53,7 +65,9 @@ export function createPresenceRegistry({ database }: ServerContext): PresenceReg
         // This repeats an event that was lost, and tells a blocked viewer nothing about the block.
         socket.emit('live:end', { sessionId: presence.sessionId });
       }
-      if (evictedIds.length > 0) await deletePresences(database.write, evictedIds);
+      if (evictedIds.length > 0) await removePresences(evictedIds);
     },
+
+    waitForWrites: () => enqueueWrite(() => Promise.resolve()),
   };
 }

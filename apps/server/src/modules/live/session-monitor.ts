@@ -2,11 +2,13 @@ import type { RelayClient, RoomStatus } from '@riffcue/live-relay';
 
 import { enqueueLiveNotifications } from '../notifications';
 import {
-  deleteExpiredPresences,
+  type Membership,
   selectRefusedMemberships,
+  updateMediaViewers,
   updateViewerCounts,
 } from './audience.queries';
 import { getLiveRoom } from './live-room';
+import { deleteExpiredPresences } from './presence.queries';
 import {
   hasOpenSession,
   markExpiredSessionsEnded,
@@ -16,6 +18,12 @@ import {
 import { emitSessionsEnded } from './sessions.service';
 import type { ServerContext } from '../../infra/context';
 import { acquireTransactionLock } from '../../infra/database/database.queries';
+
+function listMemberships(rooms: RoomStatus[]): Membership[] {
+  return rooms.flatMap(({ roomId, ownerIds }) =>
+    ownerIds.map((userId) => ({ sessionId: roomId, userId })),
+  );
+}
 
 async function advanceSessions(
   context: ServerContext,
@@ -29,6 +37,7 @@ async function advanceSessions(
     for (const session of startedSessions) await enqueueLiveNotifications(transaction, session);
     await updateSignalTimes(transaction, rooms, now);
     const endedIds = await markExpiredSessionsEnded(transaction, now);
+    await updateMediaViewers(transaction, listMemberships(rooms));
     await deleteExpiredPresences(transaction);
     return { startedSessions, endedIds, viewerCounts: await updateViewerCounts(transaction) };
   });
@@ -48,9 +57,7 @@ async function disconnectRefusedPeers(
   relay: RelayClient,
   rooms: RoomStatus[],
 ): Promise<void> {
-  const memberships = rooms.flatMap(({ roomId, ownerIds }) =>
-    ownerIds.map((userId) => ({ sessionId: roomId, userId })),
-  );
+  const memberships = listMemberships(rooms);
   if (memberships.length === 0) return;
   for (const { sessionId, userId } of await selectRefusedMemberships(database.read, memberships)) {
     await relay.disconnectPeers({ roomId: sessionId, ownerId: userId });

@@ -11,6 +11,7 @@ import {
 } from './uploads.queries';
 import { ApiError } from '../../infra/api-error';
 import type { Queryable } from '../../infra/database/database';
+import { createSerialQueue } from '../../infra/serial-queue';
 
 const RETRY_INTERVAL_MS = 100;
 const ACQUIRE_TIMEOUT_MS = 10_000;
@@ -31,7 +32,7 @@ async function openLockSession(pool: Pool, onClose: () => void): Promise<LockSes
   const client = await pool.connect();
   // PostgreSQL grants a session the same lock twice, so this map excludes local requests.
   const holders = new Map<string, RequestRelease>();
-  let previousQuery: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createSerialQueue();
   let isClosed = false;
 
   /** Closing the connection releases its locks, so each holder is told to stop. */
@@ -46,8 +47,8 @@ async function openLockSession(pool: Pool, onClose: () => void): Promise<LockSes
   function enqueueQuery<Result>(
     runQuery: (connection: Queryable) => Promise<Result>,
   ): Promise<Result> {
-    const result = previousQuery.then(() => runQuery(client));
-    previousQuery = result.catch(close);
+    const result = enqueueTask(() => runQuery(client));
+    result.catch(close);
     return result;
   }
 

@@ -1,0 +1,11 @@
+type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs each task once every earlier one has settled. */
+export function createSerialQueue(): SerialQueue {
+  let previousTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = previousTask.then(task);
+    previousTask = result.catch(() => undefined);
+    return result;
+  };
+}
