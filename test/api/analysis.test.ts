@@ -1,5 +1,5 @@
 import type { Analysis, CreateAnalysisInput } from '@riffcue/contracts';
-import { afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createFakeMediaProcessor } from '../../dev/server/fake-media-processor';
 import { LESSON_CHORDS, LESSON_TAB, renderLessonVideo } from '../support/audio/lesson-video';
@@ -71,7 +71,7 @@ describe('analysis of a video', () => {
     user = await createTestUser(server);
   });
 
-  test('names chords for the capo and tuning, timed from trimStartMs', async () => {
+  it('names chords for the capo and tuning, timed from trimStartMs', async () => {
     const result = await runAnalysis(user, await uploadLesson());
 
     expect(result.chordMarks.map(({ chord }) => chord)).toEqual(LESSON_CHORDS);
@@ -84,7 +84,7 @@ describe('analysis of a video', () => {
     expect(Math.max(...result.waveformPeaks)).toBe(255);
   });
 
-  test('aligns a tab alike on an upload and on the post that reuses it', async () => {
+  it('aligns a tab alike on an upload and on the post that reuses it', async () => {
     const source = await uploadLesson();
     const { tabSyncPoints } = await runAnalysis(user, source, LESSON_TAB);
     const body = buildPostInput({
@@ -105,7 +105,7 @@ describe('analysis of a video', () => {
     }
   });
 
-  test('returns onsets but no sync points for a tab that does not match', async () => {
+  it('returns onsets but no sync points for a tab that does not match', async () => {
     const result = await runAnalysis(
       user,
       await uploadLesson(),
@@ -115,7 +115,7 @@ describe('analysis of a video', () => {
     expect(result.onsetTimesMs.length).toBeGreaterThanOrEqual(lesson.eventTimesMs.length);
   });
 
-  test('ends as unreadable for a file that is not a video', async () => {
+  it('ends as unreadable for a file that is not a video', async () => {
     const request = await startAnalysis(user, await uploadSource(user));
     expect(await waitForStatus(user, request, 'unreadable')).toMatchObject({ result: null });
   });
@@ -135,7 +135,7 @@ describe('analysis life cycle', () => {
 
   afterEach(() => vi.restoreAllMocks());
 
-  test('suggests nothing for 90 s of silence, and answers requests meanwhile', async () => {
+  it('suggests nothing for 90 s of silence, and answers requests meanwhile', async () => {
     const user = await createTestUser(server);
     const request = await startAnalysis(
       user,
@@ -147,7 +147,7 @@ describe('analysis life cycle', () => {
     expect(result).toMatchObject({ chordMarks: [], onsetTimesMs: [] });
   });
 
-  test('aborts a running job when its analysis is deleted', async () => {
+  it('aborts a running job when its analysis is deleted', async () => {
     const decodeAudio = vi
       .spyOn(mediaProcessor, 'decodeAudio')
       .mockImplementation(
@@ -165,7 +165,7 @@ describe('analysis life cycle', () => {
     await expect(user.api.getAnalysis(request)).rejects.toMatchObject({ code: 'not_found' });
   });
 
-  test('ends as failed after a second error', async () => {
+  it('ends as failed after a second error', async () => {
     const decodeAudio = vi
       .spyOn(mediaProcessor, 'decodeAudio')
       .mockRejectedValue(new Error('ffmpeg crashed'));
@@ -183,7 +183,7 @@ describe('analysis life cycle', () => {
           .mockImplementation(ffmpegProcessor.decodeAudio),
     );
 
-    test('hides uploads and analyses from a non-owner, and refuses their posts', async () => {
+    it('hides uploads and analyses from a non-owner, and refuses their posts', async () => {
       const [owner, nonOwner] = await createTestUsers(server, 2);
       const source = await uploadSource(owner);
       const post = await publishTestPost(owner, {}, PLACEHOLDER_FILE);
@@ -200,7 +200,7 @@ describe('analysis life cycle', () => {
       expect(await listAnalysisIds(owner)).toEqual([request.params.id]);
     });
 
-    test('refuses an incomplete upload and an unpublished post', async () => {
+    it('refuses an incomplete upload and an unpublished post', async () => {
       const user = await createTestUser(server);
       const { uploadId } = await user.api.createUpload({ body: { fileSizeBytes: 100 } });
       const { post } = await user.api.createPost({ body: buildPostInput() });
@@ -209,7 +209,7 @@ describe('analysis life cycle', () => {
       }
     });
 
-    test.each([
+    it.each([
       [95_000, undefined, { source: 'Max 90 seconds' }],
       [1000, undefined, { source: 'Min 3 seconds' }],
       [4000, 'just words', { tabText: 'There are no notes in this tab to sync' }],
@@ -228,7 +228,7 @@ describe('analysis life cycle', () => {
       });
     });
 
-    test('rate-limits each user', async () => {
+    it('rate-limits each user', async () => {
       const user = await createTestUser(server);
       const source = await uploadSource(user);
       for (let count = 0; count < rateLimitRules.analysis.maxCount; count++)
@@ -236,7 +236,7 @@ describe('analysis life cycle', () => {
       await expect(startAnalysis(user, source)).rejects.toMatchObject({ code: 'rate_limited' });
     });
 
-    test('deletes analyses with their upload, post or account, and after an hour', async () => {
+    it('deletes analyses with their upload, post or account, and after an hour', async () => {
       const user = await createTestUser(server);
       await startAnalysis(user, await uploadSource(user));
       server.clock.advanceBy(61 * 60_000);

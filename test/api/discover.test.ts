@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeAll, beforeEach, expect, it } from 'vitest';
 
 import { collectPages, listIds } from '../support/collect-pages';
 import { insertTestPost } from '../support/insert-test-post';
@@ -27,7 +27,7 @@ const likePost = ({ api }, { id }) => api.likePost({ params: { id } });
 const commentOnPost = ({ api }, { id }) =>
   api.createComment({ params: { id }, body: { text: 'Nice' } });
 
-test('ranks by likes plus twice the comments, and breaks ties by newest', async () => {
+it('ranks by likes plus twice the comments, and breaks ties by newest', async () => {
   const [threeLikes, twoLikes, oneComment, oneLike, older, newer] = await insertPosts(6);
   for (const user of [author, viewer, otherViewer]) await likePost(user, threeLikes);
   for (const user of [viewer, otherViewer]) await likePost(user, twoLikes);
@@ -42,7 +42,7 @@ test('ranks by likes plus twice the comments, and breaks ties by newest', async 
   );
 });
 
-test('stops scoring a like or comment after 7 days and still counts it', async () => {
+it('stops scoring a like or comment after 7 days and still counts it', async () => {
   const [unexpired, expired, newest] = await insertPosts(3);
   for (const [post, age] of [
     [unexpired, '167 hours 55 minutes'],
@@ -73,7 +73,7 @@ test('stops scoring a like or comment after 7 days and still counts it', async (
   ]);
 });
 
-test('returns every post once while scores change, past the first snapshot extension', async () => {
+it('returns every post once while scores change, past the first snapshot extension', async () => {
   const posts = await insertPosts(250);
   const pendingPosts = [...posts];
   for (const post of posts.slice(100, 110)) await likePost(viewer, post);
@@ -87,7 +87,7 @@ test('returns every post once while scores change, past the first snapshot exten
   expect(listIds(listedPosts).sort()).toEqual(listIds(posts).sort());
 });
 
-test('returns the same page for a repeated cursor, and fills the gaps of deleted posts', async () => {
+it('returns the same page for a repeated cursor, and fills the gaps of deleted posts', async () => {
   const postIds = listIds(await insertPosts(70)).reverse();
   const { nextCursor } = await fetchPage();
   const [secondPage, repeatedPage] = await Promise.all([
@@ -102,7 +102,7 @@ test('returns the same page for a repeated cursor, and fills the gaps of deleted
   expect(listIds((await fetchPage(secondPage.nextCursor)).items)).toEqual(postIds.slice(45, 65));
 });
 
-test('ends the list for another user’s snapshot and for an expired one', async () => {
+it('ends the list for another user’s snapshot and for an expired one', async () => {
   await insertPosts(45);
   const { nextCursor: cursor } = await fetchPage((await fetchPage()).nextCursor);
   const emptyPage = { items: [], nextCursor: null };
@@ -114,7 +114,7 @@ test('ends the list for another user’s snapshot and for an expired one', async
   expect(await fetchPage(cursor)).toEqual(emptyPage);
 });
 
-test('answers an arbitrary cursor with a page or a 422', async () => {
+it('answers an arbitrary cursor with a page or a 422', async () => {
   await fc.assert(
     fc.asyncProperty(fc.uint8Array({ maxLength: 36, size: 'max' }), async (bytes) => {
       const result = await fetchPage(Buffer.from(bytes).toString('base64url')).catch(

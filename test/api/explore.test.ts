@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 
 import { collectPages, listIds } from '../support/collect-pages';
 import { insertTestPost } from '../support/insert-test-post';
@@ -77,7 +77,7 @@ beforeAll(async () => {
   });
 });
 
-test.each([
+it.each([
   [{}, ['groove', 'rudiments', 'heavy', 'ballad']],
   [{ instrument: 'drums', category: 'lesson' }, ['rudiments']],
   [{ instrument: 'piano' }, []],
@@ -90,7 +90,7 @@ test.each([
   expect(await listPostNames(filters)).toEqual(expectedNames);
 });
 
-test.each([
+it.each([
   ['CAFE', ['ballad']],
   ['cafe\u0301 BALL', ['ballad']],
   ["don't", ['ballad']],
@@ -117,7 +117,7 @@ test.each([
   expect(await listPostNames({ q })).toEqual(expectedNames);
 });
 
-test.each([
+it.each([
   ['RIFF', ['riff_cat', 'riffxcat']],
   ['@Riff_C', ['riff_cat']],
   ['cat', ['riff_cat']],
@@ -130,7 +130,7 @@ test.each([
   expect(await listHandles(q)).toEqual(expectedHandles);
 });
 
-test('pages users from the exact handle through names to gear', async () => {
+it('pages users from the exact handle through names to gear', async () => {
   const gearOwner = await createTestUser(server, {
     handle: 'aaa',
     gear: [{ type: 'amp', name: 'Vox' }],
@@ -145,7 +145,19 @@ test('pages users from the exact handle through names to gear', async () => {
   ]);
 });
 
-test('follows edits of the caption, chords, handle and gear', async () => {
+it('pages gear owners whose handles sort past the rows that a scan reads', async () => {
+  await insertTestUsers(server, 510, 'player', 'Player');
+  const owners = await insertTestUsers(server, 25, 'rocker', 'Rocker');
+  await server.queryRows(
+    `INSERT INTO gear_items (user_id, type, name, sort_index)
+     SELECT unnest($1::uuid[]), 'amp', 'Hiwatt', 0`,
+    [owners.map((owner) => owner.id)],
+  );
+
+  expect(await listHandles('hiwatt')).toEqual(owners.map((owner) => owner.handle).sort());
+});
+
+it('follows edits of the caption, chords, handle and gear', async () => {
   const author = await createTestUser(server, {
     handle: 'oldname',
     gear: [{ type: 'amp', name: 'Oldamp' }],
@@ -185,7 +197,7 @@ test('follows edits of the caption, chords, handle and gear', async () => {
   expect(await listPostNames({ q: 'newcaption' })).toEqual([]);
 });
 
-test('treats query syntax as text', async () => {
+it('treats query syntax as text', async () => {
   const text = fc.string({
     unit: fc.constantFrom(...`'"\\&|!():*<->=%_@{}, aЖ\u0301ʼ＼`),
     maxLength: 12,

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { collectPages, listIds } from '../support/collect-pages';
 import { insertTestPost } from '../support/insert-test-post';
@@ -18,7 +18,7 @@ async function insertPosts(authors, postCount, fields) {
 }
 
 describe('Following feed', () => {
-  test.each([3, 30])(
+  it.each([3, 30])(
     'holds the published posts of %i followees, newest first',
     async (followeeCount) => {
       const [viewer, nonFollowee] = await createTestUsers(server, 2);
@@ -40,7 +40,7 @@ describe('Following feed', () => {
 });
 
 describe('post lists', () => {
-  test.each(['listFollowingFeed', 'listUserPosts', 'listGearPosts', 'explorePosts'])(
+  it.each(['listFollowingFeed', 'listUserPosts', 'listGearPosts', 'explorePosts'])(
     '%s neither repeats nor skips a post while others are published and deleted',
     async (endpointName) => {
       const author = await createTestUser(server, { gear: [{ type: 'amp', name: 'AC15' }] });
@@ -62,7 +62,7 @@ describe('post lists', () => {
     },
   );
 
-  test('lists unpublished posts to their author only, and counts published ones', async () => {
+  it('lists unpublished posts to their author only, and counts published ones', async () => {
     const [author, viewer] = await createTestUsers(server, 2);
     const statuses = ['published', 'uploading', 'processing', 'failed'];
     for (const status of statuses) await insertTestPost(server, author, { status });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { collectPages, listIds } from '../support/collect-pages';
 import { findCounterMismatches } from '../support/database-checks';
@@ -14,7 +14,7 @@ function buildRequest(user, query = {}) {
   return { params: { id: user.id }, query };
 }
 
-test('sets the state idempotently and counts on both profiles', async () => {
+it('sets the state idempotently and counts on both profiles', async () => {
   const [follower, followee] = await createTestUsers(server, 2);
   await follower.api.followUser(buildRequest(followee));
   await follower.api.followUser(buildRequest(followee));
@@ -39,7 +39,7 @@ test('sets the state idempotently and counts on both profiles', async () => {
   expect((await follower.api.getCurrentUser()).user.followingCount).toBe(0);
 });
 
-test('refuses a self-follow and an unknown user', async () => {
+it('refuses a self-follow and an unknown user', async () => {
   const user = await createTestUser(server);
   await expect(
     user.api.followUser(buildRequest({ id: user.id.toUpperCase() })),
@@ -52,7 +52,7 @@ test('refuses a self-follow and an unknown user', async () => {
   });
 });
 
-test('removes a follower and keeps the opposite follow', async () => {
+it('removes a follower and keeps the opposite follow', async () => {
   const [owner, follower] = await createTestUsers(server, 2);
   await follower.api.followUser(buildRequest(owner));
   await owner.api.followUser(buildRequest(follower));
@@ -65,7 +65,7 @@ test('removes a follower and keeps the opposite follow', async () => {
   ]);
 });
 
-test('pages and searches followers that share a timestamp', async () => {
+it('pages and searches followers that share a timestamp', async () => {
   const owner = await createTestUser(server);
   const followers = await insertTestUsers(server, 45, 'fan_', 'Fan');
   await insertTestFollows(server, listIds(followers), owner.id);
@@ -84,7 +84,7 @@ test('pages and searches followers that share a timestamp', async () => {
   expect(await listHandles('%')).toEqual([]);
 });
 
-test('keeps counters equal to rows after 200 concurrent follows and unfollows', async () => {
+it('keeps counters equal to rows after 200 concurrent follows and unfollows', async () => {
   const users = await createTestUsers(server, 5);
   // Each iteration changes one pair in both directions at once.
   const requests = Array.from({ length: 100 }, (_, index) => {
@@ -118,7 +118,7 @@ test('keeps counters equal to rows after 200 concurrent follows and unfollows', 
   expect(await findCounterMismatches(server)).toEqual([]);
 });
 
-test('leaves no follow when a follow and a block run concurrently', async () => {
+it('leaves no follow when a follow and a block run concurrently', async () => {
   const [blocker, ...followers] = await createTestUsers(server, 7);
   await Promise.allSettled(
     followers.flatMap((follower) => [

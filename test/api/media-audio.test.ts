@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 
 import { ffmpegProcessor, renderMedia, withFfmpeg } from '../support/ffmpeg';
 import {
@@ -28,7 +28,7 @@ async function publishVideo(source, overrides) {
   return { post, output: await downloadMedia(post.videoUrl) };
 }
 
-test('raises quiet audio to -16 LUFS and keeps a 26 dB step in level', async () => {
+it('raises quiet audio to -16 LUFS and keeps a 26 dB step in level', async () => {
   const audioChannels = ['0.02*sin(2*PI*440*t)*if(lt(t,2),0.05,1)'];
   const { post, output } = await publishVideo(await generateTestVideo({ audioChannels }));
 
@@ -39,7 +39,7 @@ test('raises quiet audio to -16 LUFS and keeps a 26 dB step in level', async () 
   expect(post.waveformPeaks[60] / post.waveformPeaks[180]).toBeCloseTo(0.05, 2);
 });
 
-test('stops the gain below -1 dBTP when the peaks leave no room for -16 LUFS', async () => {
+it('stops the gain below -1 dBTP when the peaks leave no room for -16 LUFS', async () => {
   const audioChannels = ['0.005*sin(2*PI*220*t)+0.3*lt(mod(t,0.7),0.0005)'];
   const { output } = await publishVideo(await generateTestVideo({ audioChannels }));
 
@@ -49,7 +49,7 @@ test('stops the gain below -1 dBTP when the peaks leave no room for -16 LUFS', a
   expect(loudnessLufs).toBeLessThan(-20);
 });
 
-test('encodes at 320 kbps with no fault where parallel segments join', async () => {
+it('encodes at 320 kbps with no fault where parallel segments join', async () => {
   const strums = '(0.2*sin(2*PI*196*t)+0.1*sin(2*PI*1245*t))*exp(-6*mod(t,0.23))';
   const source = await generateTestVideo({
     durationMs: 10_000,
@@ -71,7 +71,7 @@ test('encodes at 320 kbps with no fault where parallel segments join', async () 
   }
 });
 
-test('centres an instrument that is on the right channel only', async () => {
+it('centres an instrument that is on the right channel only', async () => {
   const audioChannels = ['0.001*random(0)', BEEP_EXPRESSION];
   const { output } = await publishVideo(await generateTestVideo({ audioChannels }));
 
@@ -80,7 +80,7 @@ test('centres an instrument that is on the right channel only', async () => {
   expect((await measureLoudness(output)).loudnessLufs).toBeCloseTo(-16, 0);
 });
 
-test('skips an undecodable default track, and keeps the stereo image of the next one', async () => {
+it('skips an undecodable default track, and keeps the stereo image of the next one', async () => {
   const input = await generateTestVideo({
     audioChannels: [BEEP_EXPRESSION, `${BEEP_EXPRESSION}/4`],
   });
@@ -95,7 +95,7 @@ test('skips an undecodable default track, and keeps the stereo image of the next
   expect(measureRmsDb(left, 0, 4000) - measureRmsDb(right, 0, 4000)).toBeCloseTo(12, 0);
 });
 
-test.each([
+it.each([
   ['no audio track', { audioChannels: [] }],
   ['audio that ends before trimStartMs', { audioFilter: 'atrim=end=0.2' }],
 ])('publishes a video with %s as silence', async (_, options) => {
@@ -109,7 +109,7 @@ test.each([
   });
 });
 
-test('decodeAudio has the time base of the published video when the audio track starts late', async () => {
+it('decodeAudio has the time base of the published video when the audio track starts late', async () => {
   const input = await generateTestVideo({
     audioFilter: 'atrim=start=1.5',
     outputOptions: '-copyts',

@@ -2,7 +2,7 @@ import { chmod } from 'node:fs/promises';
 import path from 'node:path';
 
 import { createFfmpegProcessor } from '@riffcue/server';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { ffmpegProcessor, renderMedia, withFfmpeg } from '../support/ffmpeg';
 import { uploadTestPost, waitForPostStatus } from '../support/test-posts';
@@ -45,7 +45,7 @@ async function expectFailure(content, failureCode) {
   expect(await listStoredKeys(server, author)).toEqual([]);
 }
 
-test.each([
+it.each([
   ['a text file', 'not_a_video', () => Buffer.from('Am G C F')],
   ['an audio file', 'no_video_track', () => convertVideo('-vn -c copy -f mp4')],
   [
@@ -94,7 +94,7 @@ test.each([
   },
 );
 
-test('does not follow a playlist to another file', async () => {
+it('does not follow a playlist to another file', async () => {
   await withFfmpeg({ 'other.mp4': validVideo }, async ({ workDirectory }) => {
     const lines = [
       '#EXTM3U',
@@ -108,13 +108,13 @@ test('does not follow a playlist to another file', async () => {
 });
 
 describe('checkPrerequisites', () => {
-  test('names a missing program and its remedy', async () => {
+  it('names a missing program and its remedy', async () => {
     await expect(createFfmpegProcessor('/nonexistent/ffmpeg').checkPrerequisites()).rejects.toThrow(
       /^"\/nonexistent\/ffmpeg" cannot be run\. Install ffmpeg 5\.1 .* FFMPEG_PATH/,
     );
   });
 
-  test.each([
+  it.each([
     ['58. 76', /is too old/],
     ['61.  1', /lacks the libx264 encoder.* the lut3d filter/],
   ])('rejects a build with libavformat %s and no components', async (version, expectedMessage) => {

@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { ffmpegProcessor } from '../support/ffmpeg';
 import {
@@ -78,7 +78,7 @@ async function publishAndVerify(source, trimStartMs, trimEndMs, colorTolerance =
 }
 
 describe('encoding', () => {
-  test('cuts between keyframes, rotates, and keeps nothing that was trimmed away', async () => {
+  it('cuts between keyframes, rotates, and keeps nothing that was trimmed away', async () => {
     const videoFilter =
       "drawbox=color=black:thickness=fill:enable='not(between(t,0.49,3.69))',transpose=cclock";
     const source = await generateTestVideo({
@@ -96,7 +96,7 @@ describe('encoding', () => {
     expect((await inspectVideoTrack(output)).blackDurationMs).toBe(0);
   });
 
-  test.each([
+  it.each([
     [240, 137, '60/1'],
     [24, 500, '24/1'],
     [24, 521, '30/1'],
@@ -106,7 +106,7 @@ describe('encoding', () => {
     expect(videoStream.avg_frame_rate).toBe(expected);
   });
 
-  test('converts full-range 4:4:4 video with odd dimensions in Matroska without a duration', async () => {
+  it('converts full-range 4:4:4 video with odd dimensions in Matroska without a duration', async () => {
     const videoFilter = 'scale=73:129:out_range=pc,format=yuv444p';
     const source = await generateTestVideo({
       videoFilter,
@@ -118,7 +118,7 @@ describe('encoding', () => {
   });
 
   // Each EOTF's inverse, for linear light that has SDR white at 203 cd/m² stored in ld(0).
-  test.each([
+  it.each([
     [
       'arib-std-b67',
       'st(0,pow(ld(0)*0.203,1/1.2));if(lt(ld(0),1/12),sqrt(3*ld(0)),0.178833*log(12*ld(0)-0.284669)+0.559911)',
@@ -142,7 +142,7 @@ describe('encoding', () => {
     expect(videoStream).toMatchObject({ color_primaries: 'bt709', color_space: 'bt709' });
   });
 
-  test('holds the last frame while the audio goes on', async () => {
+  it('holds the last frame while the audio goes on', async () => {
     const source = await generateTestVideo({ videoFilter: 'trim=end=3.3' });
     expect((await publishAndVerify(source, 0, 4000)).post.durationMs).toBe(4000);
   });
@@ -154,7 +154,7 @@ describe('stream copy', () => {
     "select='not(eq(mod(n,30),17))',settb=1/90000,setpts='PTS+gt(mod(T,1),0.2)*mod(N*7,5)*60'";
   const VARIABLE_RATE_OPTIONS = '-fps_mode passthrough -enc_time_base:v';
 
-  test.each([
+  it.each([
     {
       name: 'an Android recording whose video starts late and ends early',
       options: {
@@ -182,7 +182,7 @@ describe('stream copy', () => {
     expect(await hashFrames(output)).toEqual(await hashFrames(source));
   });
 
-  test('copies exactly the frames from a keyframe to trimEndMs', async () => {
+  it('copies exactly the frames from a keyframe to trimEndMs', async () => {
     const source = await generateTestVideo({
       durationMs: 5000,
       videoFilter: 'noise=alls=4:allf=t',
@@ -193,7 +193,7 @@ describe('stream copy', () => {
   });
 });
 
-test('makes an upright thumbnail from the only part that is not black', async () => {
+it('makes an upright thumbnail from the only part that is not black', async () => {
   const videoFilter = "drawbox=color=black:thickness=fill:enable='lt(t,3.3)',transpose=cclock";
   const source = setDisplayMatrix(await generateTestVideo({ videoFilter }), ROTATE_90_MATRIX);
   const post = await publishTestPost(author, {}, source);
@@ -204,7 +204,7 @@ test('makes an upright thumbnail from the only part that is not black', async ()
   expect(Buffer.from(post.thumbhash, 'base64')[0] % 64).toBeGreaterThan(16);
 });
 
-test('drops chord marks past the end of a source that is shorter than trimEndMs', async () => {
+it('drops chord marks past the end of a source that is shorter than trimEndMs', async () => {
   const chordMarks = [
     { atMs: 4000, chord: 'C' },
     { atMs: 5000, chord: 'G' },
@@ -217,7 +217,7 @@ test('drops chord marks past the end of a source that is shorter than trimEndMs'
   expect(post).toMatchObject({ durationMs: 4000, chordMarks: chordMarks.slice(0, 1) });
 });
 
-test('keeps a chord mark and a sync point at trimEndMs when the end is rounded to a frame', async () => {
+it('keeps a chord mark and a sync point at trimEndMs when the end is rounded to a frame', async () => {
   const buildTimeline = (endMs) => ({
     chordMarks: [{ atMs: endMs, chord: 'G' }],
     tabText: ['e', 'B', 'G', 'D', 'A', 'E'].map((name) => `${name}|--0--2--|`).join('\n'),

@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { generateBulkData } from '../support/bulk-data';
 import { useTestServer } from '../support/test-server';
@@ -66,7 +66,7 @@ async function checkPagePlans(fetchPage, maxRowCount) {
 }
 
 describe('query plans with 100,000 posts', () => {
-  test.each([
+  it.each([
     ['listFollowingFeed', 'heavyFollower'],
     ['listFollowingFeed', 'quietFollower'],
     ['listDiscoverFeed', 'heavyFollower'],
@@ -85,7 +85,7 @@ describe('query plans with 100,000 posts', () => {
     expect(itemCount).toBeGreaterThan(40);
   });
 
-  test.each([
+  it.each([
     [{ instrument: 'drums', category: 'lesson' }, true],
     [{ instrument: 'bass', category: 'jam', difficulty: 'pro', hasTab: true }, true],
     [{ instrument: 'drums', tuning: 'DADGAD' }, false],
@@ -103,24 +103,28 @@ describe('query plans with 100,000 posts', () => {
     expect(itemCount > 0).toBe(hasResults);
   });
 
-  test.each(['a', 'zoe', 'fender', 'nord m7', 'zq'])(
-    'uses indexes to search users and followers for %s',
+  it.each(['a', '_', 'zoe', 'fender', 'nord m7', 'zq'])(
+    'uses indexes to search users for %s',
     async (q) => {
-      const { api, id } = users.popularUser;
       const itemCount = await checkPagePlans(
-        (cursor) => api.searchUsers({ query: { q, cursor } }),
+        (cursor) => users.popularUser.api.searchUsers({ query: { q, cursor } }),
         5_000,
-      );
-      // A search may read the index entries of all 10,000 followers.
-      await checkPagePlans(
-        (cursor) => api.listFollowers({ params: { id }, query: { q, cursor } }),
-        10_000,
       );
       expect(itemCount > 0).toBe(q !== 'zq');
     },
   );
 
-  test('reads a bounded number of indexed rows to suggest users', async () => {
+  it.each(['a', 'zoe', 'zq'])('uses indexes to search followers for %s', async (q) => {
+    const { api, id } = users.popularUser;
+    // A search may read the index entries of all 10,000 followers.
+    const itemCount = await checkPagePlans(
+      (cursor) => api.listFollowers({ params: { id }, query: { q, cursor } }),
+      10_000,
+    );
+    expect(itemCount > 0).toBe(q !== 'zq');
+  });
+
+  it('reads a bounded number of indexed rows to suggest users', async () => {
     expect(await checkPagePlans(() => users.heavyFollower.api.listSuggestedUsers(), 1_000)).toBe(
       10,
     );

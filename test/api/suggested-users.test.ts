@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { listIds } from '../support/collect-pages';
 import { insertTestPost } from '../support/insert-test-post';
@@ -7,7 +7,7 @@ import { createTestUser } from '../support/test-users';
 
 const server = useTestServer({ environment: { SERVER_ROLES: 'api' } });
 
-test('ranks a shared instrument first, then the nearest level, and omits followees', async () => {
+it('ranks a shared instrument first, then the nearest level, and omits followees', async () => {
   const profiles = [
     ['drums', 'beginner'],
     ['drums', 'intermediate'],

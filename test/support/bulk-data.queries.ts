@@ -53,6 +53,11 @@ export function buildInsertStatements(sizes: BulkDataSizes): string[] {
   const activeUserCount = userCount - QUIET_USER_COUNT;
   const [popularUser, heavyFollower, quietFollower] = [1, 2, 3].map((n) => `($1::uuid[])[${n}]`);
   const anyUser = buildId('user', buildNumber(userCount, 20));
+  // As skewed as the authors, in the reverse order, so that a prolific author is not a heavy follower.
+  const anyFollower = buildId(
+    'user',
+    `${activeUserCount + 1} - ${buildNumber(activeUserCount, 20, 2)}`,
+  );
   const recentPost = buildId('post', `${postCount + 1} - ${buildNumber(postCount, 21, 3)}`);
   const buildReactions = (rowCount: number): string =>
     `SELECT ${anyUser}, ${recentPost}, now() - ${buildUniform(22)} * interval '28 days',
@@ -102,7 +107,7 @@ export function buildInsertStatements(sizes: BulkDataSizes): string[] {
 
     `INSERT INTO follows (follower_id, followee_id, created_at)
      SELECT DISTINCT ON (1, 2) follower_id, followee_id, now() - n * interval '1 second' FROM (
-       SELECT n, ${anyUser}, ${buildId('user', buildNumber(activeUserCount, 17, 3))}
+       SELECT n, ${anyFollower}, ${buildId('user', buildNumber(activeUserCount, 17, 3))}
          FROM generate_series(1, ${followCount}) AS n
        UNION ALL SELECT n, ${buildId('user', 'n')}, ${popularUser} FROM generate_series(1, ${userCount}) AS n
        UNION ALL SELECT n, ${heavyFollower}, ${buildId('user', `n * (${activeUserCount} / ${heavyFollowingCount})`)}

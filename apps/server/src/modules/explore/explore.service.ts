@@ -3,7 +3,8 @@ import { parseProgression } from '@riffcue/music';
 import { z } from 'zod';
 
 import { selectMatchingPosts } from './post-search.queries';
-import { selectMatchingUsers } from './user-search.queries';
+import { searchRows, type SearchStrategy } from './search-strategy';
+import { MATCH_TYPES, selectMatchingUsers, type UserMatch } from './user-search.queries';
 import type { ServerContext } from '../../infra/context';
 import {
   buildIdPage,
@@ -16,8 +17,8 @@ import { loadPostPage } from '../posts';
 import { loadUserPage } from '../users';
 
 const userSearchCursorSchema = z.object({
-  rank: z.literal([0, 1, 2]),
-  sortKey: z.string().regex(/^[\w.-]+$/),
+  matchType: z.enum(MATCH_TYPES),
+  handle: z.string().regex(/^[\w.-]+$/),
 });
 
 /** Returns the chords of searchText when it consists of chords alone. */
@@ -35,11 +36,9 @@ export async function explorePosts(
   const { read } = context.database;
   const search = { ...filters, chords: parseSearchChords(filters.q ?? '') };
   const timeCursor = decodeTimeCursor(cursor);
-  const recentRows = await selectMatchingPosts(read, viewerId, search, timeCursor, 'recent');
-  const rows =
-    recentRows.length === PAGE_QUERY_LIMIT
-      ? recentRows
-      : await selectMatchingPosts(read, viewerId, search, timeCursor, 'exhaustive');
+  const rows = await searchRows((strategy) =>
+    selectMatchingPosts(read, viewerId, search, timeCursor, strategy),
+  );
   return loadPostPage(context, viewerId, buildIdPage(rows));
 }
 
@@ -50,15 +49,21 @@ export async function searchUsers(
   cursor: string | undefined,
 ): Promise<Page<UserSummary>> {
   const { read } = context.database;
-  const position = decodeCursor(cursor, userSearchCursorSchema) ?? { rank: 0, sortKey: '' };
-  const rows = await selectMatchingUsers(read, viewerId, searchText, position, 'names');
-  if (rows.length < PAGE_QUERY_LIMIT) {
-    rows.push(...(await selectMatchingUsers(read, viewerId, searchText, position, 'gear')));
+  const start = decodeCursor(cursor, userSearchCursorSchema);
+  const rows: UserMatch[] = [];
+  for (const matchType of MATCH_TYPES.slice(start && MATCH_TYPES.indexOf(start.matchType))) {
+    const position = matchType === start?.matchType ? start : { matchType, handle: '' };
+    const selectRows = (strategy: SearchStrategy): Promise<UserMatch[]> =>
+      selectMatchingUsers(read, viewerId, searchText, position, strategy);
+    const matches =
+      matchType === 'exactHandle' ? await selectRows('exhaustive') : await searchRows(selectRows);
+    rows.push(...matches);
+    if (rows.length >= PAGE_QUERY_LIMIT) break;
   }
   const idPage = buildPage(
     rows,
     (row) => row.id,
-    ({ rank, sortKey }) => ({ rank, sortKey }),
+    ({ matchType, handle }) => ({ matchType, handle }),
   );
   return loadUserPage(context, viewerId, idPage);
 }

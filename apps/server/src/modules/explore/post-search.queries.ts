@@ -1,5 +1,6 @@
 import type { ExploreFilters } from '@riffcue/contracts';
 
+import type { SearchStrategy } from './search-strategy';
 import type { Queryable } from '../../infra/database/database';
 import { PAGE_QUERY_LIMIT, type TimeCursor } from '../../infra/paging';
 
@@ -11,16 +12,15 @@ interface PostSearch extends ExploreFilters {
 const POST_QUERY = 'build_post_query($5, $6, build_filter_lexemes($7, $8, $9, $10, $11))';
 const IS_MATCH = `(${POST_QUERY} IS NULL OR document @@ ${POST_QUERY})`;
 
-const SORTED_MATCHES_BY_STRATEGY = {
-  /** Reads the newest posts only. Fills a page quickly when matches are frequent. */
-  recent: `
+const SORTED_MATCHES_BY_STRATEGY: Record<SearchStrategy, string> = {
+  scan: `
     SELECT post_id, author_id, published_at FROM (
       SELECT * FROM post_search WHERE (published_at, post_id) < ($2, $3)
       ORDER BY published_at DESC, post_id DESC
       LIMIT 5000
     ) AS recent
     WHERE ${IS_MATCH}`,
-  /** Sorts every match. MATERIALIZED keeps the planner from walking the whole time index instead. */
+  // MATERIALIZED keeps the planner from walking the whole time index instead.
   exhaustive: `
     WITH matches AS MATERIALIZED (
       SELECT post_id, author_id, published_at FROM post_search WHERE ${IS_MATCH}
@@ -33,7 +33,7 @@ export async function selectMatchingPosts(
   viewerId: string,
   search: PostSearch,
   cursor: TimeCursor,
-  strategy: keyof typeof SORTED_MATCHES_BY_STRATEGY,
+  strategy: SearchStrategy,
 ): Promise<TimeCursor[]> {
   const { rows } = await queryable.query<TimeCursor>(
     // OFFSET 0 keeps the visibility check above the sort, so it runs for one page of rows.

@@ -1,45 +1,55 @@
+import type { SearchStrategy } from './search-strategy';
 import type { Queryable } from '../../infra/database/database';
 import { PAGE_QUERY_LIMIT } from '../../infra/paging';
 
-interface UserSearchCursor {
-  /** 0 for the exact handle, 1 for a match in the handle or display name, 2 for a match in gear. */
-  rank: number;
-  sortKey: string;
+/** In result order. A user has only the first type that applies. */
+export const MATCH_TYPES = ['exactHandle', 'name', 'gear'] as const;
+
+export interface UserSearchCursor {
+  matchType: (typeof MATCH_TYPES)[number];
+  handle: string;
 }
 
-const IS_MATCH = 'search_document @@ build_search_query($2)';
-const IS_EXACT_HANDLE = `handle = lower(ltrim($2, '@'))`;
+export interface UserMatch extends UserSearchCursor {
+  id: string;
+}
 
-const MATCHES_BY_SOURCE = {
-  names: `
-    SELECT id, CASE WHEN ${IS_EXACT_HANDLE} THEN 0 ELSE 1 END, handle FROM users
-    WHERE ${IS_EXACT_HANDLE} OR ${IS_MATCH}`,
-  gear: `
-    SELECT user_id, 2, user_id::text COLLATE "C" FROM (
-      SELECT user_id FROM gear_items WHERE ${IS_MATCH} AND sort_index IS NOT NULL
-      EXCEPT SELECT id FROM users WHERE ${IS_EXACT_HANDLE} OR ${IS_MATCH}
-    ) AS owners`,
+const HAS_WORDS = 'search_document @@ build_search_query($2)';
+const HAS_EXACT_HANDLE = `handle = lower(ltrim($2, '@'))`;
+
+const CONDITION_BY_MATCH_TYPE: Record<UserSearchCursor['matchType'], string> = {
+  exactHandle: HAS_EXACT_HANDLE,
+  name: `${HAS_WORDS} AND NOT ${HAS_EXACT_HANDLE}`,
+  gear: `id IN (SELECT user_id FROM gear_items WHERE ${HAS_WORDS} AND sort_index IS NOT NULL)
+    AND NOT (${HAS_WORDS} OR ${HAS_EXACT_HANDLE})`,
 };
 
-/** Returns matches after cursor in (rank, sortKey) order. */
+const CANDIDATES_BY_STRATEGY: Record<SearchStrategy, string> = {
+  scan: '(SELECT * FROM users WHERE handle > $3 ORDER BY handle LIMIT 500) AS users',
+  exhaustive: 'users',
+};
+
+/** Returns the matches of cursor.matchType after cursor.handle, in handle order. */
 export async function selectMatchingUsers(
   queryable: Queryable,
   viewerId: string,
   searchText: string,
   cursor: UserSearchCursor,
-  source: keyof typeof MATCHES_BY_SOURCE,
-): Promise<(UserSearchCursor & { id: string })[]> {
-  const { rows } = await queryable.query<UserSearchCursor & { id: string }>(
+  strategy: SearchStrategy,
+): Promise<UserMatch[]> {
+  const { rows } = await queryable.query<UserMatch>(
     // MATERIALIZED keeps the planner from walking all handles in order for a rare prefix.
     // OFFSET 0 keeps the visibility check above the sort, so it runs for one page of rows.
-    `WITH matches (id, rank, "sortKey") AS MATERIALIZED (${MATCHES_BY_SOURCE[source]})
-     SELECT * FROM (
-       SELECT * FROM matches WHERE (rank, "sortKey") > ($3, $4) ORDER BY rank, "sortKey" OFFSET 0
-     ) AS sorted
+    `WITH matches AS MATERIALIZED (
+       SELECT id, handle FROM ${CANDIDATES_BY_STRATEGY[strategy]}
+       WHERE ${CONDITION_BY_MATCH_TYPE[cursor.matchType]}
+     )
+     SELECT id, handle, $4::text AS "matchType"
+     FROM (SELECT * FROM matches WHERE handle > $3 ORDER BY handle OFFSET 0) AS sorted
      WHERE is_user_visible($1, id)
-     ORDER BY rank, "sortKey"
+     ORDER BY handle
      LIMIT $5`,
-    [viewerId, searchText, cursor.rank, cursor.sortKey, PAGE_QUERY_LIMIT],
+    [viewerId, searchText, cursor.handle, cursor.matchType, PAGE_QUERY_LIMIT],
   );
   return rows;
 }

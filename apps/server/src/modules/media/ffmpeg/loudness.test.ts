@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { computeGainDb, isSingleChannel, parseAudioLevels } from './loudness';
 
@@ -25,7 +25,7 @@ function formatReports(levels) {
     .replaceAll('Infinity', 'inf');
 }
 
-test("parseAudioLevels ignores reports inside the file's metadata", () => {
+it("parseAudioLevels ignores reports inside the file's metadata", () => {
   const property = fc.property(
     fc.string(),
     levelsArbitrary,
@@ -39,7 +39,7 @@ test("parseAudioLevels ignores reports inside the file's metadata", () => {
   fc.assert(property, { seed: 1 });
 });
 
-test.each([
+it.each([
   [-30, -20, 14],
   [-8, 0.5, -8],
   [-30, -5, 3.4],
@@ -52,7 +52,7 @@ test.each([
   },
 );
 
-test.each([
+it.each([
   [-20, -Infinity, true],
   [-32, -20, false],
   [-Infinity, -Infinity, false],

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { planVideoCopy } from './copy-plan';
 import { planVideoEncode } from './encode-plan';
@@ -43,7 +43,7 @@ function createSource({
 }
 
 describe('planVideoCopy', () => {
-  test.each([
+  it.each([
     {},
     { hasBFrames: true },
     { frameRate: 60, bitrateKbps: 5999, width: 1920, height: 1080 },
@@ -52,7 +52,7 @@ describe('planVideoCopy', () => {
     expect(planVideoCopy(source, FULL_SPAN)?.frameCount).toBe(source.videoPackets.length);
   });
 
-  test.each([
+  it.each([
     { codec_name: 'hevc' },
     { profile: 'High 10' },
     { color_transfer: 'arib-std-b67' },
@@ -68,13 +68,13 @@ describe('planVideoCopy', () => {
     expect(planVideoCopy(createSource(options), FULL_SPAN)).toBeNull();
   });
 
-  test.each([9980, 10_200])('copies a source whose player reports %i ms', (durationMs) => {
+  it.each([9980, 10_200])('copies a source whose player reports %i ms', (durationMs) => {
     expect(
       planVideoCopy(createSource({ hasBFrames: true }), { startMs: 0, durationMs }),
     ).not.toBeNull();
   });
 
-  test('a copy of a trimmed span holds exactly the frames that fit in it', () => {
+  it('a copy of a trimmed span holds exactly the frames that fit in it', () => {
     let copyCount = 0;
     const spanArbitrary = fc.record({
       startMs: fc.constantFrom(0, 20, 999, 1000, 1500, 3000),
@@ -99,7 +99,7 @@ describe('planVideoCopy', () => {
 });
 
 describe('planVideoEncode', () => {
-  test.each([
+  it.each([
     [{ width: 1920, height: 1080, side_data_list: [{ rotation: -90 }] }, 720, 1280],
     [{ width: 7680, height: 4320 }, 1280, 720],
     [{ width: 640, height: 480 }, 640, 480],
@@ -109,7 +109,7 @@ describe('planVideoEncode', () => {
     expect(planVideoEncode(createSource(stream), FULL_SPAN)).toMatchObject({ widthPx, heightPx });
   });
 
-  test.each([
+  it.each([
     [15, 30],
     [25, 25],
     [29.97, 30],
