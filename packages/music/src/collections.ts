@@ -14,8 +14,3 @@ export function findMinimumBy<Item>(
   const costs = items.map(getCost);
   return items[costs.indexOf(Math.min(...costs))];
 }
-
-/** Returns the total length of the matches of globalPattern. */
-export function countCharacters(text: string, globalPattern: RegExp): number {
-  return text.length - text.replace(globalPattern, '').length;
-}

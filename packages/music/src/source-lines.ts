@@ -1,12 +1,14 @@
 const TAB_STOP_WIDTH = 8;
 const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f\u3000]/g;
+const LINE_BREAK_PATTERN = /\r\n?|[\u2028\u2029]/g;
 /** Ultimate Guitar tags, ChordPro tab directives and Markdown fences. */
 const MARKUP_PATTERN = /\[\/?(?:tab|ch)\]|\{(?:[se]ot|(?:start|end)_of_tab)\}|^```\w*$/gi;
 /** A tag, or the indentation of a block element. */
 const HTML_TAG_PATTERN = /^\s+(?=<(?:div|p|pre|h\d|title)\b)|<\/?[a-z][a-z\d]*(?:\s[^<>]*)?>/gi;
 
 function expandTabStops(line: string): string {
+  if (!line.includes('\t')) return line;
   return line
     .split('\t')
     .reduce(
@@ -20,13 +22,12 @@ function expandTabStops(line: string): string {
  */
 export function splitSourceLines(text: string): string[] {
   const isHtml = /<pre[\s>]/i.test(text);
-  return text
-    .replace(INVISIBLE_PATTERN, '')
-    .replace(SPACE_PATTERN, ' ')
-    .split(/\r\n|[\n\r\u2028\u2029]/)
-    .flatMap((sourceLine) => {
-      const plainLine = isHtml ? sourceLine.replace(HTML_TAG_PATTERN, '') : sourceLine;
-      const line = expandTabStops(plainLine.replace(MARKUP_PATTERN, '')).trimEnd();
-      return line === '' && sourceLine.trim() !== '' ? [] : [line];
-    });
+  const visibleText = text.replace(INVISIBLE_PATTERN, '').replace(SPACE_PATTERN, ' ');
+  const lines: string[] = [];
+  for (const sourceLine of visibleText.replace(LINE_BREAK_PATTERN, '\n').split('\n')) {
+    const plainLine = isHtml ? sourceLine.replace(HTML_TAG_PATTERN, '') : sourceLine;
+    const line = expandTabStops(plainLine.replace(MARKUP_PATTERN, '')).trimEnd();
+    if (line !== '' || sourceLine.trim() === '') lines.push(line);
+  }
+  return lines;
 }

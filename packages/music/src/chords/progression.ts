@@ -10,6 +10,8 @@ const SEPARATING_DASH_PATTERN = /[-–—]{2,}|[-–—](?=[A-H]|[a-g](?!dd))/g;
 /** Commas separate chords, except inside a suffix such as `7(9,13)`. */
 const TOKEN_PATTERN = /(?:[^\s|,;>→]|,(?=[#b]?\d+[,)]))+/g;
 
+/** Most chords of a sheet match, and are already in their stored spelling. */
+const COMMON_SYMBOL_PATTERN = /^[A-G][#b]?m?7?(?:\/[A-G][#b]?)?$/;
 /** Tells a mistyped chord (`H7`, `Cmm`, `Fmja7`) from a word of the lyrics. */
 const MISTYPED_CHORD_PATTERN = /^[A-H](?:m*$|[a-z]{0,4}[#\d/])/;
 /** A line whose note names are not chords: a tuning, a key or an empty row of a staff. */
@@ -30,6 +32,7 @@ export interface Progression {
 
 /** Parses a chord that a chord sheet may have bracketed or footnoted, such as `(Am)` or `G*`. */
 function parseDecoratedChord(text: string): string | null {
+  if (COMMON_SYMBOL_PATTERN.test(text)) return text;
   const bareText = text.replace(/^[([:]+/, '').replace(/[\]*~.:]{1,8}$/, '');
   const chord = parseChordSymbol(bareText) ?? parseChordSymbol(bareText.replace(/\)$/, ''));
   return chord?.symbol ?? null;

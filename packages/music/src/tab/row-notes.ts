@@ -18,9 +18,10 @@ export interface PositionedNote {
  */
 function readFretText(row: string, column: number, hasHighFrets: boolean): string {
   const pair = row.slice(column, column + 2);
+  if (!/^[12]\d$/.test(pair)) return row.charAt(column);
   const isInLongerRun = /\d/.test(row.charAt(column - 1) + row.charAt(column + 2));
   const maxFret = isInLongerRun && !hasHighFrets ? 19 : MAX_FRET;
-  return /^[12]\d$/.test(pair) && Number(pair) <= maxFret ? pair : row.charAt(column);
+  return Number(pair) <= maxFret ? pair : row.charAt(column);
 }
 
 /** Reads the techniques in gap, the text between the previous note of the string and this one. */
@@ -100,7 +101,9 @@ function readStringRow(row: string, stringIndex: number, hasHighFrets: boolean):
 
 export function readStringNotes(rows: readonly string[]): PositionedNote[] {
   const hasHighFrets = rows.some((row) => /1[5-9]/.test(row));
-  return rows.flatMap((row, stringIndex) => readStringRow(row, stringIndex, hasHighFrets));
+  const notes: PositionedNote[] = [];
+  rows.forEach((row, stringIndex) => notes.push(...readStringRow(row, stringIndex, hasHighFrets)));
+  return notes;
 }
 
 export function readDrumNotes(rows: readonly string[]): PositionedNote[] {

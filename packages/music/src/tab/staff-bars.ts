@@ -15,8 +15,9 @@ function classifyColumns(rows: readonly string[]): string {
     let barCount = 0;
     let spaceCount = 0;
     for (const row of rows) {
-      if (row[column] === '|') barCount += 1;
-      else if (row[column] === ' ') spaceCount += 1;
+      const character = row[column];
+      if (character === '|') barCount += 1;
+      else if (character === ' ') spaceCount += 1;
     }
     if (barCount * 2 > rows.length) classes += '|';
     else classes += spaceCount === rows.length ? ' ' : '-';
@@ -26,21 +27,26 @@ function classifyColumns(rows: readonly string[]): string {
 
 export function findGridBars(rows: readonly string[], isDrums: boolean): GridBar[] {
   const repeatDotPattern = isDrums ? /[*:]/ : /[*:o•]/;
-  return [...classifyColumns(rows).matchAll(/-(?:[ -]*-)?/g)].flatMap(({ 0: span, index }) => {
+  const columnClasses = classifyColumns(rows);
+  const barPattern = /-(?:[ -]*-)?/g;
+  const bars: GridBar[] = [];
+  for (let match = barPattern.exec(columnClasses); match; match = barPattern.exec(columnClasses)) {
+    const { 0: span, index } = match;
     const endColumn = index + span.length;
     // The dash between two double bars, as in `||-||`, is not a bar.
-    if (span.length === 1 && !/\w/.test(readColumn(rows, index))) return [];
+    if (span.length === 1 && !/\w/.test(readColumn(rows, index))) continue;
     // A digit that replaces part of a closing double bar is a repeat count.
     const repeatDigit = /\d/.exec(readColumn(rows, endColumn))?.[0];
-    return {
+    bars.push({
       startColumn: index,
       endColumn,
       hasRepeatStart: repeatDotPattern.test(readColumn(rows, index)),
       hasRepeatEnd:
         repeatDigit !== undefined || repeatDotPattern.test(readColumn(rows, endColumn - 1)),
       repeatCount: repeatDigit === undefined ? null : Number(repeatDigit),
-    };
-  });
+    });
+  }
+  return bars;
 }
 
 /** Groups notes by column. A one-digit fret under either digit of a two-digit fret joins it. */

@@ -1,4 +1,5 @@
-import { countCharacters, findMinimumBy } from '../collections';
+import { findMinimumBy } from '../collections';
+import { countCharacters } from './count-characters';
 import type { StaffRow } from './staff-row';
 
 /** The hyphens that one em dash and one en dash stand for. */
@@ -19,7 +20,8 @@ interface StaffGrid {
 }
 
 function expandDashes(row: string, { em, en }: DashWidths): string {
-  return row.replace(/—+|–+/g, (run) => '-'.repeat(run.length * (run.startsWith('—') ? em : en)));
+  if (!/[–—]/.test(row)) return row;
+  return row.replace(/—/g, '-'.repeat(em)).replace(/–/g, '-'.repeat(en));
 }
 
 /** Undoes smart punctuation, with the dash widths that give the most rows the same length. */
@@ -39,8 +41,8 @@ function restoreHyphens(rows: string[]): string[] {
     : [TYPED_DASHES, ...collapsedWidths];
   const counts = rows.map((row) => ({
     length: row.length,
-    emCount: countCharacters(row, /—+/g),
-    enCount: countCharacters(row, /–+/g),
+    emCount: countCharacters(row, '—'),
+    enCount: countCharacters(row, '–'),
   }));
   const countDistinctLengths = ({ em, en }: DashWidths): number =>
     new Set(counts.map((row) => row.length + row.emCount * (em - 1) + row.enCount * (en - 1))).size;

@@ -1,4 +1,4 @@
-import { countCharacters } from '../collections';
+import { countCharacters } from './count-characters';
 import { isNoteLabel, parseStaffRow, type StaffRow } from './staff-row';
 import type { TabStaff } from './tab-types';
 import { isTrebleFirst, MAX_STRING_COUNT, MIN_STRING_COUNT } from '../instruments/string-notes';
@@ -31,12 +31,15 @@ function groupAdjacentRows(lines: readonly string[]): StaffRow[][] {
   return groups;
 }
 
+function isMajority(rows: readonly StaffRow[], isMatch: (row: StaffRow) => boolean): boolean {
+  return rows.filter(isMatch).length * 2 > rows.length;
+}
+
 /** Splits rows at the rules and repeat brackets that touch a staff without being part of it. */
 function splitAtForeignRows(rows: StaffRow[]): StaffRow[][] {
-  const isMajority = (matches: (row: StaffRow) => boolean): boolean =>
-    rows.filter(matches).length * 2 > rows.length;
-  const isLabelled = isMajority((row) => row.label !== '');
-  const hasBarLines = isMajority((row) => row.body.includes('|'));
+  if (rows.every((row) => row.label !== '')) return [rows];
+  const isLabelled = isMajority(rows, (row) => row.label !== '');
+  const hasBarLines = isMajority(rows, (row) => row.body.includes('|'));
   const groups: StaffRow[][] = [[]];
   rows.forEach((row, index) => {
     const isForeign =
@@ -65,19 +68,28 @@ function splitStackedStaves(rows: StaffRow[]): StaffRow[][] {
   );
 }
 
+function hasDrumContent(rows: readonly StaffRow[], hasDrumLabel: boolean): boolean {
+  const content = rows.map((row) => row.body).join('\n');
+  const digitCount = countCharacters(content, '0123456789');
+  const hitCount = countCharacters(content, 'xXoO');
+  return hitCount > digitCount || (hasDrumLabel && digitCount === 0 && rows.length > 1);
+}
+
 function classifyRows(rows: readonly StaffRow[]): StaffGroup['kind'] | null {
   if (rows.filter((row) => row.hasWords).length * 2 >= rows.length) return null;
-  const content = rows.map((row) => row.body).join('\n');
-  const digitCount = countCharacters(content, /\d+/g);
-  const hitCount = countCharacters(content, /[xo]+/gi);
   const hasStringCount = rows.length >= MIN_STRING_COUNT && rows.length <= MAX_STRING_COUNT;
   const hasDrumLabel = rows.some(({ label }) => !/^(?:[A-Ha-h][#b]?)?\d?$/.test(label));
   const isDrums =
     rows.every((row) => row.label !== '') &&
     (hasDrumLabel || !hasStringCount) &&
-    (hitCount > digitCount || (hasDrumLabel && digitCount === 0 && rows.length > 1));
+    hasDrumContent(rows, hasDrumLabel);
   if (isDrums) return rows.length <= MAX_DRUM_ROW_COUNT ? 'drums' : null;
   return hasStringCount ? 'strings' : null;
+}
+
+function hasStandardLabels(rows: readonly StaffRow[]): boolean {
+  const labels = rows.map((row) => row.label).join('');
+  return STANDARD_LABELS.includes(labels.toUpperCase());
 }
 
 /** Removes an empty row that repeats its neighbour's label in an otherwise standard staff. */
@@ -86,13 +98,15 @@ function removeDuplicatedString(rows: StaffRow[]): StaffRow[] {
     const isDuplicate = [rows[index - 1]?.label, rows[index + 1]?.label].includes(row.label);
     if (!isDuplicate || /[\dx]/i.test(row.body)) continue;
     const otherRows = rows.filter((otherRow) => otherRow !== row);
-    const labels = otherRows.map(({ label }) => label.toUpperCase()).join('');
-    if (STANDARD_LABELS.includes(labels)) return otherRows;
+    if (hasStandardLabels(otherRows)) return otherRows;
   }
   return rows;
 }
 
-function orderStrings(rows: StaffRow[]): StaffRow[] {
+/** Returns one row for each string, treble first. */
+function orderStrings(writtenRows: StaffRow[]): StaffRow[] {
+  if (hasStandardLabels(writtenRows)) return writtenRows;
+  const rows = removeDuplicatedString(writtenRows);
   const labels = rows.map((row) => row.label);
   const isBassOnTop =
     labels.every(isNoteLabel) && !isTrebleFirst(labels) && isTrebleFirst([...labels].reverse());
@@ -110,7 +124,7 @@ export function findStaffGroups(lines: readonly string[]): StaffGroup[] {
       const lineIndexes = rows.map((row) => row.lineIndex);
       return {
         kind,
-        rows: kind === 'strings' ? orderStrings(removeDuplicatedString(rows)) : rows,
+        rows: kind === 'strings' ? orderStrings(rows) : rows,
         firstLineIndex: Math.min(...lineIndexes),
         lastLineIndex: Math.max(...lineIndexes),
       };

@@ -1,5 +1,5 @@
+import { countCharacters } from './count-characters';
 import { parseChordLine } from '../chords/progression';
-import { countCharacters } from '../collections';
 import { normalizeAccidentals } from '../pitch';
 
 /** A note name with an optional octave, a drum abbreviation, or a string number before a bar. */
@@ -7,9 +7,9 @@ const LABEL_PATTERN =
   /^(?:[A-Ga-g][#b]?\d?(?= *[|:[])|[A-Za-z]{1,2}\d(?= *[|:])|[A-Za-z][A-Za-z -]{0,6}[A-Za-z](?= *\|)|\d(?= *\|)|[A-Ga-g][#b]?(?=[ \d–—-])|[A-Za-z]{1,3}(?=[ |:–—-]))/;
 /** Spaces, quote marks and a string number in front of a string's name, as in `1 e|`. */
 const INDENT_PATTERN = /^[\s>]*(?:\d[.)]? *(?=[A-Ga-g][#b]? *\|))?/;
-const DASH_PATTERN = /[–—-]+/g;
+const DASHES = '-–—';
 /** A chord written as its frets, such as `x-3-2-0-1-0`. */
-const CHORD_FRETS_PATTERN = /^ *(?:[x\d]{1,2}-){3,6}[x\d]{1,2}$/i;
+const CHORD_FRETS_PATTERN = /^:? *(?:[x\d]{1,2}-){3,6}[x\d]{1,2}$/i;
 const WORD_PATTERN = /[a-z]{3,}/gi;
 
 export interface StaffRow {
@@ -26,6 +26,15 @@ export interface StaffRow {
 
 export function isNoteLabel(label: string): boolean {
   return /^[A-Ga-g][#b]?$/.test(label);
+}
+
+/** Replaces lookalikes of ASCII symbols. The width of `–` and `—` depends on the whole staff. */
+function normalizeSymbols(text: string): string {
+  if (!/[^ -~–—]/.test(text)) return text;
+  return normalizeAccidentals(text)
+    .replace(/[‐‑‒−―─]/g, '-')
+    .replace(/[│¦｜]/g, '|')
+    .replace(/…/g, '...');
 }
 
 function splitComment(text: string): { body: string; comment: string } {
@@ -50,9 +59,9 @@ function maskWords(body: string): string {
 
 function isStaffBody(body: string, hasLabel: boolean): boolean {
   const content = body.trim();
-  if (CHORD_FRETS_PATTERN.test(body.replace(/^:/, ''))) return false;
-  if (countCharacters(content, / +/g) > content.length * 0.3) return false;
-  const dashCount = countCharacters(content, DASH_PATTERN);
+  if (CHORD_FRETS_PATTERN.test(body)) return false;
+  if (countCharacters(content, ' ') > content.length * 0.3) return false;
+  const dashCount = countCharacters(content, DASHES);
   const isDenseRow = content.startsWith('|') && (hasLabel || /^\|[\dxhp|/\\-]+\|$/.test(content));
   return (
     (dashCount >= 2 && dashCount >= content.length * 0.15) || (isDenseRow && content.length > 3)
@@ -69,11 +78,9 @@ function findLabel(text: string): string {
 
 /** Returns line as a candidate row of a staff, or null when it is ordinary text. */
 export function parseStaffRow(line: string, lineIndex: number): StaffRow | null {
+  if (line === '') return null;
   const indent = INDENT_PATTERN.exec(line)?.[0].length ?? 0;
-  const text = normalizeAccidentals(line.slice(indent))
-    .replace(/[‐‑‒−―─]/g, '-')
-    .replace(/[│¦｜]/g, '|')
-    .replace(/…/g, '...');
+  const text = normalizeSymbols(line.slice(indent));
   const label = findLabel(text);
   const { body, comment } = splitComment(text.slice(label.length));
   const isPalmMuteOrEnding = /^(?:P\.?M|\d\.)/i.test(text);
