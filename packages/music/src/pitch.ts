@@ -12,10 +12,6 @@ export function getPitchClass(noteName: string): number {
   return chroma(noteName);
 }
 
-export function normalizeAccidentals(text: string): string {
-  return text.replace(/[♯＃]/g, '#').replace(/♭/g, 'b');
-}
-
 export function capitalizeNoteName(noteName: string): string {
   return noteName.charAt(0).toUpperCase() + noteName.slice(1);
 }

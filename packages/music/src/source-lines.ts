@@ -1,9 +1,11 @@
+import { removeInvisibleCharacters } from './typed-text';
+
 const TAB_STOP_WIDTH = 8;
-const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f\u3000]/g;
 const LINE_BREAK_PATTERN = /\r\n?|[\u2028\u2029]/g;
-/** Ultimate Guitar tags, ChordPro tab directives and Markdown fences. */
-const MARKUP_PATTERN = /\[\/?(?:tab|ch)\]|\{(?:[se]ot|(?:start|end)_of_tab)\}|^```\w*$/gi;
+/** Ultimate Guitar tags, ChordPro tab directives and Markdown code marks. */
+const MARKUP_PATTERN =
+  /\[\/?(?:tab|ch)\]|\{(?:[se]ot|(?:start|end)_of_tab)\}|^```\w*$|^`+|`{1,3}$/gi;
 /** A tag, or the indentation of a block element. */
 const HTML_TAG_PATTERN = /^\s+(?=<(?:div|p|pre|h\d|title)\b)|<\/?[a-z][a-z\d]*(?:\s[^<>]*)?>/gi;
 
@@ -22,7 +24,7 @@ function expandTabStops(line: string): string {
  */
 export function splitSourceLines(text: string): string[] {
   const isHtml = /<pre[\s>]/i.test(text);
-  const visibleText = text.replace(INVISIBLE_PATTERN, '').replace(SPACE_PATTERN, ' ');
+  const visibleText = removeInvisibleCharacters(text).replace(SPACE_PATTERN, ' ');
   const lines: string[] = [];
   for (const sourceLine of visibleText.replace(LINE_BREAK_PATTERN, '\n').split('\n')) {
     const plainLine = isHtml ? sourceLine.replace(HTML_TAG_PATTERN, '') : sourceLine;

@@ -35,6 +35,15 @@ describe('parseChordSymbol', () => {
     ['A-7', 'Am7', 'A C E G'],
     [' A minor ', 'Am', 'A C E'],
     ['CMAJ7', 'Cmaj7', 'C E G B'],
+    ['B flat', 'Bb', 'Bb D F'],
+    ['C-sharp minor', 'C#m', 'C# E G#'],
+    ['C major 7', 'Cmaj7', 'C E G B'],
+    ['Cmaj(7)', 'Cmaj7', 'C E G B'],
+    ['Dsus(2)', 'Dsus2', 'D E A'],
+    ['CM 7', 'Cmaj7', 'C E G B'],
+    ['D sus 2', 'Dsus2', 'D E A'],
+    ['Cadd 9', 'Cadd9', 'C E G D'],
+    ['Ｄｍ⁷\u200b', 'Dm7', 'D F A C'],
     ['bb', 'Bb', 'Bb D F'],
     ['E5', 'E5', 'E B'],
     ['am/f#', 'Am/F#', 'A C E F#'],
@@ -46,7 +55,7 @@ describe('parseChordSymbol', () => {
 
   it.each([
     ...['H7', 'C##', 'Cbb', 'C##5', 'Cmm', 'Bad', 'Chorus', '', 'N.C.', 'G/H', 'C/', 'C77', 'C8'],
-    ...['Am G', 'Cconstructor', 'Csus6', 'C#m7b5add11/G#', `C${'7'.repeat(100_000)}`],
+    ...['Am G', 'flat', 'Cconstructor', 'Csus6', 'C#m7b5add11/G#', `C${'7'.repeat(100_000)}`],
   ])('rejects invalid text %#', (text) => {
     expect(parseChordSymbol(text)).toBeNull();
   });

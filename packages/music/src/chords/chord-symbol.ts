@@ -1,4 +1,5 @@
-import { capitalizeNoteName, getPitchClass, normalizeAccidentals, toPitchClass } from '../pitch';
+import { capitalizeNoteName, getPitchClass, toPitchClass } from '../pitch';
+import { normalizeNotation } from '../typed-text';
 import {
   type ChordQuality,
   formatChordSuffix,
@@ -35,7 +36,7 @@ export function parseChord(text: string): Chord | null {
   const input = text.trim();
   if (input.length > MAX_INPUT_LENGTH) return null;
   const [, typedRoot, typedSuffix = '', typedBass] =
-    SYMBOL_PATTERN.exec(normalizeAccidentals(input)) ?? [];
+    SYMBOL_PATTERN.exec(normalizeNotation(input)) ?? [];
   if (typedRoot === undefined) return null;
   const hasDoubleAccidental = typedRoot.length === 2 && typedSuffix.startsWith(typedRoot.charAt(1));
   const formula = hasDoubleAccidental ? null : parseChordSuffix(typedSuffix);

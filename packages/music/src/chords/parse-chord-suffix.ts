@@ -3,6 +3,8 @@ import { type ChordFormula, isTension } from './chord-formula';
 /** Applied in order, these rewrite each spelling of a keyword to the one in TOKEN_PATTERN. */
 const SYNONYMS: [RegExp, string][] = [
   [/[−–—]/g, '-'],
+  [/(major|maj|sus|add|[MΔ∆△^]) +(?=\d)/g, '$1'],
+  [/(major|maj|sus|M) ?\(([247])\)/, '$1$2'],
   [/^(?:minor|min|mi|-)/, 'm'],
   // Elsewhere, as in `7+/9`, `7+` is the Brazilian spelling of a major seventh.
   [/^([79])\+(?=$|\()/, '$1#5'],

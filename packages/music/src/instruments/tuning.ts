@@ -1,4 +1,4 @@
-import { normalizeAccidentals } from '../pitch';
+import { normalizeNotation } from '../typed-text';
 import { parseStringNotes, type StringNotes } from './string-notes';
 
 export interface Tuning extends StringNotes {
@@ -17,6 +17,8 @@ const STANDARD_TUNINGS = [
   [23, 28, 33, 38, 43, 48],
 ];
 const MAX_LOWERING_SEMITONES = 7;
+/** A capo position or a closing full stop. */
+const REMARK_PATTERN = /,? ?capo ?\d+|\.$/gi;
 
 const GUITAR_PRESET_NAMES = ['Standard', 'Drop D', 'Half-step down', 'DADGAD', 'Open G'];
 const PRESET_NAMES_BY_INSTRUMENT: Record<string, readonly string[]> = {
@@ -29,10 +31,14 @@ const PRESET_NAMES_BY_INSTRUMENT: Record<string, readonly string[]> = {
 const NAMED_TUNINGS: { pattern: RegExp; notes: string; instrument?: string }[] = [
   { pattern: /^(?:e?standard|standarde|std)$/, notes: 'E A D G B E' },
   {
-    pattern: /^(?:(?:half|1\/2|½)(?:a?step)?down|(?:eb|d#)(?:standard)?)$/,
+    pattern:
+      /^(?:a?(?:half|1\/2|½)(?:a?step)?down|downa?(?:half|1\/2|½)a?step|(?:eb|d#)(?:standard)?)$/,
     notes: 'Eb Ab Db Gb Bb Eb',
   },
-  { pattern: /^(?:(?:whole|full|one|1)stepdown|dstandard)$/, notes: 'D G C F A D' },
+  {
+    pattern: /^(?:a?(?:whole|full|one|1)stepdown|downa?(?:whole|full|one|1)step|dstandard)$/,
+    notes: 'D G C F A D',
+  },
   { pattern: /^(?:c#|db)standard$/, notes: 'C# F# B E G# C#' },
   { pattern: /^cstandard$/, notes: 'C F Bb Eb G C' },
   { pattern: /^(?:bstandard|baritone)$/, notes: 'B E A D F# B' },
@@ -79,7 +85,7 @@ export function listTuningPresets(instrument: string): readonly string[] {
  * `Drop A (AEADGBE)`, the notes win. Returns null for any other text.
  */
 export function parseTuning(text: string, instrument: string): Tuning | null {
-  const parts = normalizeAccidentals(text).split(/[():]/);
+  const parts = normalizeNotation(text).replace(REMARK_PATTERN, '').split(/[():]/);
   const strings = [
     ...parts.map((part) => parseStringNotes(part.replace(/tuning/i, ''), instrument)),
     parseNamedTuning(parts.join(''), instrument),

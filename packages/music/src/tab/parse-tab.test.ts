@@ -35,6 +35,14 @@ describe('staff detection', () => {
     ['labels of unequal width', RIFF.replace('G|', 'F#|')],
     ['labels with octaves', RIFF.replace(/^(.)/gm, '$12')],
     ['numbered labels', RIFF_LINES.map((line, index) => `${index + 1} ${line}`).join('\n')],
+    ['bullets', RIFF.replace(/^/gm, '• ')],
+    ['a prime after a label', RIFF.replace('G|', 'g’|')],
+    ['the letter I for bar lines', RIFF.replaceAll('|', 'I')],
+    ['the letter O for an open string', RIFF.replace('0', 'O')],
+    ['the letter o for an open string', RIFF.replace('0', 'o')],
+    ['full-width digits and dashes', RIFF.replace('12', '１２').replaceAll('-', '－')],
+    ['direction marks', RIFF.replace(/^.*$/gm, '\u202a$&\u202c')],
+    ['code marks on the first and last row', `\`\`\`${RIFF}\`\`\``],
     ['quote marks', RIFF.replace(/^/gm, '> ')],
     ['chord names joined by dashes', `G-----D7---Am\n${RIFF}`],
     ['a trimmed first line', RIFF.replace(/\n/g, '\n    ')],
@@ -50,8 +58,9 @@ describe('staff detection', () => {
     ['an underlined heading', `Intro\n----------\n${RIFF}`],
     ['a palm mute line', `${RIFF}\nPM-------|`],
     ['endings and fingering', `   1.-----  2.------\n${RIFF}\n    1  3    4  1`],
-  ])('reads the same notes from %s', (_, text) => {
+  ])('reads the same notes and bars from %s', (_, text) => {
     expect(formatEvents(text)).toBe(RIFF_EVENTS);
+    expect(parseTab(text).bars).toHaveLength(2);
   });
 
   it('splits staves that have no blank line between them', () => {
@@ -90,6 +99,7 @@ describe('notes', () => {
     ['-22-', [22]],
     ['-0220-', [0, 2, 2, 0]],
     ['-7b9r7-5', [7, 5]],
+    ['-7B9R7-5', [7, 5]],
     ['-7b5-', [7, 5]],
   ])('reads the frets of %s', (row, expected) => {
     expect(parseTab(createStaff(row)).events.map(({ notes }) => notes[0].fret)).toEqual(expected);
@@ -110,6 +120,7 @@ describe('notes', () => {
     ['-7b1/2', { fret: 7, bendSemitones: 1, techniques: ['bend'] }],
     ['-7bfull', { fret: 7, bendSemitones: 2, techniques: ['bend'] }],
     ['-X', { fret: null, techniques: ['mute'] }],
+    ['-×', { fret: null, techniques: ['mute'] }],
     ['-<12>', { fret: 12, techniques: ['harmonic'] }],
     ['-(5)', { fret: 5, techniques: ['ghost'] }],
     ['-t12', { fret: 12, techniques: ['tap'] }],

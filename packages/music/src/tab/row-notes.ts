@@ -2,8 +2,10 @@ import type { TabNote, Technique } from './tab-types';
 
 const MAX_FRET = 24;
 /** A bend with its optional target, then an optional release: `b`, `b9`, `b(9)r7`, `b1/2`. */
-const BEND_PATTERN = /^p?b(?:\(?(full|1\/[24]|1\d|2[0-7]|\d)\)?)?/;
-const RELEASE_PATTERN = /^[~^-]{0,3}r(?:[~^]*\(?(?:1\d|2[0-4]|\d)\)?)?/;
+const BEND_PATTERN = /^p?b(?:\(?(full|1\/[24]|1\d|2[0-7]|\d)\)?)?/i;
+const RELEASE_PATTERN = /^[~^-]{0,3}r(?:[~^]*\(?(?:1\d|2[0-4]|\d)\)?)?/i;
+/** The letter O typed for an open string. Beside a bar line, `o` is a repeat dot. */
+const LETTER_ZERO_PATTERN = /O(?![A-Za-gi-z])(?<![A-Za-oq-z]O)|o(?=[h-])(?<=[p-]o)/g;
 const SEMITONES_BY_BEND_NAME: Record<string, number> = { full: 2, '1/2': 1, '1/4': 0.5 };
 
 export interface PositionedNote {
@@ -51,11 +53,13 @@ function readBend(tail: string, fret: number, note: TabNote): number {
   if (!match) return 0;
   const [bendText, target] = match;
   const semitones =
-    target === undefined ? 0 : (SEMITONES_BY_BEND_NAME[target] ?? Number(target) - fret);
+    target === undefined
+      ? 0
+      : (SEMITONES_BY_BEND_NAME[target.toLowerCase()] ?? Number(target) - fret);
   note.techniques.push('bend');
   if (semitones > 0) note.bendSemitones = semitones;
   // A number that is not above the fret is the next note, not a target.
-  const bendLength = semitones > 0 ? bendText.length : bendText.indexOf('b') + 1;
+  const bendLength = semitones > 0 ? bendText.length : bendText.search(/b/i) + 1;
   const releaseText = RELEASE_PATTERN.exec(tail.slice(bendLength))?.[0] ?? '';
   if (releaseText !== '') note.techniques.push('release');
   return bendLength + releaseText.length;
@@ -102,7 +106,9 @@ function readStringRow(row: string, stringIndex: number, hasHighFrets: boolean):
 export function readStringNotes(rows: readonly string[]): PositionedNote[] {
   const hasHighFrets = rows.some((row) => /1[5-9]/.test(row));
   const notes: PositionedNote[] = [];
-  rows.forEach((row, stringIndex) => notes.push(...readStringRow(row, stringIndex, hasHighFrets)));
+  rows.forEach((row, stringIndex) =>
+    notes.push(...readStringRow(row.replace(LETTER_ZERO_PATTERN, '0'), stringIndex, hasHighFrets)),
+  );
   return notes;
 }
 

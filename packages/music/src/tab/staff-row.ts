@@ -1,12 +1,12 @@
 import { countCharacters } from './count-characters';
+import { normalizeRowSymbols } from './row-symbols';
 import { parseChordLine } from '../chords/progression';
-import { normalizeAccidentals } from '../pitch';
 
 /** A note name with an optional octave, a drum abbreviation, or a string number before a bar. */
 const LABEL_PATTERN =
   /^(?:[A-Ga-g][#b]?\d?(?= *[|:[])|[A-Za-z]{1,2}\d(?= *[|:])|[A-Za-z][A-Za-z -]{0,6}[A-Za-z](?= *\|)|\d(?= *\|)|[A-Ga-g][#b]?(?=[ \d–—-])|[A-Za-z]{1,3}(?=[ |:–—-]))/;
-/** Spaces, quote marks and a string number in front of a string's name, as in `1 e|`. */
-const INDENT_PATTERN = /^[\s>]*(?:\d[.)]? *(?=[A-Ga-g][#b]? *\|))?/;
+/** Spaces, quote marks and a bullet or a number in front of a string's name, as in `1 e|`. */
+const INDENT_PATTERN = /^[\s>]*(?:(?:\d[.)]?|[•*-] ) *(?=[A-Ga-g][#b]? *\|))?/;
 const DASHES = '-–—';
 /** A chord written as its frets, such as `x-3-2-0-1-0`. */
 const CHORD_FRETS_PATTERN = /^:? *(?:[x\d]{1,2}-){3,6}[x\d]{1,2}$/i;
@@ -26,15 +26,6 @@ export interface StaffRow {
 
 export function isNoteLabel(label: string): boolean {
   return /^[A-Ga-g][#b]?$/.test(label);
-}
-
-/** Replaces lookalikes of ASCII symbols. The width of `–` and `—` depends on the whole staff. */
-function normalizeSymbols(text: string): string {
-  if (!/[^ -~–—]/.test(text)) return text;
-  return normalizeAccidentals(text)
-    .replace(/[‐‑‒−―─]/g, '-')
-    .replace(/[│¦｜]/g, '|')
-    .replace(/…/g, '...');
 }
 
 function splitComment(text: string): { body: string; comment: string } {
@@ -80,7 +71,7 @@ function findLabel(text: string): string {
 export function parseStaffRow(line: string, lineIndex: number): StaffRow | null {
   if (line === '') return null;
   const indent = INDENT_PATTERN.exec(line)?.[0].length ?? 0;
-  const text = normalizeSymbols(line.slice(indent));
+  const text = normalizeRowSymbols(line.slice(indent));
   const label = findLabel(text);
   const { body, comment } = splitComment(text.slice(label.length));
   const isPalmMuteOrEnding = /^(?:P\.?M|\d\.)/i.test(text);
