@@ -83,7 +83,9 @@ export function measureRmsDb(samples: Float32Array, startMs: number, endMs: numb
 export function measureLoudness(input: Buffer) {
   return withFfmpeg({ input }, async (runner) => {
     const args = '-i input -vn -af ebur128=peak=true:framelog=verbose -f null -'.split(' ');
-    const summary = (await runner.runFfmpeg(args, 'info')).stderr.split('Summary:').at(-1)!;
+    const summary = (await runner.runFfmpeg(args, { logLevel: 'info' })).stderr
+      .split('Summary:')
+      .at(-1)!;
     return {
       loudnessLufs: Number(/I: +(\S+)/.exec(summary)![1]),
       truePeakDbtp: Number(/Peak: +(\S+)/.exec(summary)![1]),

@@ -2,14 +2,13 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { type FfmpegRunner, formatSeconds } from './ffmpeg-runner';
-import { countSamples, PCM_FILE_NAME, type PcmFormat } from './pcm-decoder';
+import { countSamples, type PcmFormat } from './pcm-decoder';
 
 export const OUTPUT_PCM_FORMAT: PcmFormat = { sampleRateHz: 48_000, channelCount: 2 };
 export const AAC_FILE_NAME = 'audio.aac';
 
 const { sampleRateHz, channelCount } = OUTPUT_PCM_FORMAT;
 const SAMPLES_PER_FRAME = 1024;
-const PCM_BYTES_PER_FRAME = SAMPLES_PER_FRAME * channelCount * Float32Array.BYTES_PER_ELEMENT;
 const MAX_SEGMENT_COUNT = 4;
 const MIN_SEGMENT_FRAME_COUNT = 200;
 /** Frames encoded and dropped on each side of a segment, so that adjacent encoders' windows agree. */
@@ -23,36 +22,44 @@ const AAC_ARGS = [
   ...['-aac_ms', '0', '-aac_tns', '0'],
 ];
 
+function getFrameBytes(samples: Float32Array, startFrame: number, endFrame: number): Uint8Array {
+  const { buffer, byteOffset, byteLength } = samples.subarray(
+    startFrame * SAMPLES_PER_FRAME * channelCount,
+    endFrame * SAMPLES_PER_FRAME * channelCount,
+  );
+  return new Uint8Array(buffer, byteOffset, byteLength);
+}
+
 /** Resolves to frameCount ADTS frames, from startFrame of the stream that one encoder would write. */
 async function encodeSegment(
   runner: FfmpegRunner,
-  gainDb: number,
+  pendingSamples: Promise<Float32Array>,
   startFrame: number,
   frameCount: number,
 ): Promise<Buffer> {
   const leadFrameCount = Math.min(startFrame, OVERLAP_FRAME_COUNT);
-  const { stdout } = await runner.runFfmpeg([
-    ...['-skip_initial_bytes', `${(startFrame - leadFrameCount) * PCM_BYTES_PER_FRAME}`],
-    ...['-f', 'f32le', '-ar', `${sampleRateHz}`, '-ac', `${channelCount}`, '-i', PCM_FILE_NAME],
-    '-af',
-    `atrim=end_sample=${(leadFrameCount + frameCount + OVERLAP_FRAME_COUNT) * SAMPLES_PER_FRAME},volume=${gainDb.toFixed(2)}dB`,
+  const endFrame = startFrame + frameCount + OVERLAP_FRAME_COUNT;
+  const args = [
+    ...['-f', 'f32le', '-ar', `${sampleRateHz}`, '-ac', `${channelCount}`, '-i', 'pipe:0'],
     ...AAC_ARGS,
     // With amount=0 this filter changes no byte. It only drops packets.
     '-bsf:a',
     `noise=amount=0:drop=not(between(n\\,${leadFrameCount}\\,${leadFrameCount + frameCount - 1}))`,
     ...['-fflags', '+bitexact', '-flags', '+bitexact', '-f', 'adts', 'pipe:1'],
-  ]);
-  return stdout;
+  ];
+  const readInput = async (): Promise<Uint8Array> =>
+    getFrameBytes(await pendingSamples, startFrame - leadFrameCount, endFrame);
+  return (await runner.runFfmpeg(args, { readInput })).stdout;
 }
 
 /**
- * Encodes the PCM file with gainDb applied. ffmpeg's AAC encoder uses one thread and is the slowest
- * step of a stream copy, so segments are encoded in parallel and joined at frame boundaries.
+ * Encodes pendingSamples to AAC_FILE_NAME. ffmpeg's AAC encoder uses one thread and is the
+ * slowest step of a stream copy, so segments are encoded in parallel and joined at frame boundaries.
  */
 export async function encodeAac(
   runner: FfmpegRunner,
+  pendingSamples: Promise<Float32Array>,
   durationMs: number,
-  gainDb: number,
 ): Promise<void> {
   // The encoder writes one priming frame before the first sample.
   const totalFrameCount = 1 + Math.ceil(countSamples(durationMs, sampleRateHz) / SAMPLES_PER_FRAME);
@@ -62,7 +69,7 @@ export async function encodeAac(
   );
   const segments = await Promise.all(
     Array.from({ length: Math.ceil(totalFrameCount / segmentFrameCount) }, (_, index) =>
-      encodeSegment(runner, gainDb, index * segmentFrameCount, segmentFrameCount),
+      encodeSegment(runner, pendingSamples, index * segmentFrameCount, segmentFrameCount),
     ),
   );
   await writeFile(path.join(runner.workDirectory, AAC_FILE_NAME), segments);

@@ -13,7 +13,7 @@ const REQUIRED_COMPONENTS = [
   {
     kind: 'filter',
     listOption: '-filters',
-    names: 'aresample astats ebur128 fps lut3d pan scale setparams setsar sidedata tpad volume',
+    names: 'aresample ebur128 fps lut3d pan scale setparams setsar sidedata tpad',
   },
 ];
 

@@ -1,14 +1,15 @@
 import path from 'node:path';
 
-import { AAC_FILE_NAME, buildAacMuxArgs } from './aac-encoder';
-import { encodeAudioTrack } from './audio-track';
+import { computeWaveformPeaks } from '../waveform';
+import { AAC_FILE_NAME, buildAacMuxArgs, encodeAac } from './aac-encoder';
+import { decodeNormalizedAudio } from './audio-normalization';
 import { planVideoCopy } from './copy-plan';
 import { planVideoEncode } from './encode-plan';
 import { checkFfmpegPrerequisites } from './ffmpeg-prerequisites';
 import { FfmpegExitError, type FfmpegRunner, withFfmpegRunner } from './ffmpeg-runner';
 import type { FrameSize } from './frame-geometry';
 import { type MediaSource, probeMediaSource } from './media-source';
-import { decodePcm, readPcm } from './pcm-decoder';
+import { decodePcm } from './pcm-decoder';
 import { createThumbnail } from './thumbnail';
 import { resolveTimeSpan, type TimeSpan } from './timing';
 import {
@@ -38,10 +39,11 @@ async function buildRendition<Plan extends TimeSpan & FrameSize>(
   plan: Plan,
   writeVideoTrack: (runner: FfmpegRunner, source: MediaSource, plan: Plan) => Promise<void>,
 ): Promise<TranscodeResult> {
+  const samples = decodeNormalizedAudio(runner, source, plan);
   const videoTrack = writeVideoTrack(runner, source, plan);
-  const audioTrack = encodeAudioTrack(runner, source, plan);
+  const audioTrack = encodeAac(runner, samples, plan.durationMs);
   const [waveformPeaks, thumbnail] = await Promise.all([
-    audioTrack,
+    samples.then(computeWaveformPeaks),
     videoTrack.then(() => createThumbnail(runner, plan)),
     Promise.all([videoTrack, audioTrack]).then(() => muxTracks(runner, plan.durationMs)),
   ]);
@@ -84,11 +86,8 @@ export function createFfmpegProcessor(ffmpegPath: string): MediaProcessor {
       withFfmpegRunner(ffmpegPath, request, async (runner) => {
         const source = await probeMediaSource(runner, request.filePath);
         const span = resolveTimeSpan(request, source.durationMs);
-        await decodePcm(runner, source, span, {
-          sampleRateHz: request.sampleRateHz,
-          channelCount: 1,
-        });
-        return readPcm(runner);
+        const format = { sampleRateHz: request.sampleRateHz, channelCount: 1 } as const;
+        return (await decodePcm(runner, source, span, format)).samples;
       }),
   };
 }

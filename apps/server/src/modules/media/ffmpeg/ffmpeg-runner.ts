@@ -21,10 +21,17 @@ interface ProcessOutput {
   stderr: string;
 }
 
+interface FfmpegOptions {
+  logLevel?: 'error' | 'info';
+  timeoutMs?: number;
+  /** Provides standard input. ffmpeg starts first, and loads its libraries while this is pending. */
+  readInput?: () => Promise<Uint8Array>;
+}
+
 /** Runs programs in workDirectory, so arguments may name its files without a directory. */
 export interface FfmpegRunner {
   workDirectory: string;
-  runFfmpeg(args: string[], logLevel?: 'error' | 'info'): Promise<ProcessOutput>;
+  runFfmpeg(args: string[], options?: FfmpegOptions): Promise<ProcessOutput>;
   runFfprobe(args: string[]): Promise<ProcessOutput>;
 }
 
@@ -89,6 +96,10 @@ function resolveProgramPath(ffmpegPath: string, program: string): string {
   return directory ? path.resolve(directory, programFileName) : programFileName;
 }
 
+async function* generateInput(readInput: FfmpegOptions['readInput']): AsyncIterable<Uint8Array> {
+  if (readInput) yield await readInput();
+}
+
 /** Calls callback with a runner. No process that it started is running when this settles. */
 export async function withFfmpegRunner<Result>(
   ffmpegPath: string,
@@ -103,19 +114,20 @@ export async function withFfmpegRunner<Result>(
   async function runProgram(
     program: string,
     args: string[],
-    timeout: number,
+    { logLevel = 'error', timeoutMs = FFMPEG_TIMEOUT_MS, readInput }: FfmpegOptions,
   ): Promise<ProcessOutput> {
     cancelSignal.throwIfAborted();
-    const subprocess = execa(resolveProgramPath(ffmpegPath, program), ['-hide_banner', ...args], {
+    const programPath = resolveProgramPath(ffmpegPath, program);
+    const subprocess = execa(programPath, ['-hide_banner', '-v', logLevel, ...args], {
       cwd: workDirectory,
       // The server's environment holds its secrets.
       extendEnv: false,
       env: { PATH: process.env.PATH, LD_LIBRARY_PATH: process.env.LD_LIBRARY_PATH },
-      stdin: 'ignore',
+      stdin: generateInput(readInput),
       encoding: 'buffer',
       stripFinalNewline: false,
       maxBuffer: MAX_OUTPUT_BYTES,
-      timeout,
+      timeout: timeoutMs,
       cancelSignal,
       killSignal: 'SIGKILL',
       reject: false,
@@ -134,13 +146,9 @@ export async function withFfmpegRunner<Result>(
   try {
     return await callback({
       workDirectory,
-      runFfmpeg: (args, logLevel = 'error') =>
-        runProgram(
-          'ffmpeg',
-          ['-nostdin', '-nostats', '-y', '-v', logLevel, ...args],
-          FFMPEG_TIMEOUT_MS,
-        ),
-      runFfprobe: (args) => runProgram('ffprobe', ['-v', 'error', ...args], FFPROBE_TIMEOUT_MS),
+      runFfmpeg: (args, options = {}) =>
+        runProgram('ffmpeg', ['-nostdin', '-nostats', '-y', ...args], options),
+      runFfprobe: (args) => runProgram('ffprobe', args, { timeoutMs: FFPROBE_TIMEOUT_MS }),
     });
   } finally {
     controller.abort();

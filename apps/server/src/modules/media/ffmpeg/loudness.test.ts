@@ -10,14 +10,10 @@ const levelArbitrary = fc.oneof(
 const levelsArbitrary = fc.record({
   loudnessLufs: levelArbitrary,
   truePeakDbtp: levelArbitrary,
-  leftRmsDb: levelArbitrary,
-  rightRmsDb: levelArbitrary,
 });
 
 function formatReports(levels) {
   return [
-    `[Parsed_astats_3] RMS level dB: ${levels.leftRmsDb}`,
-    `[Parsed_astats_3] RMS level dB: ${levels.rightRmsDb}`,
     `    I:         ${levels.loudnessLufs} LUFS`,
     `    Peak:       ${levels.truePeakDbtp} dBFS\n`,
   ]
@@ -54,8 +50,10 @@ it.each([
 
 it.each([
   [-20, -Infinity, true],
+  [-41, -20, true],
   [-32, -20, false],
   [-Infinity, -Infinity, false],
-])('isSingleChannel of %d dB and %d dB is %s', (leftRmsDb, rightRmsDb, expected) => {
-  expect(isSingleChannel({ leftRmsDb, rightRmsDb })).toBe(expected);
+])('isSingleChannel of %d dB and %d dB is %s', (leftLevelDb, rightLevelDb, expected) => {
+  const samples = Float32Array.of(10 ** (leftLevelDb / 20), 10 ** (rightLevelDb / 20));
+  expect(isSingleChannel(samples)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { readFile, truncate, writeFile } from 'node:fs/promises';
+import { readFile, truncate } from 'node:fs/promises';
 import path from 'node:path';
 
 import {
@@ -12,7 +12,7 @@ import type { TimeSpan } from './timing';
 import { InvalidMediaError } from '../../../infra/media-processor';
 
 /** Interleaved 32-bit float samples without a header. */
-export const PCM_FILE_NAME = 'audio.pcm';
+const PCM_FILE_NAME = 'audio.pcm';
 /** Decoding starts this early, because the first frames after a seek are incomplete. */
 const PREROLL_MS = 500;
 /** A longer timestamp gap is filled with silence. A shorter one is jitter, and is ignored. */
@@ -21,6 +21,13 @@ const MAX_TIMESTAMP_GAP_SECONDS = 0.02;
 export interface PcmFormat {
   sampleRateHz: number;
   channelCount: 1 | 2;
+}
+
+export interface DecodedAudio {
+  /** Interleaved. */
+  samples: Float32Array;
+  /** ffmpeg's log, which holds the reports of measuring filters. */
+  log: string;
 }
 
 export function countSamples(durationMs: number, sampleRateHz: number): number {
@@ -58,7 +65,7 @@ async function decodeFirstUsableStream(
   for (const { index } of audioStreams.filter((stream) => stream.codec_name)) {
     try {
       const outputArgs = ['-map', `0:${index}`, '-f', 'f32le', PCM_FILE_NAME];
-      return (await runner.runFfmpeg([...decodeArgs, ...outputArgs], 'info')).stderr;
+      return (await runner.runFfmpeg([...decodeArgs, ...outputArgs], { logLevel: 'info' })).stderr;
     } catch (error) {
       if (!isDecodingError(error)) throw error;
     }
@@ -67,31 +74,22 @@ async function decodeFirstUsableStream(
   throw new InvalidMediaError('unsupported_codec', message);
 }
 
-/**
- * Writes exactly span of the first decodable audio stream to PCM_FILE_NAME, with silence wherever
- * the source has no audio. Resolves to ffmpeg's log, which holds the reports of extraFilters.
- */
+/** Decodes exactly span of the first decodable audio stream, with silence where it has no audio. */
 export async function decodePcm(
   runner: FfmpegRunner,
   source: MediaSource,
   span: TimeSpan,
   format: PcmFormat,
   extraFilters: string[] = [],
-): Promise<string> {
-  const pcmPath = path.join(runner.workDirectory, PCM_FILE_NAME);
-  await writeFile(pcmPath, '');
-  const decodeArgs = buildDecodeArgs(source, span, format, extraFilters);
-  const log =
-    source.audioStreams.length > 0 ? await decodeFirstUsableStream(runner, source, decodeArgs) : '';
-  // Extending a file appends zero bytes, which are silence.
+): Promise<DecodedAudio> {
   const valueCount = countSamples(span.durationMs, format.sampleRateHz) * format.channelCount;
-  await truncate(pcmPath, valueCount * Float32Array.BYTES_PER_ELEMENT);
-  return log;
-}
+  if (source.audioStreams.length === 0) return { samples: new Float32Array(valueCount), log: '' };
 
-export async function readPcm({ workDirectory }: FfmpegRunner): Promise<Float32Array> {
-  const { buffer, byteOffset, byteLength } = await readFile(
-    path.join(workDirectory, PCM_FILE_NAME),
-  );
-  return new Float32Array(buffer, byteOffset, byteLength / Float32Array.BYTES_PER_ELEMENT);
+  const decodeArgs = buildDecodeArgs(source, span, format, extraFilters);
+  const log = await decodeFirstUsableStream(runner, source, decodeArgs);
+  const pcmPath = path.join(runner.workDirectory, PCM_FILE_NAME);
+  // Extending a file appends zero bytes, which are silence.
+  await truncate(pcmPath, valueCount * Float32Array.BYTES_PER_ELEMENT);
+  const { buffer, byteOffset } = await readFile(pcmPath);
+  return { samples: new Float32Array(buffer, byteOffset, valueCount), log };
 }

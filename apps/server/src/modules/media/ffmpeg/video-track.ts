@@ -33,8 +33,8 @@ const X264_ARGS = [
   ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', '17'],
   '-x264-params',
   [
-    'mbtree=1:rc-lookahead=20:aq-mode=2',
-    'bframes=2:b-adapt=0:scenecut=0:weightp=0:weightb=0:partitions=none',
+    'mbtree=1:rc-lookahead=24:aq-mode=2:aq-strength=0.7:chroma-qp-offset=-2',
+    'bframes=3:b-adapt=0:scenecut=0:weightp=0:weightb=0:partitions=none',
     `vbv-init=${INITIAL_RATE_BUFFER_FILL}`,
   ].join(':'),
 ];
