@@ -5,19 +5,23 @@ import { runIntervalLoop } from './interval-loop';
 import type { RecurringJob } from './job';
 import { runPoolTransaction } from '../database/database';
 import { tryTransactionLock } from '../database/database.queries';
+import { createSerialQueue } from '../serial-queue';
 
-const LOCK_POOL_SIZE = 3;
-
-/** Runs each job at its interval, under an advisory lock on its name. Returns the stop function. */
+/**
+ * Runs each job at its interval, one at a time and under an advisory lock on its name. Returns the
+ * stop function.
+ */
 export function startRecurringJobs(
   { database, logger }: ServerContext,
   jobs: RecurringJob[],
 ): () => Promise<void> {
-  const lockPool = database.createPool(LOCK_POOL_SIZE);
+  const lockPool = database.createPool(1);
+  const enqueueRun = createSerialQueue();
   const controller = new AbortController();
   setMaxListeners(jobs.length, controller.signal);
 
   async function runExclusively(job: RecurringJob): Promise<void> {
+    if (controller.signal.aborted) return;
     const startTimeMs = Date.now();
     try {
       await runPoolTransaction(lockPool, async (transaction) => {
@@ -30,7 +34,7 @@ export function startRecurringJobs(
   }
 
   const loops = jobs.map((job) =>
-    runIntervalLoop(job.intervalMs, controller.signal, () => runExclusively(job)),
+    runIntervalLoop(job.intervalMs, controller.signal, () => enqueueRun(() => runExclusively(job))),
   );
   return async () => {
     controller.abort();

@@ -4,8 +4,8 @@ import type { RecurringJob } from './job';
 import { deleteOldRows, type RetentionTarget } from './retention.queries';
 
 const DEFAULT_BATCH_SIZE = 1000;
-/** Spreads a backlog over several runs, because shutdown waits for a run to end. */
-const MAX_BATCH_COUNT = 50;
+/** Spreads a backlog over several runs, because other jobs and shutdown wait for a run to end. */
+const MAX_RUN_DURATION_MS = 5000;
 
 interface RetentionRule extends Omit<RetentionTarget, 'batchSize'> {
   retentionMs: number;
@@ -24,7 +24,8 @@ export function createRetentionJob(
     intervalMs: MINUTE_MS,
     async run() {
       const cutoff = addMilliseconds(clock.now(), -retentionMs);
-      for (let batchIndex = 0; batchIndex < MAX_BATCH_COUNT; batchIndex++) {
+      const deadlineMs = performance.now() + MAX_RUN_DURATION_MS;
+      while (performance.now() < deadlineMs) {
         if ((await deleteOldRows(database.write, target, cutoff)) < target.batchSize) return;
       }
     },
