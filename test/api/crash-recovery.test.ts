@@ -75,7 +75,7 @@ describe('after SIGKILL during an upload, processing and an account deletion', (
     await lockHolder.query('SELECT FROM user_stats WHERE user_id = $1 FOR UPDATE', [author.id]);
     await deletedUser.api.deleteAccount();
     processingPostIds.push((await uploadTestPost(author)).post.id);
-    await waitUntil('two jobs wait for the locks', async () => (await countBlockedQueries()) === 2);
+    await waitUntil('two jobs wait for the locks', async () => (await countBlockedQueries()) >= 2);
 
     upload = await uploader.api.createPost({
       body: buildPostInput({ fileSizeBytes: video.length }),
@@ -93,13 +93,14 @@ describe('after SIGKILL during an upload, processing and an account deletion', (
 
     processingPostIds.push((await uploadTestPost(author)).post.id);
     await waitUntil(
-      'the second transcode runs',
-      async () => (await listWorkDirectories(killedChild.processId)).length > 0,
+      'the second transcode runs, or has reached the lock between two polls',
+      async () =>
+        (await listWorkDirectories(killedChild.processId)).length > 0 ||
+        (await countBlockedQueries()) > 2,
     );
     await killedChild.stop('SIGKILL');
     await lockHolder.end();
 
-    const deadlineMs = Date.now() + RECOVERY_TIMEOUT_MS;
     restartedChild = await startChild();
     await waitUntil(
       'the interrupted jobs have finished',
@@ -110,7 +111,7 @@ describe('after SIGKILL during an upload, processing and an account deletion', (
         );
         return rows.length === 0;
       },
-      deadlineMs - Date.now(),
+      RECOVERY_TIMEOUT_MS,
     );
     await server.waitForJobs();
   }, 240_000);

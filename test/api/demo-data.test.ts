@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { createApiClient } from '../../dev/api-client';
 import { loadDemoDataOnce, TEST_LOGIN } from '../../dev/demo';
@@ -18,8 +18,8 @@ it('finishes an interrupted load without duplicates, and loads only once', async
         ? Promise.reject(new Error('connection reset'))
         : originalFetch(url, options),
     );
+  onTestFinished(() => fetchSpy.mockRestore());
   await expect(loadDemoData()).rejects.toThrow('connection reset');
-  fetchSpy.mockRestore();
 
   await loadDemoData();
   const api = createApiClient(server.url, (await server.guest.signIn({ body: TEST_LOGIN })).token);

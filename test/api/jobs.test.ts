@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 
 import {
@@ -15,6 +15,10 @@ import { waitUntil } from '../support/wait-until';
 
 const server = useTestServer({ environment: { SERVER_ROLES: 'api', LOG_LEVEL: 'silent' } });
 const payloadSchema = z.object({ index: z.int() });
+
+beforeEach(() =>
+  server.queryRows('DELETE FROM graphile_worker._private_jobs; DELETE FROM worker_heartbeats'),
+);
 
 function startWorkers(...handlers: JobHandler[]) {
   onTestFinished(startJobWorkers(server.context, handlers));
@@ -108,7 +112,6 @@ it('recovers the job of a worker without a heartbeat, and no other job', async (
 it('recovers a job that a live worker has locked but does not run', async () => {
   const job = defineJob('lost', payloadSchema);
   const run = vi.fn();
-  await server.queryRows('DELETE FROM worker_heartbeats');
   startWorkers(createJobHandler(job, { run }));
   await enqueueJob(
     server.context.database.write,

@@ -1,4 +1,4 @@
-import { LIVE_SIGNAL_TIMEOUT_MS, MAX_LIVE_DURATION_MS } from '@riffcue/contracts';
+import { CHAT_INTERVAL_MS, LIVE_SIGNAL_TIMEOUT_MS, MAX_LIVE_DURATION_MS } from '@riffcue/contracts';
 import { startTestRelay } from '@riffcue/live-relay/testing';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
@@ -6,6 +6,7 @@ import { startTestServer, type TestServer } from '../support/start-test-server';
 import { createTestDatabase } from '../support/test-database';
 import {
   createTestSession,
+  joinTestSession,
   publishTestMedia,
   RELAY_TEST_SECRET,
   startTestBroadcast,
@@ -120,4 +121,23 @@ describe('live session timeouts', () => {
     expect(await waitForEndReason(old.sessionId)).toBe('time_limit');
     expect(await readSession(active.sessionId)).toMatchObject({ state: 'live' });
   });
+});
+
+it('accepts one chat message in exactly 2 s over all sockets of a user', async () => {
+  const { host, socket, sessionId } = await startBroadcast();
+  const { socket: secondSocket } = await joinTestSession(server, host, sessionId);
+  async function countAcceptedMessages() {
+    const results = await Promise.all(
+      [socket, secondSocket, socket].map((sender) =>
+        sender.emitWithAck('chat:send', { sessionId, text: 'Hi' }),
+      ),
+    );
+    return results.filter(({ data }) => data).length;
+  }
+
+  expect(await countAcceptedMessages()).toBe(1);
+  nowMs += CHAT_INTERVAL_MS - 1;
+  expect(await countAcceptedMessages()).toBe(0);
+  nowMs += 1;
+  expect(await countAcceptedMessages()).toBe(1);
 });

@@ -64,10 +64,10 @@ it('finishes a running request at shutdown and lets sockets reconnect', async ()
 });
 
 it('publishes the closing message of the socket adapter before the pools close', async () => {
-  const server = await startTemporaryServer();
-  const publishMessage = vi.spyOn(server.context.io.sockets.adapter, 'doPublish');
+  const stoppingServer = await startTemporaryServer();
+  const publishMessage = vi.spyOn(stoppingServer.context.io.sockets.adapter, 'doPublish');
 
-  await server.stop();
+  await stoppingServer.stop();
 
   expect(publishMessage.mock.settledResults.at(-1)?.type).toBe('fulfilled');
 });

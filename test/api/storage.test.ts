@@ -95,9 +95,10 @@ describe.each(stores)('$name storage', ({ environment, getFailingUrl }) => {
   });
 
   it('keeps only the video and the thumbnail of a published post', async () => {
+    const user = await createTestUser(server);
+    const prefix = `posts/${(await publishTestPost(user, {}, FILE)).id}`;
     await server.waitForJobs();
-    const prefix = `posts/${publishedPost.id}`;
-    expect(await listStoredKeys(server, author)).toEqual([
+    expect(await listStoredKeys(server, user)).toEqual([
       `${prefix}/thumbnail.jpg`,
       `${prefix}/video.mp4`,
     ]);
@@ -154,6 +155,7 @@ describe.each(stores)('$name storage', ({ environment, getFailingUrl }) => {
         await new Promise((resolve) => (resumeTranscode = resolve));
         return transcodeVideo(request);
       });
+    await server.waitForJobs();
     const deletionSpy = vi.spyOn(server.context.storage, 'deletePrefix');
 
     const { post } = await uploadTestPost(user, {}, FILE);
@@ -174,7 +176,12 @@ describe.each(stores)('$name storage', ({ environment, getFailingUrl }) => {
     await sendUploadPatch(uploadUrl, author.token, 0, FILE.subarray(0, 5000));
 
     await breakStorage('writeObject', 'getObjectSize');
-    const response = await sendUploadPatch(uploadUrl, author.token, 5000, FILE.subarray(5000));
+    const response = await sendUploadPatch(
+      uploadUrl,
+      author.token,
+      5000,
+      FILE.subarray(5000, 6000),
+    );
     expect([response.status, (await response.json()).error.code]).toEqual([
       503,
       'service_unavailable',

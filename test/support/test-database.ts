@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { readEnvironment } from '@riffcue/server';
+import { connectClient, readEnvironment } from '@riffcue/server';
 
 import {
   createDatabase,
@@ -9,10 +9,20 @@ import {
   replaceDatabaseName,
 } from '../../dev/server/local-database';
 
+/** A slow disk would otherwise make concurrent writes exceed the pool's connection timeout. */
+async function disableSynchronousCommit(databaseUrl: string) {
+  const client = await connectClient(databaseUrl);
+  await client
+    .query(`ALTER DATABASE ${client.database} SET synchronous_commit = off`)
+    .finally(() => client.end());
+}
+
 /** Creates a database with a random name: a copy of templateName, or an empty one without it. */
 export async function createTestDatabase(templateName = process.env.TEST_DATABASE_TEMPLATE) {
   const name = `riffcue_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(getDatabaseUrl(readEnvironment()), name);
   await createDatabase(url, templateName);
+  // Benchmarks have no template, and keep durable commits.
+  if (templateName) await disableSynchronousCommit(url);
   return { name, url, drop: () => dropDatabase(url) };
 }

@@ -41,7 +41,7 @@ export async function startAppServer(environment: Environment = {}) {
     DATABASE_POOL_SIZE: '4',
     FFMPEG_PATH: readEnvironment().FFMPEG_PATH,
     PORT: String(await findFreePort()),
-    LIVE_UDP_PORT: String(await findFreePort()),
+    LIVE_UDP_PORT: '0',
     STORAGE_URL: pathToFileURL(storageDirectory).href,
     ...environment,
   }).catch(async (error) => {
