@@ -81,7 +81,7 @@ const nonNativeProperties = [
   }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
 ].map((restriction) => ({ ...restriction, message: NATIVE_RUNTIME_MESSAGE }));
 
-const nonNativeAttributes = [
+const nonNativeSyntax = [
   {
     selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
     message: 'iOS gives role="slider" no trait. Use accessibilityRole="adjustable".',
@@ -94,6 +94,11 @@ const nonNativeAttributes = [
   {
     selector: 'JSXOpeningElement[name.name="Text"] > JSXAttribute[name.name="aria-live"]',
     message: 'A native Text ignores aria-live. Use useAnnouncement.',
+  },
+  {
+    selector:
+      ':matches(JSXText[value=/\\S/], :matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=" "]):not(JSXElement[openingElement.name.name=/(Text|Label)$/] *)',
+    message: 'A phone cannot render a string outside a Text.',
   },
 ];
 
@@ -164,7 +169,7 @@ export default defineConfig(
     rules: {
       'no-restricted-globals': ['error', ...nonNativeGlobals],
       'no-restricted-properties': ['error', ...nonNativeProperties],
-      'no-restricted-syntax': ['error', ...nonNativeAttributes],
+      'no-restricted-syntax': ['error', ...nonNativeSyntax],
     },
   },
   {

@@ -20,7 +20,7 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: jest.fn(),
 }));
 
-test('the styled app starts signed out and opens its link after sign-in', async () => {
+it('the styled app starts signed out and opens its link after sign-in', async () => {
   const linkedUser = buildUser();
   await loadNativeStyles();
   jest.spyOn(getSocket(), 'connect').mockReturnThis();

@@ -23,7 +23,7 @@ async function submitCredentials(buttonName: string, overrides = {}) {
   await pressButton(buttonName);
 }
 
-test('Welcome leads to sign-up, and has no Google button without a client id', async () => {
+it('Welcome leads to sign-up, and has no Google button without a client id', async () => {
   const { getCurrentRoute } = await renderScreen(WelcomeScreen, {
     user: null,
     routeNames: ['SignUp'],

@@ -9,7 +9,7 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
-test('crops the centre square of the decoded image and encodes a 512 px JPEG', async () => {
+it('crops the centre square of the decoded image and encodes a 512 px JPEG', async () => {
   const source = { width: 3024, height: 4033, release: jest.fn() };
   const avatar = { saveAsync: jest.fn(async () => ({ base64: 'anBlZw==' })), release: jest.fn() };
   const context = {
@@ -37,7 +37,7 @@ test('crops the centre square of the decoded image and encodes a 512 px JPEG', a
   for (const { release } of [context, source, avatar]) expect(release).toHaveBeenCalledTimes(1);
 });
 
-test('resolves to null when the picker is cancelled', async () => {
+it('resolves to null when the picker is cancelled', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await createAvatarPicker().pickAvatar()).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
 import { ApiError } from '@/api';
 import { CommentsSheet } from '@/features/comments';
@@ -34,14 +34,14 @@ async function renderSheet(texts: string[]) {
   return { onSeek };
 }
 
-test('a comment shows its author’s level, and its time seeks the video', async () => {
+it('a comment shows its author’s level, and its time seeks the video', async () => {
   const { onSeek } = await renderSheet(['the bend at 0:12!']);
   await userEvent.press(await screen.findByRole('link', { name: '0:12' }));
   expect(onSeek).toHaveBeenCalledWith(12_000);
   expect(screen.getByText('Advanced')).toBeOnTheScreen();
 });
 
-test('a retry reuses the idempotency key, and the next comment has a new one', async () => {
+it('a retry reuses the idempotency key, and the next comment has a new one', async () => {
   const createComment = mockEndpoint('createComment', ({ body }) => ({
     comment: buildComment(body.text),
   }));
@@ -63,4 +63,13 @@ test('a retry reuses the idempotency key, and the next comment has a new one', a
   expect(createComment).toHaveBeenCalledTimes(3);
   expect(retryKey).toBe(firstKey);
   expect(nextKey).not.toBe(firstKey);
+});
+
+it('loads new comments when the list is pulled down', async () => {
+  await renderSheet(['First']);
+  const comment = await screen.findByText('First');
+
+  mockEndpoint('listComments', () => buildPage(['Second', 'First'].map(buildComment)));
+  await fireEventAsync(comment, 'refresh');
+  expect(await screen.findByText('Second')).toBeOnTheScreen();
 });

@@ -5,6 +5,9 @@ import { type AnalysisSource, useEditorAnalysis } from '@/features/analysis';
 
 import { mockEndpoint } from './support/fake-api';
 
+// These tests await whole analyses, which poll on a timer.
+jest.useRealTimers();
+
 const NOTATION = { instrument: 'guitar', tuning: 'Drop D', capoFret: 2 } as const;
 const RESULT = {
   waveformPeaks: [0, 255],

@@ -166,10 +166,14 @@ describe('TabField', () => {
     return onChangeText;
   }
 
-  it('asks for lyrics and offers no staff on a vocal post', () => {
-    render(<TabField value="" onChangeText={jest.fn()} instrument="vocals" tuning="" />);
-    expect(screen.getByLabelText('Lyrics or notes')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Blank staff' })).toBeNull();
+  it.each([
+    ['vocals', 'Lyrics', 0],
+    ['piano', 'Notes', 0],
+    ['other', 'Tab', 1],
+  ])('labels the field of instrument %s "%s"', (instrument, label, staffButtonCount) => {
+    render(<TabField value="" onChangeText={jest.fn()} instrument={instrument} tuning="" />);
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    expect(screen.queryAllByRole('button', { name: 'Blank staff' })).toHaveLength(staffButtonCount);
   });
 
   it('turns off text correction and previews the staff', () => {

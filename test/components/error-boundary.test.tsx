@@ -10,7 +10,7 @@ import { mockEndpoint } from './support/fake-api';
 import { createFakeServices } from './support/fake-services';
 import { pressButton } from './support/user-actions';
 
-test('a screen that throws is reported with the user id, and the way back leads to Feed', async () => {
+it('a screen that throws is reported with the user id, and the way back leads to Feed', async () => {
   const user = buildOwnProfile();
   const malformedUser = buildUser({ instruments: null });
   jest.spyOn(console, 'error').mockImplementation();

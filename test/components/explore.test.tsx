@@ -7,7 +7,7 @@ import { mockEndpoint } from './support/fake-api';
 import { renderScreen } from './support/render-screen';
 import { pressButton, pressControl } from './support/user-actions';
 
-test('combines filters, drops the tuning for drums, and clears them from the empty state', async () => {
+it('combines filters, drops the tuning for drums, and clears them from the empty state', async () => {
   const chordMarks = ['Am', 'Bb', 'Am', 'C', 'Gmaj7'].map((chord, index) => ({
     atMs: index * 1000,
     chord,
@@ -32,7 +32,7 @@ test('combines filters, drops the tuning for drums, and clears them from the emp
   expect(await screen.findByText('Am B♭ C')).toBeOnTheScreen();
 });
 
-test('searches users and posts, and keeps text past the limit with a message', async () => {
+it('searches users and posts, and keeps text past the limit with a message', async () => {
   const explorePosts = mockEndpoint('explorePosts', () => buildPage([]));
   mockEndpoint('searchUsers', () => buildPage([buildUser()]));
   await renderScreen(ExploreScreen);

@@ -11,9 +11,6 @@ import { buildLiveSession, startFakeSocketServer } from './support/fake-socket-s
 import { renderScreen } from './support/render-screen';
 import { pressButton } from './support/user-actions';
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
-afterEach(() => jest.useRealTimers());
-
 const advanceTimeBy = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function renderViewer({

@@ -3,6 +3,9 @@ import Constants from 'expo-constants';
 
 import { createSentryCrashReporter } from '@/services/native/crash-reporter';
 
+// Sentry.flush and Sentry.close wait on timers.
+jest.useRealTimers();
+
 const mockEvents = [];
 
 jest.mock('expo-constants', () => jest.requireActual('./support/fake-expo-constants'));
@@ -21,12 +24,12 @@ jest.mock('@sentry/react-native', () => {
 
 afterAll(() => Sentry.close());
 
-test('does not start Sentry without a DSN', () => {
+it('does not start Sentry without a DSN', () => {
   createSentryCrashReporter(undefined).reportError(new Error('Render failed'), null);
   expect(Sentry.getClient()).toBeUndefined();
 });
 
-test('reports the release and the user id, and no token, signed URL or e-mail address', async () => {
+it('reports the release and the user id, and no token, signed URL or e-mail address', async () => {
   const token = 'aB3_'.repeat(10) + 'xyz';
   const url = 'https://api.invalid/media/video.mp4?expires=1&signature=c2lnbmF0dXJl';
   const reporter = createSentryCrashReporter('https://key@sentry.invalid/1');

@@ -36,12 +36,12 @@ function mockRedirect(parameters: Record<string, string>) {
   });
 }
 
-test('is absent without a client id', () => {
+it('is absent without a client id', () => {
   expect(createNativeGoogleSignIn(undefined)).toBeNull();
   expect(createNativeGoogleSignIn('')).toBeNull();
 });
 
-test('exchanges the code and its PKCE verifier for an ID token', async () => {
+it('exchanges the code and its PKCE verifier for an ID token', async () => {
   mockRedirect({ code: 'code-1' });
   expect(await googleSignIn.requestIdToken()).toBe('id-token');
 
@@ -64,22 +64,22 @@ test('exchanges the code and its PKCE verifier for an ID token', async () => {
   });
 });
 
-test('app.json registers the scheme of the redirect on Android', () => {
+it('app.json registers the scheme of the redirect on Android', () => {
   const { android } = Constants.expoConfig;
   expect(android.scheme).toBe(android.package);
 });
 
-test.each(['cancel', 'dismiss'])('resolves to null when the browser reports %s', async (type) => {
+it.each(['cancel', 'dismiss'])('resolves to null when the browser reports %s', async (type) => {
   openAuthSessionAsync.mockResolvedValue({ type });
   expect(await googleSignIn.requestIdToken()).toBeNull();
 });
 
-test('resolves to null when the user denies consent', async () => {
+it('resolves to null when the user denies consent', async () => {
   mockRedirect({ error: 'access_denied' });
   expect(await googleSignIn.requestIdToken()).toBeNull();
 });
 
-test('rejects a redirect with the state of another request', async () => {
+it('rejects a redirect with the state of another request', async () => {
   mockRedirect({ code: 'code-1', state: 'other-state' });
   await expect(googleSignIn.requestIdToken()).rejects.toMatchObject({ code: 'state_mismatch' });
 });

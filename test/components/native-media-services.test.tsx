@@ -18,6 +18,9 @@ import { createNativeUploadTransport } from '@/services/native/upload-transport'
 
 import { contentByUri, uploadFile } from './support/fake-file-system';
 
+// A resumed upload yields to a timer between chunks.
+jest.useRealTimers();
+
 jest.mock('expo-file-system', () => jest.requireActual('./support/fake-file-system'));
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },

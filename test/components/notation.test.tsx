@@ -12,6 +12,7 @@ import {
   TabStrip,
   TabTextButton,
 } from '@/features/notation';
+import { updatePlayerPreferences } from '@/features/preferences';
 
 import { renderScreen } from './support/render-screen';
 import { pressButton } from './support/user-actions';
@@ -63,16 +64,9 @@ describe('ChordDiagram', () => {
   });
 
   it('mirrors the strings for a left-handed viewer', () => {
+    render(<ChordDiagram symbol="Em7" setup={GUITAR} width={68} isActive />);
     const listDotXs = (isLeftHanded: boolean) => {
-      render(
-        <ChordDiagram
-          symbol="Em7"
-          setup={GUITAR}
-          width={68}
-          isActive
-          isLeftHanded={isLeftHanded}
-        />,
-      );
+      act(() => updatePlayerPreferences({ isLeftHanded }));
       const dots = screen
         .UNSAFE_getAllByType(Path)
         .find(({ props }) => props.fill === 'currentColor');
@@ -162,7 +156,7 @@ describe('TabPanel', () => {
 
 it('TabTextButton shows and copies the text as typed', async () => {
   const tabText = `[tab]${STAFF.replace(/--/g, '—')}[/tab]`;
-  await renderScreen(() => <TabTextButton tabText={tabText} />);
+  await renderScreen(() => <TabTextButton tabText={tabText} instrument="bass" />);
   await pressButton('Original text');
   await pressButton('Copy tab');
   expect(screen.getByText(tabText)).toBeOnTheScreen();

@@ -32,7 +32,7 @@ function buildNotification(overrides: Partial<Notification>): Notification {
   };
 }
 
-test.each([
+it.each([
   { type: 'follow', name: 'UserProfile', params: { userId: liveActor.id } },
   { type: 'like', name: 'Player', params: { postId: targetId, opensComments: false } },
   { type: 'comment', name: 'Player', params: { postId: targetId, opensComments: true } },
@@ -46,7 +46,7 @@ test.each([
   expect(getCurrentRoute()).toMatchObject({ name, params });
 });
 
-test('the list offers Join only while a session runs, and marks its items as read', async () => {
+it('the list offers Join only while a session runs, and marks its items as read', async () => {
   const items = [
     buildNotification({ text: 'Late jam' }),
     buildNotification({ text: 'Early jam', targetId: randomUUID(), read: true }),
@@ -63,7 +63,7 @@ test('the list offers Join only while a session runs, and marks its items as rea
   );
 });
 
-test('a toggle that cannot be saved returns to its stored state', async () => {
+it('a toggle that cannot be saved returns to its stored state', async () => {
   mockEndpoint('getNotificationSettings', () => ({
     settings: { follow: true, like: true, comment: true, live: true },
   }));

@@ -52,7 +52,7 @@ async function likeOffline(...postIds: string[]) {
   await act(async () => postIds.forEach((postId) => setPostLiked(postId, true)));
 }
 
-test('replays only the last state chosen for a post', async () => {
+it('replays only the last state chosen for a post', async () => {
   const [likePost, unlikePost] = [mockEndpoint('likePost'), mockEndpoint('unlikePost')];
   await renderFeed();
   await likeOffline(firstPost.id, secondPost.id);
@@ -66,7 +66,7 @@ test('replays only the last state chosen for a post', async () => {
   expect(screen.queryByText('Offline')).toBeNull();
 });
 
-test.each([
+it.each([
   { code: 'not_found', expectedCounts: ['21'], expectedUnsaved: [] },
   { code: 'forbidden', expectedCounts: ['10', '21'], expectedUnsaved: [] },
   { code: 'internal_error', expectedCounts: ['11', '21'], expectedUnsaved: ['1 unsent change'] },
@@ -88,7 +88,7 @@ test.each([
   },
 );
 
-test('a response that predates a confirmed like does not undo it', async () => {
+it('a response that predates a confirmed like does not undo it', async () => {
   mockEndpoint('likePost');
   await renderFeed();
   mockEndpoint('listFollowingFeed', async () => {
@@ -102,7 +102,7 @@ test('a response that predates a confirmed like does not undo it', async () => {
   expect(screen.getByRole('button', { name: 'Like, 11 likes' })).toBeSelected();
 });
 
-test('an expired session keeps the queue for the same account only', async () => {
+it('an expired session keeps the queue for the same account only', async () => {
   const likePost = mockEndpoint('likePost').mockRejectedValue(
     new ApiError('unauthenticated', 'expired'),
   );
@@ -120,7 +120,7 @@ test('an expired session keeps the queue for the same account only', async () =>
   expect(likePost).toHaveBeenCalledTimes(2);
 });
 
-test('signing out asks before it discards a change, then leaves nothing in storage', async () => {
+it('signing out asks before it discards a change, then leaves nothing in storage', async () => {
   const readStorage = async () =>
     JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   const { user, services } = await renderFeed();

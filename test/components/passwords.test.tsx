@@ -11,7 +11,7 @@ import { pressButton } from './support/user-actions';
 
 const email = 'cat@example.com';
 
-test('ForgotPassword requests a code for the normalized e-mail', async () => {
+it('ForgotPassword requests a code for the normalized e-mail', async () => {
   const requestReset = mockEndpoint('requestPasswordReset');
   const { getCurrentRoute } = await renderScreen(ForgotPasswordScreen, {
     user: null,
@@ -25,7 +25,7 @@ test('ForgotPassword requests a code for the normalized e-mail', async () => {
   expect(requestReset.mock.calls[0][0].body).toEqual({ email });
 });
 
-test('ResetPassword refuses a wrong code, sends a new one and signs in with it', async () => {
+it('ResetPassword refuses a wrong code, sends a new one and signs in with it', async () => {
   const user = buildOwnProfile();
   const requestReset = mockEndpoint('requestPasswordReset');
   const confirmReset = mockEndpoint('confirmPasswordReset', () => ({ token: 'token', user }));
@@ -50,7 +50,7 @@ test('ResetPassword refuses a wrong code, sends a new one and signs in with it',
   });
 });
 
-test('ChangePassword shows a wrong current password inline, then saves', async () => {
+it('ChangePassword shows a wrong current password inline, then saves', async () => {
   const changePassword = mockEndpoint('changePassword').mockRejectedValueOnce(
     new ApiError('validation_failed', 'body is invalid', { currentPassword: 'Wrong password' }),
   );

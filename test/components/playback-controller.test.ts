@@ -18,9 +18,8 @@ function createFixture(settings = {}) {
   return { controller, player, getState: controller.stateStore.getState };
 }
 
-beforeEach(() => void jest.useFakeTimers());
 afterEach(() => {
-  jest.useRealTimers();
+  jest.clearAllTimers();
   fakeVideoPlayers.length = 0;
 });
 

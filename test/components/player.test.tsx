@@ -75,15 +75,10 @@ it('reloads with a fresh URL after a playback error, and reports a deleted post'
 });
 
 it('reports the deletion of a post that stays open', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
-  try {
-    const { getPost } = await renderPlayer(buildPost());
-    getPost.mockImplementation(throwNotFound);
-    await act(() => jest.advanceTimersByTimeAsync(20_000));
-    expect(await screen.findByRole('heading', { name: 'This post is gone' })).toBeOnTheScreen();
-  } finally {
-    jest.useRealTimers();
-  }
+  const { getPost } = await renderPlayer(buildPost());
+  getPost.mockImplementation(throwNotFound);
+  await act(async () => jest.advanceTimersByTime(20_000));
+  expect(await screen.findByRole('heading', { name: 'This post is gone' })).toBeOnTheScreen();
 });
 
 it('bounds the video cache, and clears it at sign-out once the last player is released', async () => {
@@ -99,27 +94,22 @@ it('bounds the video cache, and clears it at sign-out once the last player is re
 });
 
 it('shows only the active chord in the overlay, with the next one prerendered', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
-  try {
-    const chordMarks = ['Am', 'C', 'G'].map((chord, index) => ({ atMs: index * 6000, chord }));
-    await renderPlayer(buildPost({ chordMarks }));
-    await pressButton('Pause video');
-    const listDiagramChords = (includeHiddenElements: boolean) =>
-      screen
-        .getAllByLabelText(/ frets /, { includeHiddenElements })
-        .map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel).split(' ')[0]);
-    expect([listDiagramChords(false), listDiagramChords(true)]).toEqual([['Am'], ['Am', 'C']]);
+  const chordMarks = ['Am', 'C', 'G'].map((chord, index) => ({ atMs: index * 6000, chord }));
+  await renderPlayer(buildPost({ chordMarks }));
+  await pressButton('Pause video');
+  const listDiagramChords = (includeHiddenElements: boolean) =>
+    screen
+      .getAllByLabelText(/ frets /, { includeHiddenElements })
+      .map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel).split(' ')[0]);
+  expect([listDiagramChords(false), listDiagramChords(true)]).toEqual([['Am'], ['Am', 'C']]);
 
-    for (let stepCount = 0; stepCount < 3; stepCount += 1) {
-      fireEvent(screen.getByLabelText('Video position'), 'accessibilityAction', {
-        nativeEvent: { actionName: 'increment' },
-      });
-    }
-    await act(() => jest.advanceTimersByTimeAsync(200));
-    expect([listDiagramChords(false), listDiagramChords(true)]).toEqual([['C'], ['G', 'C']]);
-  } finally {
-    jest.useRealTimers();
+  for (let stepCount = 0; stepCount < 3; stepCount += 1) {
+    fireEvent(screen.getByLabelText('Video position'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
   }
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  expect([listDiagramChords(false), listDiagramChords(true)]).toEqual([['C'], ['G', 'C']]);
 });
 
 it('seeks, slows down and counts in from the panel, with the screen awake', async () => {

@@ -19,7 +19,7 @@ function SavedGrid() {
   return <PostGrid query={query} ListHeaderComponent={post && <PostLoader postId={post.id} />} />;
 }
 
-test('a list shows the newer copy of a post that was opened', async () => {
+it('a list shows the newer copy of a post that was opened', async () => {
   const post = buildPost();
   mockEndpoint('listSavedPosts', () => buildPage([post]));
   mockEndpoint('getPost', () => ({ post: { ...post, caption: 'Second take', likeCount: 7 } }));

@@ -34,7 +34,7 @@ describe('Profile setup', () => {
     }));
   });
 
-  test('names each missing field', async () => {
+  it('names each missing field', async () => {
     await renderScreen(ProfileSetupScreen, { user: account });
     await pressButton('Save profile');
 
@@ -49,7 +49,7 @@ describe('Profile setup', () => {
     expect(updateProfile).not.toHaveBeenCalled();
   });
 
-  test('blocks saving while the handle is taken', async () => {
+  it('blocks saving while the handle is taken', async () => {
     await renderScreen(ProfileSetupScreen, { user: account });
     await fillSetupForm('@Riff_Cat ');
     expect(await screen.findByText('Handle taken')).toBeOnTheScreen();
@@ -69,7 +69,7 @@ describe('Profile setup', () => {
     });
   });
 
-  test('keeps the form and the avatar after a failed avatar upload', async () => {
+  it('keeps the form and the avatar after a failed avatar upload', async () => {
     const user = buildOwnProfile({ id: account.id, avatarUrl: 'http://api.invalid/avatar.jpg' });
     const updateAvatar = mockEndpoint('updateAvatar', () => ({ user }));
     updateAvatar.mockRejectedValueOnce(new ApiError('timeout', 'updateAvatar timed out'));
@@ -90,7 +90,7 @@ describe('Profile setup', () => {
   });
 });
 
-test('Edit profile saves renamed and reordered gear under the same ids, and removes the avatar', async () => {
+it('Edit profile saves renamed and reordered gear under the same ids, and removes the avatar', async () => {
   const guitar = { id: randomUUID(), type: 'instrument', name: 'Tele' };
   const amp = { id: randomUUID(), type: 'amp', name: 'AC15' };
   const user = buildOwnProfile({ gear: [guitar, amp], avatarUrl: 'http://api.invalid/avatar.jpg' });
@@ -118,4 +118,19 @@ test('Edit profile saves renamed and reordered gear under the same ids, and remo
     amp,
     { ...guitar, name: 'Fender Telecaster' },
   ]);
+});
+
+it('asks before closing the gear sheet discards a typed name', async () => {
+  mockEndpoint('suggestGearNames', () => buildPage([]));
+  await renderScreen(EditProfileScreen);
+  await pressButton('Add gear');
+  await userEvent.paste(screen.getByLabelText('Make and model'), 'Blues Dr');
+
+  for (const name of ['Close', 'Keep editing']) await pressButton(name);
+  expect(await screen.findByLabelText('Make and model')).toHaveDisplayValue('Blues Dr');
+
+  for (const name of ['Close', 'Discard', 'Add gear']) await pressButton(name);
+  expect(screen.getByLabelText('Make and model')).toHaveDisplayValue('');
+  await pressButton('Close');
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
 });

@@ -30,7 +30,7 @@ beforeEach(() => {
 });
 
 describe('own profile', () => {
-  test('shows the state of each unpublished post and an empty Saved list', async () => {
+  it('shows the state of each unpublished post and an empty Saved list', async () => {
     const posts = ['uploading', 'processing', 'failed'].map((status) =>
       buildPost({ status, thumbnailUrl: null }),
     );
@@ -45,7 +45,7 @@ describe('own profile', () => {
     expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
   });
 
-  test('loads the next page of followers at the end of the list', async () => {
+  it('loads the next page of followers at the end of the list', async () => {
     mockEndpoint('listFollowers', ({ query }) =>
       query.cursor
         ? buildPage([buildUser({ handle: 'second_page' })])
@@ -57,7 +57,18 @@ describe('own profile', () => {
     expect(await findButton('Follow @second_page')).toBeOnTheScreen();
   });
 
-  test('tags a follower, and removes them after confirmation', async () => {
+  it('refetches the followers when their sheet is pulled down', async () => {
+    const listFollowers = mockEndpoint('listFollowers', () => buildPage([]));
+    await renderScreen(ProfileScreen);
+    await pressButton('0 Followers');
+    const emptyTitle = await screen.findByText('No followers yet');
+
+    listFollowers.mockReturnValue(buildPage([buildUser()]));
+    await fireEventAsync(emptyTitle, 'refresh');
+    expect(await findButton('Follow @low_end')).toBeOnTheScreen();
+  });
+
+  it('tags a follower, and removes them after confirmation', async () => {
     const follower = buildUser({ isFollower: true });
     mockEndpoint('listFollowers', () => buildPage([follower]));
     const removeFollower = mockEndpoint('removeFollower');
@@ -76,7 +87,7 @@ describe('own profile', () => {
 });
 
 describe('another user’s profile', () => {
-  test('shows a follow at once while the server is unreachable', async () => {
+  it('shows a follow at once while the server is unreachable', async () => {
     await renderUserProfile(buildUser({ followerCount: 2417, isFollower: true }));
     expect(screen.getByText('Follows you')).toBeOnTheScreen();
     setApiReachable(false);
@@ -87,14 +98,14 @@ describe('another user’s profile', () => {
     expect(await findButton('2,418 Followers')).toBeOnTheScreen();
   });
 
-  test('opens the live session from the avatar', async () => {
+  it('opens the live session from the avatar', async () => {
     const sessionId = randomUUID();
     const { getCurrentRoute } = await renderUserProfile(buildUser({ liveSessionId: sessionId }));
     await pressButton('Watch @low_end live');
     expect(getCurrentRoute()).toMatchObject({ name: 'LiveViewer', params: { sessionId } });
   });
 
-  test('passes the profile link to the system share sheet', async () => {
+  it('passes the profile link to the system share sheet', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     const user = buildUser();
     await renderUserProfile(user);
@@ -108,14 +119,14 @@ describe('another user’s profile', () => {
     );
   });
 
-  test('says when the user does not exist', async () => {
+  it('says when the user does not exist', async () => {
     mockEndpoint('getUser').mockRejectedValue(new ApiError('not_found', 'user does not exist'));
     await renderScreen(UserProfileScreen, { params: { userId: randomUUID() } });
     expect(await screen.findByText('Player not found')).toBeOnTheScreen();
   });
 });
 
-test('the posts of a gear item open the Player', async () => {
+it('the posts of a gear item open the Player', async () => {
   const post = buildPost();
   mockEndpoint('listGearPosts', () => buildPage([post]));
   const { getCurrentRoute } = await renderScreen(GearPostsScreen, {

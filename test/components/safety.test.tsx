@@ -118,7 +118,7 @@ describe('SafetyActionSheet', () => {
   });
 });
 
-test('BlockedUsersScreen unblocks a user after confirmation', async () => {
+it('BlockedUsersScreen unblocks a user after confirmation', async () => {
   const blockedUsers = [buildUser()];
   const [{ id }] = blockedUsers;
   mockEndpoint('listBlockedUsers', () => buildPage([...blockedUsers]));

@@ -157,12 +157,10 @@ async function visitEveryRoute(expectedTextByRoute: Record<string, string>) {
 
 beforeAll(loadNativeStyles);
 beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   jest.spyOn(getSocket(), 'connect').mockReturnThis();
   jest.spyOn(console, 'error').mockClear();
   jest.spyOn(console, 'warn').mockClear();
 });
-afterEach(() => jest.useRealTimers());
 
 it('renders every signed-out screen', async () => {
   await renderNavigator();

@@ -54,7 +54,7 @@ describe('SettingsScreen', () => {
   });
 });
 
-test.each([SettingsScreen, PrivacyScreen, CommunityRulesScreen])(
+it.each([SettingsScreen, PrivacyScreen, CommunityRulesScreen])(
   '%p copies the contact address when no mail app opens it',
   async (Screen) => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No activity'));

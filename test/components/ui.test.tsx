@@ -32,7 +32,7 @@ function ClosableSheet() {
   );
 }
 
-test('a slow list shows a skeleton, times out at 15 s and can be retried', async () => {
+it('a slow list shows a skeleton, times out at 15 s and can be retried', async () => {
   const request = jest.spyOn(axios, 'request');
   let rejectRequest;
   mockEndpoint('listSavedPosts', () => buildPage([])).mockImplementationOnce(
@@ -48,7 +48,7 @@ test('a slow list shows a skeleton, times out at 15 s and can be retried', async
   expect(await screen.findByText('Empty')).toBeOnTheScreen();
 });
 
-test('an uncached list loads once the server is reachable', async () => {
+it('an uncached list loads once the server is reachable', async () => {
   mockEndpoint('listSavedPosts', () => buildPage([buildPost({ caption: 'Riff' })]));
   setApiReachable(false);
   await renderScreen(CaptionList);
@@ -59,14 +59,14 @@ test('an uncached list loads once the server is reachable', async () => {
   expect(await screen.findByText('Riff')).toBeOnTheScreen();
 });
 
-test('a list that cannot scroll cannot be pulled to refresh', async () => {
+it('a list that cannot scroll cannot be pulled to refresh', async () => {
   mockEndpoint('listSavedPosts', () => buildPage([]));
   await renderScreen(() => <CaptionList scrollEnabled={false} />);
   await screen.findByText('Empty');
   expect(screen.UNSAFE_getByType(RefreshControl).props.enabled).toBe(false);
 });
 
-test('a sheet closes with the back button on Android, and its Close button on iOS', async () => {
+it('a sheet closes with the back button on Android, and its Close button on iOS', async () => {
   await renderScreen(ClosableSheet);
   expect(screen.getByText('Content')).toBeOnTheScreen();
   expect(screen.getByLabelText('Options')).toHaveProp('accessibilityViewIsModal', true);

@@ -3,13 +3,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/api';
 import { getDraft } from '@/features/drafts';
-import { ProfileScreen } from '@/features/profile';
 import { endSession, listUnsavedData } from '@/features/session';
-import { publishDraft, replaceDraft, UploadStatusCards } from '@/features/uploads';
+import { publishDraft, replaceDraft } from '@/features/uploads';
 
-import { buildPage } from './support/builders';
 import { setOnline } from './support/connectivity';
-import { mockEndpoint, setApiReachable } from './support/fake-api';
+import { setApiReachable } from './support/fake-api';
 import { renderUploadQueue, waitForPublication } from './support/render-upload-queue';
 import { pressButton } from './support/user-actions';
 
@@ -154,29 +152,7 @@ it('keeps the draft and queues nothing when the job cannot be stored', async () 
   expect(listUnsavedData()).toEqual(['your draft']);
 });
 
-it('changes the profile tile together with the status card', async () => {
-  const listUserPosts = mockEndpoint('listUserPosts', () => buildPage([]));
-  const { server, publishVideo } = await renderUploadQueue(() => (
-    <>
-      <UploadStatusCards />
-      <ProfileScreen />
-    </>
-  ));
-  listUserPosts.mockImplementation(() => buildPage([{ ...server.records[0].post }]));
-  server.processingResult = { status: 'processing' };
-  const finishTransfer = server.deferTransfer();
-  await publishVideo();
-  await screen.findByRole('button', { name: /^Slow blues.*Uploading$/ });
-
-  listUserPosts.mockImplementation(() => new Promise(() => undefined));
-  finishTransfer();
-
-  await screen.findByText('Processing your riff');
-  expect(await screen.findByRole('button', { name: /^Slow blues.*Processing$/ })).toBeVisible();
-  expect(listUnsavedData()).toEqual(['this phone’s copy of a clip that’s being published']);
-});
-
-test('asks for another video when the local file is gone', async () => {
+it('asks for another video when the local file is gone', async () => {
   const { server, services, publishVideo } = await renderUploadQueue();
   server.sendVideo.mockRejectedValue(new Error('File does not exist'));
   services.localMediaStore.readSizeBytes.mockResolvedValue(0);

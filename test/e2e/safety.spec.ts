@@ -84,6 +84,8 @@ test('reports and blocks from a live stream and from a profile', async ({
   const [viewer, host, follower] = await createTestUsers(server, 3);
   await follower.api.followUser({ params: { id: viewer.id } });
   const sessionId = await insertLiveSession({ queryRows: queryRows.bind(null, server) }, host);
+  // The session has no media and this server no relay, so the offer stays unanswered.
+  await page.route('**/whep', () => undefined);
   await openApp(viewer, `/live/${sessionId}`);
 
   await sendReport(page, 'Stream options', 'Report stream');

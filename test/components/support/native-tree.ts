@@ -16,15 +16,22 @@ export function measureViews() {
   });
 }
 
+/** Throws for a string outside a Text, which a phone cannot render. */
+export function assertNoBareText() {
+  for (const { type, children } of listHostElements()) {
+    const text = children.find((child) => typeof child === 'string');
+    if (text && type !== 'Text') throw new Error(`${type} holds "${text}" outside a Text`);
+  }
+}
+
 /** Throws for what a browser renders but a native view ignores or rejects. */
 export function assertValidNativeTree() {
-  for (const { type, props, children } of listHostElements()) {
+  assertNoBareText();
+  for (const { type, props } of listHostElements()) {
     // Lucide gives each icon a class name, for browsers.
     if (props.className && !props.className.startsWith('lucide')) {
       throw new Error(`${type} has unresolved className "${props.className}"`);
     }
-    const text = children.find((child) => typeof child === 'string');
-    if (text && type !== 'Text') throw new Error(`${type} holds "${text}" outside a Text`);
     for (const [name, value] of Object.entries(StyleSheet.flatten(props.style) ?? {})) {
       if (!(name in styleAttributes)) throw new Error(`${type} has unsupported style ${name}`);
       // The processors of transform, transformOrigin and aspectRatio throw for an invalid value.

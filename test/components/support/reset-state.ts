@@ -10,12 +10,12 @@ import { createFakeServices } from './fake-services';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// Garbage collection timers would keep the worker process alive.
+// A real timer would update state outside `act`, depend on the machine's load and outlive its test.
+// `findBy` and `waitFor` advance the fake ones.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+
 const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
-  mutations: { ...mutations, gcTime: Infinity },
-});
+queryClient.setDefaultOptions({ queries: { ...queries, retryDelay: 0 }, mutations });
 
 beforeEach(() => {
   installServices(createFakeServices());

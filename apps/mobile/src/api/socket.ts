@@ -11,6 +11,7 @@ type AppSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
 let sharedSocket: AppSocket | undefined;
 let socketToken: string | null = null;
+let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
 function createSocket(): AppSocket {
   const socket: AppSocket = io(getServices().apiUrl, {
@@ -24,8 +25,10 @@ function createSocket(): AppSocket {
   async function recoverConnection(): Promise<void> {
     if (socket.active || !socketToken) return;
     await callApi('getCurrentUser').catch(() => undefined);
-    setTimeout(() => {
-      if (socketToken && !socket.active) socket.connect();
+    if (!socketToken) return;
+    clearTimeout(reconnectTimer);
+    reconnectTimer = setTimeout(() => {
+      if (!socket.active) socket.connect();
     }, RECONNECT_DELAY_MS);
   }
   return socket.on('connect_error', recoverConnection).on('disconnect', recoverConnection);
@@ -46,6 +49,7 @@ export function connectSocket(token: string): void {
 
 export function disconnectSocket(): void {
   socketToken = null;
+  clearTimeout(reconnectTimer);
   if (!sharedSocket) return;
   sharedSocket.disconnect();
   // Buffered events would otherwise be sent under the next account's token.

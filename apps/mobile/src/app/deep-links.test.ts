@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { parseDeepLink } from './deep-links';
 
 const ID = '0b9e7c1e-5d0a-4c56-9a44-3f1f6a1d2b7c';
 
-test('maps users and live links to their routes', () => {
+it('maps users and live links to their routes', () => {
   expect(parseDeepLink(`riffcue://users/${ID}`)).toEqual({
     name: 'UserProfile',
     params: { userId: ID },
@@ -16,7 +16,7 @@ test('maps users and live links to their routes', () => {
   });
 });
 
-test('reads a post link whatever its origin, letter case or suffix', () => {
+it('reads a post link whatever its origin, letter case or suffix', () => {
   const prefixes = fc.constantFrom('riffcue://', 'Riffcue:///', 'http://localhost:8081/');
   const suffixes = fc.constantFrom('', '/', '?utm_source=chat', '/#top');
   fc.assert(
@@ -30,7 +30,7 @@ test('reads a post link whatever its origin, letter case or suffix', () => {
   );
 });
 
-test.each([
+it.each([
   '',
   'riffcue://',
   'riffcue://posts/42',

@@ -2,7 +2,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppState, View } from 'react-native';
 
-import { useServices } from '@/services';
+import { getServices } from '@/services';
 
 import { EmptyState, Spinner } from './ui';
 
@@ -17,7 +17,7 @@ export function CapturePermissionGate({
   purpose,
   children,
 }: CapturePermissionGateProps): ReactNode {
-  const { capturePermissions } = useServices();
+  const { capturePermissions } = getServices();
   const [isGranted, setIsGranted] = useState<boolean>();
 
   useEffect(() => {

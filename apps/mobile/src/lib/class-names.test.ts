@@ -1,8 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { cn } from './class-names';
 
-test('a later font, radius or colour token replaces an earlier one', () => {
+it('a later font, radius or colour token replaces an earlier one', () => {
   expect(
     cn(
       'font-sans rounded-control text-[15px] text-foreground',

@@ -1,5 +1,6 @@
 /** Resolves after delayMs, or as soon as signal aborts. */
 export function waitForDelay(delayMs: number, signal?: AbortSignal): Promise<void> {
+  if (signal?.aborted) return Promise.resolve();
   return new Promise((resolve) => {
     const endDelay = (): void => {
       clearTimeout(timer);

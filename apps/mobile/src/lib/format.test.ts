@@ -1,8 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { formatClockTime, formatCompactCount, getInitials } from './format';
 
-test.each([
+it.each([
   [0, '0'],
   [999, '999'],
   [1000, '1K'],
@@ -14,7 +14,7 @@ test.each([
   expect(formatCompactCount(count)).toBe(expected);
 });
 
-test.each([
+it.each([
   [-5, 0, '0:00'],
   [59_999, 0, '0:59'],
   [59_999, 1, '0:59.9'],
@@ -24,7 +24,7 @@ test.each([
   expect(formatClockTime(timeMs, fractionDigitCount)).toBe(expected);
 });
 
-test.each([
+it.each([
   ['Riff Cat Trio', 'RC'],
   ['keys.mode', 'KM'],
   ['🎸 élodie', 'É'],

@@ -1,17 +1,17 @@
-import { expect, test, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { formatQuantity, formatRelativeTime } from './locale-format';
 
 vi.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'de-DE' }] }));
 
-test('formatQuantity groups digits as the locale does', () => {
+it('formatQuantity groups digits as the locale does', () => {
   expect([1, 2418].map((count) => formatQuantity(count, 'post'))).toEqual([
     '1 post',
     '2.418 posts',
   ]);
 });
 
-test.each([
+it.each([
   ['2027-03-01T12:00:30Z', /^now$/],
   ['2027-03-01T11:56:00.123456Z', /^3m$/],
   ['2027-03-01T11:00:00+02:00', /^3h$/],

@@ -8,12 +8,8 @@ export function installServices(services: Services): void {
   installedServices = services;
 }
 
-/** Returns the services outside React, as in a store or a background task. */
+/** Returns the services of the entry point. They never change while the app runs. */
 export function getServices(): Services {
   if (!installedServices) throw new Error('getServices was called before installServices');
   return installedServices;
-}
-
-export function useServices(): Services {
-  return getServices();
 }

@@ -46,7 +46,7 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactElement
 
 /**
  * A FlatList over a paged query, with its loading, empty, offline and error states. Pulling down
- * refetches and also calls `onRefresh`, except in a Sheet, which that gesture closes.
+ * refetches and also calls `onRefresh`. A Sheet around it is then dragged by its header alone.
  */
 export function PagedList<Item extends { id: string }>({
   ref,
@@ -70,6 +70,7 @@ export function PagedList<Item extends { id: string }>({
     if (isRefetchError) showToast(getErrorMessage(error), 'error');
   }
 
+  const refreshProps = { refreshing: isRefreshing && !query.isPaused, onRefresh: refreshList };
   const listProps = {
     data: query.items,
     keyExtractor: (item) => item.id,
@@ -86,28 +87,23 @@ export function PagedList<Item extends { id: string }>({
       { flexGrow: 1, paddingBottom: sizes.gutter + (isInSheet ? 0 : bottomInset) },
       contentContainerStyle,
     ],
+    refreshControl: (
+      <RefreshControl
+        {...refreshProps}
+        // On Android, the control would take a downward drag even while the list cannot scroll.
+        enabled={props.scrollEnabled ?? true}
+        progressViewOffset={props.progressViewOffset}
+        tintColor={colors.primary}
+        colors={[colors.primary]}
+        progressBackgroundColor={colors.muted}
+      />
+    ),
     ...props,
   } satisfies FlatListProps<Item>;
 
+  if (!isInSheet) return <FlatList ref={ref} {...listProps} />;
   // BottomSheetFlatList forwards ref to its FlatList, but declares a type of its own for it.
   const sheetListRef = ref as Ref<BottomSheetFlatListMethods>;
-  if (isInSheet) return <BottomSheetFlatList ref={sheetListRef} {...listProps} />;
-  return (
-    <FlatList
-      ref={ref}
-      refreshControl={
-        <RefreshControl
-          // On Android, the control would take a downward drag even while the list cannot scroll.
-          enabled={props.scrollEnabled ?? true}
-          refreshing={isRefreshing && !query.isPaused}
-          onRefresh={refreshList}
-          progressViewOffset={props.progressViewOffset}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.muted}
-        />
-      }
-      {...listProps}
-    />
-  );
+  // It yields the gesture only with onRefresh, from which it builds its own control on Android.
+  return <BottomSheetFlatList ref={sheetListRef} {...listProps} {...refreshProps} />;
 }

@@ -2,6 +2,7 @@ import * as Progress from '@rn-primitives/progress';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { clamp } from '@/lib/clamp';
 import { cn } from '@/lib/class-names';
 
 interface ProgressBarProps {
@@ -13,7 +14,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ progress, label, className }: ProgressBarProps): ReactElement {
-  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percent = Math.round(clamp(progress, 0, 1) * 100);
   return (
     <Progress.Root
       aria-label={label}

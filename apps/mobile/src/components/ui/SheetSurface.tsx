@@ -3,7 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,10 +37,22 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   );
 }
 
-function SheetHandle(): ReactElement {
+function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactElement {
   return (
-    <View className="items-center pb-1 pt-2">
-      <View className="h-1 w-9 rounded-full bg-white/25" />
+    <View className="pb-1 pt-2">
+      <View className="mb-1 h-1 w-9 self-center rounded-full bg-white/25" />
+      <View className="flex-row items-center gap-2 pl-4 pr-1.5">
+        <Text role="heading" variant="heading" numberOfLines={2} className="flex-1 text-[18px]">
+          {title}
+        </Text>
+        <IconButton
+          icon={X}
+          label="Close"
+          variant="ghost"
+          color="muted-foreground"
+          onPress={onClose}
+        />
+      </View>
     </View>
   );
 }
@@ -66,19 +78,10 @@ export function SheetSurface({
     wasOpenRef.current = isOpen;
   }, [isOpen]);
 
-  const header = (
-    <View className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5">
-      <Text role="heading" variant="heading" numberOfLines={2} className="flex-1 text-[18px]">
-        {title}
-      </Text>
-      <IconButton
-        icon={X}
-        label="Close"
-        variant="ghost"
-        color="muted-foreground"
-        onPress={onClose}
-      />
-    </View>
+  // The whole header is the handle, since a drag on a list refreshes that list.
+  const renderHeader = useCallback(
+    () => <SheetHeader title={title} onClose={onClose} />,
+    [title, onClose],
   );
 
   return (
@@ -111,17 +114,15 @@ export function SheetSurface({
         keyboardBlurBehavior="restore"
         topInset={insets.top + sizes.gutter}
         backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
+        handleComponent={renderHeader}
         onClose={onClose}
       >
         {height ? (
           <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
-            {header}
             {children}
           </View>
         ) : (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            {header}
             <View
               className="gap-4 px-4 pt-1"
               style={{ paddingBottom: insets.bottom + sizes.gutter }}

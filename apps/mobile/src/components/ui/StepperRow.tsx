@@ -1,14 +1,13 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentProps, ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+
+import { useIsNarrowLayout } from '@/lib/useIsNarrowLayout';
 
 import { IconButton } from './IconButton';
 import { SettingsRow } from './SettingsRow';
 import { Text } from './Text';
-
-/** Below this window width, the label needs the space of the icon. */
-const MIN_WIDTH_FOR_ICON_PX = 360;
 
 interface StepperRowProps extends Pick<
   ComponentProps<typeof SettingsRow>,
@@ -30,8 +29,7 @@ export function StepperRow({
   icon,
   ...rowProps
 }: StepperRowProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICON_PX;
+  const hasIcon = !useIsNarrowLayout();
   const stepper = (
     <View className="-mr-1 flex-row items-center rounded-full bg-muted">
       <IconButton

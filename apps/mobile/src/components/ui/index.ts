@@ -5,6 +5,7 @@ export { CharacterCounter, isNearCharacterLimit } from './CharacterCounter';
 export { Chip } from './Chip';
 export { CATEGORY_OPTIONS, INSTRUMENT_OPTIONS, SKILL_LEVEL_OPTIONS } from './chip-options';
 export { ChipGroup, type ChipOption, MultiChipGroup } from './ChipGroup';
+export { confirmDiscardChanges } from './confirm-discard';
 export { confirmAction } from './ConfirmDialog';
 export { EmptyState } from './EmptyState';
 export { QueryFallback } from './QueryFallback';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ApiError, callApi, getErrorMessage, hasErrorCode } from '@/api';
 import { Button, InlineError } from '@/components/ui';
 import { startSession } from '@/features/session';
-import { useServices } from '@/services';
+import { getServices } from '@/services';
 import type { GoogleSignIn } from '@/services/google-sign-in';
 
 async function signInWithGoogle(googleSignIn: GoogleSignIn): Promise<void> {
@@ -20,7 +20,7 @@ function getFailureMessage(error: Error): string {
 
 /** Signs in, or signs up a new Google account. Renders nothing in a build without a client id. */
 export function GoogleButton(): ReactElement | null {
-  const { googleSignIn } = useServices();
+  const { googleSignIn } = getServices();
   const { mutate, isPending, error } = useMutation({ mutationFn: signInWithGoogle });
   if (!googleSignIn) return null;
   return (

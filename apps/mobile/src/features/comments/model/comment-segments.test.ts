@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { splitCommentText } from './comment-segments';
 
@@ -7,7 +7,7 @@ function listPositions(text: string, durationMs: number) {
   return splitCommentText(text, durationMs).flatMap(({ positionMs }) => positionMs ?? []);
 }
 
-test.each([
+it.each([
   ['the change at 0:12.', [12_000]],
   ['0:00', [0]],
   ['(00:05–1:30)', [5000, 90_000]],
@@ -19,7 +19,7 @@ test.each([
   expect(listPositions(text, 90_000)).toEqual(expected);
 });
 
-test('keeps all text and never links past durationMs', () => {
+it('keeps all text and never links past durationMs', () => {
   const texts = fc.string({
     unit: fc.constantFrom('0', '1', '59', '0:', ':', '.', ' ', '\n', '🎸'),
     maxLength: 40,

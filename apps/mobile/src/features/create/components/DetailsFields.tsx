@@ -1,7 +1,5 @@
 import {
   type GearItem,
-  getDefaultTuning,
-  type Instrument,
   MAX_CAPO_FRET,
   MAX_CAPTION_LENGTH,
   TUNING_REQUIREMENT_BY_INSTRUMENT,
@@ -11,13 +9,12 @@ import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { TuningField } from '@/components/TuningField';
+import { InstrumentFields } from '@/components/InstrumentFields';
 import {
   CATEGORY_OPTIONS,
   ChipGroup,
   Field,
   FormTextField,
-  INSTRUMENT_OPTIONS,
   SettingsGroup,
   SKILL_LEVEL_OPTIONS,
   StepperRow,
@@ -45,14 +42,6 @@ export function DetailsFields({
     control,
     name: ['category', 'instrument', 'capoFret', 'difficulty', 'gearIds'],
   });
-  const tuningRequirement = TUNING_REQUIREMENT_BY_INSTRUMENT[instrument];
-
-  function selectInstrument(nextInstrument: Instrument): void {
-    if (nextInstrument === instrument) return;
-    setValue('instrument', nextInstrument, { shouldDirty: true });
-    setValue('tuning', getDefaultTuning(nextInstrument), SET_VALUE_OPTIONS);
-    setValue('capoFret', 0, SET_VALUE_OPTIONS);
-  }
 
   return (
     <>
@@ -72,45 +61,28 @@ export function DetailsFields({
           onChange={(value) => setValue('category', value, SET_VALUE_OPTIONS)}
         />
       </Field>
-      <Field label="Instrument">
-        <ChipGroup
-          label="Instrument"
-          options={INSTRUMENT_OPTIONS}
-          value={instrument}
-          onChange={selectInstrument}
-        />
-      </Field>
-      {tuningRequirement !== 'none' && (
-        <>
-          <Controller
-            control={control}
-            name="tuning"
-            render={({ field, fieldState }) => (
-              <TuningField
-                key={instrument}
-                instrument={instrument}
-                value={field.value}
-                error={fieldState.error?.message}
-                onChange={field.onChange}
-              />
-            )}
-          />
-          <View className="gap-2">
-            <SettingsGroup>
-              <StepperRow
-                icon={Guitar}
-                label="Capo"
-                description={capoFret > 0 ? `Fret ${capoFret}` : 'No capo'}
-                value={capoFret}
-                valueText={String(capoFret)}
-                minimum={0}
-                maximum={MAX_CAPO_FRET}
-                onChange={(value) => setValue('capoFret', value, SET_VALUE_OPTIONS)}
-              />
-            </SettingsGroup>
-            {capoFret > 0 && <Text variant="caption">{CAPO_HINT}</Text>}
-          </View>
-        </>
+      <InstrumentFields
+        control={control}
+        instrumentName="instrument"
+        tuningName="tuning"
+        onInstrumentChange={() => setValue('capoFret', 0, SET_VALUE_OPTIONS)}
+      />
+      {TUNING_REQUIREMENT_BY_INSTRUMENT[instrument] !== 'none' && (
+        <View className="gap-2">
+          <SettingsGroup>
+            <StepperRow
+              icon={Guitar}
+              label="Capo"
+              description={capoFret > 0 ? `Fret ${capoFret}` : 'No capo'}
+              value={capoFret}
+              valueText={String(capoFret)}
+              minimum={0}
+              maximum={MAX_CAPO_FRET}
+              onChange={(value) => setValue('capoFret', value, SET_VALUE_OPTIONS)}
+            />
+          </SettingsGroup>
+          {capoFret > 0 && <Text variant="caption">{CAPO_HINT}</Text>}
+        </View>
       )}
       <Field label="Difficulty" hint="Who could learn this? Beginners filter by it.">
         <ChipGroup

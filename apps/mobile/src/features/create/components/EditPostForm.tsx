@@ -5,7 +5,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import {
   Button,
-  confirmAction,
+  confirmDiscardChanges,
   FormLayout,
   InlineError,
   Screen,
@@ -31,11 +31,7 @@ export function EditPostForm({ post }: { post: Post }): ReactElement {
 
   usePreventRemove(isTimelineOpen || editor.hasUnsavedChanges, async ({ data }) => {
     if (isTimelineOpen) return setIsTimelineOpen(false);
-    const isConfirmed = await confirmAction({
-      title: 'Discard your changes?',
-      message: 'The post will stay as it was.',
-      confirmLabel: 'Discard',
-    });
+    const isConfirmed = await confirmDiscardChanges('The post stays as it was.');
     if (isConfirmed) navigation.dispatch(data.action);
   });
 

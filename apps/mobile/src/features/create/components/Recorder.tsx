@@ -10,7 +10,7 @@ import { EmptyState, RailButton, Text } from '@/components/ui';
 import { formatClockTime } from '@/lib/format';
 import { useAnnouncement } from '@/lib/useAnnouncement';
 import { useBottomInset } from '@/lib/useBottomInset';
-import { useServices } from '@/services';
+import { getServices } from '@/services';
 import type { CameraFacing } from '@/services/video-recorder';
 
 import { RecordButton } from './RecordButton';
@@ -24,7 +24,7 @@ interface RecorderProps {
 }
 
 export function Recorder({ isDisabled, onRecorded }: RecorderProps): ReactElement {
-  const { Preview } = useServices().videoRecorder;
+  const { Preview } = getServices().videoRecorder;
   const bottomInset = useBottomInset();
   const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
   const [facing, setFacing] = useState<CameraFacing>('front');

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '@/services';
+import { getServices } from '@/services';
 import type { VideoFrame } from '@/services/local-media-store';
 
 const FRAME_HEIGHT_PX = 160;
 
 /** Returns null until the URI is known. */
 export function useLocalVideoUri(videoId: string): string | null {
-  const { localMediaStore } = useServices();
+  const { localMediaStore } = getServices();
   const [resolved, setResolved] = useState<{ videoId: string; uri: string }>();
   useEffect(() => {
     void localMediaStore.getVideoUri(videoId).then((uri) => setResolved({ videoId, uri }));
@@ -22,7 +22,7 @@ export function useVideoFrames(
   endMs: number,
   frameCount: number,
 ): VideoFrame[] {
-  const { localMediaStore } = useServices();
+  const { localMediaStore } = getServices();
   const [frames, setFrames] = useState<VideoFrame[]>([]);
   useEffect(() => {
     if (!uri) return;

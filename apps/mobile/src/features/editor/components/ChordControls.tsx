@@ -6,11 +6,12 @@ import { useStore } from 'zustand';
 
 import { Icon, PressableScale, SectionLabel, Sheet, Text } from '@/components/ui';
 import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
+import { useIsNarrowLayout } from '@/lib/useIsNarrowLayout';
 
 import { ChordEntryForm } from './ChordEntryForm';
 import { ChordKeypad } from './ChordKeypad';
 import { ChordTapAlong } from './ChordTapAlong';
-import { KeyButton } from './KeyButton';
+import { KEY_INSET_PX, KeyButton } from './KeyButton';
 import type { Editor } from '../hooks/useEditor';
 import { selectSelectedMark } from '../store/editor-store';
 
@@ -18,6 +19,7 @@ import { selectSelectedMark } from '../store/editor-store';
 export function ChordControls({ editor }: { editor: Editor }): ReactElement {
   const { store, actions, playback, tab } = editor;
   const isCompact = useIsCompactLayout();
+  const isNarrow = useIsNarrowLayout();
   const marks = useStore(store, (state) => state.marks);
   const progression = useStore(store, (state) => state.progression);
   const isTappingAlong = useStore(store, (state) => state.isTappingAlong);
@@ -54,9 +56,11 @@ export function ChordControls({ editor }: { editor: Editor }): ReactElement {
       {isTappingAlong ? (
         <ChordTapAlong editor={editor} />
       ) : (
-        <View className="gap-2">
+        <View className={isCompact ? undefined : 'gap-1'}>
           <View className="flex-row items-center justify-between gap-2">
-            <SectionLabel className="shrink">Tap while it plays</SectionLabel>
+            <SectionLabel className="shrink">
+              {isNarrow ? 'Tap to place' : 'Tap while it plays'}
+            </SectionLabel>
             <PressableScale
               hitSlop={{ top: 12, bottom: 8, left: 12, right: 12 }}
               className="min-h-6 flex-row items-center gap-1.5"
@@ -68,19 +72,23 @@ export function ChordControls({ editor }: { editor: Editor }): ReactElement {
               </Text>
             </PressableScale>
           </View>
-          <View className="flex-row gap-1.5">
+          <View className="flex-row" style={{ marginHorizontal: -KEY_INSET_PX }}>
             <ScrollView
               horizontal
               showsHorizontalScrollIndicator={false}
-              contentContainerStyle={{ flexGrow: 1, gap: 6, alignItems: 'center' }}
+              contentContainerStyle={{ flexGrow: 1, alignItems: 'center' }}
             >
-              {padChords.length === 0 && <Text variant="caption">Your chords appear here.</Text>}
+              {padChords.length === 0 && (
+                <Text variant="caption" style={{ paddingLeft: KEY_INSET_PX }}>
+                  No chords yet
+                </Text>
+              )}
               {padChords.map((chord) => (
                 <KeyButton
                   key={chord}
                   label={formatChordSymbol(chord)}
                   aria-label={`Place ${formatChordSymbol(chord)}`}
-                  className="min-w-[58px] grow px-2.5"
+                  className="min-w-14 grow"
                   onPress={() => actions.placeChord(chord)}
                 />
               ))}
@@ -88,7 +96,6 @@ export function ChordControls({ editor }: { editor: Editor }): ReactElement {
             <KeyButton
               label="Type…"
               isSecondary
-              className="px-3"
               onPress={() =>
                 openSheet(selectedMark ? [selectedMark.chord] : [], selectedMark !== undefined)
               }

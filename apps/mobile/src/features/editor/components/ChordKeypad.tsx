@@ -1,18 +1,20 @@
 import { joinChordSymbol, parseChordSymbol } from '@riffcue/music';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { showToast } from '@/components/ui';
+import { sizes } from '@/lib/theme';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
-import { KeyButton } from './KeyButton';
+import { KEY_INSET_PX, KeyButton } from './KeyButton';
 import type { Editor } from '../hooks/useEditor';
 import { listActiveKeys, toggleModifierKey } from '../model/chord-keys';
 import type { EditorMark } from '../model/chord-marks';
 import { selectSelectedMark } from '../store/editor-store';
 
 const NOTE_KEYS = ['C', 'D', 'E', 'F', 'G', 'A', 'B'];
-const COMMON_KEYS = ['#', 'b', 'm', '7', 'maj7', 'sus4', '/'];
+const COMMON_KEYS = ['#', 'b', 'm', '7', '/', 'maj7', 'sus4'];
 const FIRST_PAGE_KEYS = ['sus2', 'add9', '5', '6', '9', 'dim'];
 const SECOND_PAGE_KEYS = ['aug', '11', '13', 'b5', 'b9', '#9'];
 const SPOKEN_NAMES: Record<string, string> = {
@@ -31,6 +33,8 @@ export function ChordKeypad({
   const selectedMark = useStore(store, selectSelectedMark);
   const [markAwaitingBass, setMarkAwaitingBass] = useState<EditorMark | null>(null);
   const [isSecondPage, setIsSecondPage] = useState(false);
+  const isCompact = useIsCompactLayout();
+  const { width } = useWindowDimensions();
   const chord = parseChordSymbol(selectedMark?.chord ?? '');
   const isAwaitingBass = markAwaitingBass === selectedMark;
   const activeKeys = isAwaitingBass ? ['/'] : chord && listActiveKeys(chord);
@@ -63,12 +67,14 @@ export function ChordKeypad({
 
   function renderKey(key: string): ReactElement {
     const isNoteKey = NOTE_KEYS.includes(key);
+    const isInGrid = isNoteKey || !isCompact;
     return (
       <KeyButton
         key={key}
         label={key.replace('#', '♯').replace('b', '♭')}
         aria-label={SPOKEN_NAMES[key]}
-        className="flex-1"
+        hasPadding={!isInGrid}
+        className={isInGrid ? 'flex-1' : undefined}
         disabled={!isNoteKey && !chord}
         isSelected={activeKeys?.includes(key) ?? false}
         onPress={() => (isNoteKey ? pressNoteKey(key) : pressModifierKey(key))}
@@ -76,20 +82,42 @@ export function ChordKeypad({
     );
   }
 
-  return (
-    <View role="group" aria-label="Chord keypad" className="gap-1.5">
-      <View className="flex-row gap-1.5">{NOTE_KEYS.map(renderKey)}</View>
-      <View className="flex-row gap-1.5">{COMMON_KEYS.map(renderKey)}</View>
-      <View className="flex-row gap-1.5">
+  const gridRows = (
+    <>
+      <View className="flex-row">{COMMON_KEYS.map(renderKey)}</View>
+      <View className="flex-row">
         {(isSecondPage ? SECOND_PAGE_KEYS : FIRST_PAGE_KEYS).map(renderKey)}
         <KeyButton
           label="•••"
           aria-label="More keys"
           isSecondary
+          hasPadding={false}
           className="flex-1"
           onPress={() => setIsSecondPage(!isSecondPage)}
         />
       </View>
+    </>
+  );
+  const scrollingRow = (
+    <ScrollView horizontal tabIndex={0} showsHorizontalScrollIndicator={false}>
+      {[...COMMON_KEYS, ...FIRST_PAGE_KEYS, ...SECOND_PAGE_KEYS].map(renderKey)}
+    </ScrollView>
+  );
+  // On a narrow window, the keys extend into the gutter to keep their touch targets.
+  const keypadWidth = Math.max(
+    NOTE_KEYS.length * sizes.touchTarget,
+    width - 2 * (sizes.gutter - KEY_INSET_PX),
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label="Chord keypad"
+      className="self-center"
+      style={{ width: keypadWidth }}
+    >
+      <View className="flex-row">{NOTE_KEYS.map(renderKey)}</View>
+      {isCompact ? scrollingRow : gridRows}
     </View>
   );
 }

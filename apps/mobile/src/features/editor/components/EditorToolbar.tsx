@@ -4,12 +4,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import type { ComponentProps, ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip, confirmAction, InlineError, ProgressBar, Text } from '@/components/ui';
 import type { EditorAnalysis } from '@/features/analysis';
 import { cn } from '@/lib/class-names';
+import { useIsNarrowLayout } from '@/lib/useIsNarrowLayout';
 
 import { useAnalysisRequest } from '../hooks/useAnalysisRequest';
 import type { Editor } from '../hooks/useEditor';
@@ -20,16 +21,14 @@ const TRACK_TEXTS = {
   tab: { analyzeLabel: 'Sync tab', clearTitle: 'Clear all sync points?' },
 };
 
-const MIN_WIDTH_FOR_ICONS = 370;
-
-/** Drops its icon where three chips with icons would not fit. */
+/** Shrinks and drops its icon where three full chips would not fit. */
 function ToolbarChip({ icon, className, ...props }: ComponentProps<typeof Chip>): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const isNarrow = useIsNarrowLayout();
   return (
     <Chip
       variant="outline"
-      icon={hasIcon ? icon : undefined}
+      size={isNarrow ? 'small' : 'medium'}
+      icon={isNarrow ? undefined : icon}
       className={cn('px-3', className)}
       {...props}
     />

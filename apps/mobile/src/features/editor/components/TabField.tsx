@@ -8,7 +8,7 @@ import { CharacterCounter, Chip, Field, Input, Text } from '@/components/ui';
 import { MONOSPACE_ADVANCE_EM, TabScore, useParsedTab } from '@/features/notation';
 import { clamp } from '@/lib/clamp';
 import { cn } from '@/lib/class-names';
-import { hasTabStaff } from '@/lib/labels';
+import { getTabTextLabel, hasTabStaff } from '@/lib/labels';
 import { formatQuantity } from '@/lib/locale-format';
 import { fonts } from '@/lib/theme';
 
@@ -21,9 +21,6 @@ const SPARE_COLUMN_COUNT = 8;
 const MAX_COLUMN_COUNT = 400;
 const MIN_VISIBLE_LINE_COUNT = 4;
 const MAX_VISIBLE_LINE_COUNT = 10;
-
-const STAFF_TEXTS = { label: 'Tab', placeholder: 'Paste or type your tab' };
-const PLAIN_TEXTS = { label: 'Lyrics or notes', placeholder: 'Paste or type your words' };
 
 interface TabFieldProps {
   value: string;
@@ -43,7 +40,7 @@ export function TabField({
 }: TabFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const hasStaff = hasTabStaff(instrument);
-  const { label, placeholder } = hasStaff ? STAFF_TEXTS : PLAIN_TEXTS;
+  const label = getTabTextLabel(instrument);
   const lengthError = tabTextSchema.safeParse(value).error?.issues[0]?.message;
   const errorMessage = error ?? lengthError;
   const tab = useParsedTab(useDeferredValue(lengthError ? null : value));
@@ -81,7 +78,7 @@ export function TabField({
           >
             <Input
               label={label}
-              placeholder={placeholder}
+              placeholder={`Paste or type your ${label.toLowerCase()}`}
               multiline
               allowFontScaling={false}
               autoCapitalize="none"

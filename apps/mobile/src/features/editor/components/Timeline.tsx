@@ -131,7 +131,7 @@ export function Timeline({ editor, pixelsPerMs, onZoom, ...media }: TimelineProp
           className="absolute left-1/2 right-0 justify-center pl-3"
           style={{ height: laneBottom }}
         >
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.15}>
             {EMPTY_TRACK_HINTS[emptyTrack]}
           </Text>
         </View>

@@ -11,7 +11,7 @@ it('accepts a progression as typed', () => {
 });
 
 it.each(['H7', 'C##', 'Cmm', 'Bad', 'Chorus'])('names %s and gives the format hint', (text) => {
-  expect(parseChordEntry(text).error).toBe(`“${text}” isn't a chord. ${CHORD_FORMAT_HINT}`);
+  expect(parseChordEntry(text).error).toBe(`“${text}” isn’t a chord. ${CHORD_FORMAT_HINT}`);
 });
 
 it.each([

@@ -20,7 +20,7 @@ export function parseChordEntry(text: string): ChordEntry {
   } = parseProgression(text);
   if (invalidToken !== undefined) {
     const subject = invalidToken.length > MAX_QUOTED_LENGTH ? 'That' : `“${invalidToken}”`;
-    return { chords, error: `${subject} isn't a chord. ${CHORD_FORMAT_HINT}` };
+    return { chords, error: `${subject} isn’t a chord. ${CHORD_FORMAT_HINT}` };
   }
   if (chords.length > MAX_CHORD_MARK_COUNT)
     return { chords, error: `Max ${MAX_CHORD_MARK_COUNT} chords` };

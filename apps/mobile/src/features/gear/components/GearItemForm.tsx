@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type GearItemInput, gearItemInputSchema, MAX_GEAR_NAME_LENGTH } from '@riffcue/contracts';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -11,19 +11,30 @@ import { GearNameSuggestions } from './GearNameSuggestions';
 import { GearTypePicker } from './GearTypePicker';
 
 interface GearItemFormProps {
-  /** Undefined for a new item. */
-  item: GearItemInput | undefined;
+  initialValues: GearItemInput;
+  onChange: (values: GearItemInput) => void;
   onSubmit: (item: GearItemInput) => void;
-  onRemove: () => void;
+  /** Undefined for a new item. */
+  onRemove: (() => void) | undefined;
 }
 
-export function GearItemForm({ item, onSubmit, onRemove }: GearItemFormProps): ReactElement {
-  const { control, handleSubmit, setValue } = useForm<GearItemInput>({
+export function GearItemForm({
+  initialValues,
+  onChange,
+  onSubmit,
+  onRemove,
+}: GearItemFormProps): ReactElement {
+  const { control, handleSubmit, setValue, subscribe } = useForm<GearItemInput>({
     resolver: zodResolver(gearItemInputSchema),
-    defaultValues: item ?? { type: 'instrument', name: '' },
+    defaultValues: initialValues,
   });
   const [type, name] = useWatch({ control, name: ['type', 'name'] });
   const submitForm = handleSubmit((values) => onSubmit(values));
+  useEffect(
+    () =>
+      subscribe({ formState: { values: true }, callback: ({ values }) => onChange({ ...values }) }),
+    [subscribe, onChange],
+  );
 
   return (
     <>
@@ -46,7 +57,7 @@ export function GearItemForm({ item, onSubmit, onRemove }: GearItemFormProps): R
         }}
       />
       <View className="flex-row gap-2">
-        {item && (
+        {onRemove && (
           <IconButton
             icon={Trash2}
             label="Remove from profile"
@@ -55,7 +66,7 @@ export function GearItemForm({ item, onSubmit, onRemove }: GearItemFormProps): R
             onPress={onRemove}
           />
         )}
-        <Button label={item ? 'Done' : 'Add'} className="flex-1" onPress={submitForm} />
+        <Button label={onRemove ? 'Done' : 'Add'} className="flex-1" onPress={submitForm} />
       </View>
     </>
   );

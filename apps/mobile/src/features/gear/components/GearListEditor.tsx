@@ -5,15 +5,22 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, IconButton, PressableScale, SettingsGroup, Sheet } from '@/components/ui';
+import { Button, IconButton, PressableScale, SettingsGroup } from '@/components/ui';
 
-import { GearItemForm } from './GearItemForm';
+import { GearItemSheet } from './GearItemSheet';
 import { GearSummary } from './GearSummary';
 
 const MOVES = [
   { direction: 'up', step: -1, icon: ChevronUp },
   { direction: 'down', step: 1, icon: ChevronDown },
 ];
+
+interface Selection {
+  /** Differs for each opening of the sheet. */
+  key: number;
+  index: number;
+  item: GearItemInput | undefined;
+}
 
 interface GearListEditorProps {
   value: readonly GearItemInput[];
@@ -22,23 +29,15 @@ interface GearListEditorProps {
 
 /** Adds, renames, reorders and removes the gear of a profile form. */
 export function GearListEditor({ value: items, onChange }: GearListEditorProps): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // Outlives isSheetOpen, so that the sheet keeps its content while it closes.
-  const [selection, setSelection] = useState<{ index: number; item?: GearItemInput }>({ index: 0 });
+  const [selection, setSelection] = useState<Selection>();
   const isFull = items.length >= MAX_GEAR_ITEM_COUNT;
 
   function openSheet(index: number): void {
-    setSelection({ index, item: items[index] });
-    setIsSheetOpen(true);
+    setSelection({ key: (selection?.key ?? 0) + 1, index, item: items[index] });
   }
 
-  function replaceSelection(replacements: GearItemInput[]): void {
-    onChange([
-      ...items.slice(0, selection.index),
-      ...replacements,
-      ...items.slice(selection.index + 1),
-    ]);
-    setIsSheetOpen(false);
+  function replaceItem(index: number, item: GearItemInput | null): void {
+    onChange([...items.slice(0, index), ...(item ? [item] : []), ...items.slice(index + 1)]);
   }
 
   function moveItem(index: number, step: number): void {
@@ -85,18 +84,13 @@ export function GearListEditor({ value: items, onChange }: GearListEditorProps):
         disabled={isFull}
         onPress={() => openSheet(items.length)}
       />
-      <Sheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={selection.item ? 'Edit gear' : 'Add gear'}
-      >
-        <GearItemForm
-          key={`${selection.index} ${selection.item?.name}`}
+      {selection && (
+        <GearItemSheet
+          key={selection.key}
           item={selection.item}
-          onSubmit={(item) => replaceSelection([item])}
-          onRemove={() => replaceSelection([])}
+          onSubmit={(item) => replaceItem(selection.index, item)}
         />
-      </Sheet>
+      )}
     </View>
   );
 }

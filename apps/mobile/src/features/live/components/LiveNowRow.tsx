@@ -8,7 +8,7 @@ import { Avatar, LiveBadge, PressableScale, SectionLabel, Text } from '@/compone
 import { cn } from '@/lib/class-names';
 import { formatCompactCount } from '@/lib/format';
 import { useAppNavigation } from '@/lib/navigation';
-import { useServices } from '@/services';
+import { getServices } from '@/services';
 
 const REFRESH_INTERVAL_MS = 20_000;
 
@@ -20,7 +20,7 @@ interface LiveNowRowProps {
 }
 
 function useLiveSessions(scope: LiveNowRowProps['scope']): LiveSession[] {
-  const { pushGateway } = useServices();
+  const { pushGateway } = getServices();
   const isOnline = useIsOnline();
   const query = useApiQuery(
     'listLiveSessions',

@@ -2,22 +2,12 @@ import { type LiveSession, MAX_LIVE_TITLE_LENGTH } from '@riffcue/contracts';
 import Radio from 'lucide-react-native/icons/radio';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '@/api';
-import { TuningField } from '@/components/TuningField';
-import {
-  Button,
-  ChipGroup,
-  Field,
-  FormLayout,
-  FormTextField,
-  IconButton,
-  InlineError,
-  INSTRUMENT_OPTIONS,
-} from '@/components/ui';
+import { InstrumentFields } from '@/components/InstrumentFields';
+import { Button, FormLayout, FormTextField, IconButton, InlineError } from '@/components/ui';
 
 import { CaptureFailureNotice } from './CaptureFailureNotice';
 import { LiveBackdrop } from './LiveBackdrop';
@@ -34,7 +24,7 @@ interface LiveSetupProps {
 export function LiveSetup({ capture, onStarted }: LiveSetupProps): ReactElement {
   const topInset = useSafeAreaInsets().top;
   const isOnline = useIsOnline();
-  const { form, instrument, selectInstrument, submitForm } = useLiveSetupForm(onStarted);
+  const { form, instrument, submitForm } = useLiveSetupForm(onStarted);
   const { errors, isSubmitting } = form.formState;
 
   return (
@@ -85,26 +75,10 @@ export function LiveSetup({ capture, onStarted }: LiveSetupProps): ReactElement 
             returnKeyType="done"
             characterLimit={MAX_LIVE_TITLE_LENGTH}
           />
-          <Field label="Instrument">
-            <ChipGroup
-              label="Instrument"
-              options={INSTRUMENT_OPTIONS}
-              value={instrument}
-              onChange={selectInstrument}
-            />
-          </Field>
-          <Controller
+          <InstrumentFields
             control={form.control}
-            name="tuning"
-            render={({ field }) => (
-              <TuningField
-                key={instrument}
-                instrument={instrument}
-                value={field.value}
-                error={errors.tuning?.message}
-                onChange={field.onChange}
-              />
-            )}
+            instrumentName="instrument"
+            tuningName="tuning"
           />
         </View>
       </FormLayout>

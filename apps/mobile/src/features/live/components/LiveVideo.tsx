@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { useServices } from '@/services';
+import { getServices } from '@/services';
 import type { RtcStream } from '@/services/rtc-platform';
 
 interface LiveVideoProps {
@@ -12,7 +12,7 @@ interface LiveVideoProps {
 
 /** A portrait video fills the screen. Any other is shown whole, so that no instrument is cropped. */
 export function LiveVideo({ stream, label, isMirrored }: LiveVideoProps): ReactElement | null {
-  const { VideoView } = useServices().rtcPlatform;
+  const { VideoView } = getServices().rtcPlatform;
   const [size, setSize] = useState({ width: 0, height: 1 });
   if (!stream) return null;
   return (

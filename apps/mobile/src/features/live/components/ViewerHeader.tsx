@@ -1,20 +1,18 @@
 import type { LiveSession } from '@riffcue/contracts';
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar, Chip, LiveBadge, PressableScale, Text } from '@/components/ui';
 import { INSTRUMENT_ICONS } from '@/lib/instrument-icons';
 import { INSTRUMENT_LABELS } from '@/lib/labels';
 import { useAppNavigation } from '@/lib/navigation';
+import { useIsNarrowLayout } from '@/lib/useIsNarrowLayout';
 
 import { CloseButton } from './CloseButton';
 import { HostFollowButton } from './HostFollowButton';
 import { ViewerCount } from './ViewerCount';
 import { ViewerMenu } from './ViewerMenu';
-
-/** Below this width the badge moves down, to leave room for the host's name. */
-const MIN_SINGLE_ROW_WIDTH_PX = 370;
 
 interface ViewerHeaderProps {
   session: LiveSession;
@@ -24,8 +22,8 @@ interface ViewerHeaderProps {
 export function ViewerHeader({ session, viewerCount }: ViewerHeaderProps): ReactElement {
   const { host, title, instrument, tuning } = session;
   const navigation = useAppNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH_PX;
+  // The badge then moves down, to leave room for the host's name.
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { useEffect, useReducer, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useServices } from '@/services';
+import { getServices } from '@/services';
 import type { RtcStream } from '@/services/rtc-platform';
 
 import {
@@ -24,7 +24,7 @@ function useDeviceStream(
   device: 'microphone' | CameraFacing,
   attemptIndex: number,
 ): RtcStream | 'failed' | null {
-  const { rtcPlatform } = useServices();
+  const { rtcPlatform } = getServices();
   const [result, setResult] = useState<RtcStream | 'failed' | null>(null);
 
   useEffect(() => {

@@ -16,7 +16,6 @@ import { sendLiveEvent } from '../api/send-live-event';
 interface LiveSetupForm {
   form: UseFormReturn<LiveSessionInput>;
   instrument: Instrument;
-  selectInstrument(instrument: Instrument): void;
   submitForm(): void;
 }
 
@@ -35,14 +34,5 @@ export function useLiveSetupForm(onStarted: (session: LiveSession) => void): Liv
     onStarted((await sendLiveEvent('live:start', input)).session),
   );
 
-  return {
-    form,
-    instrument,
-    selectInstrument(nextInstrument) {
-      if (nextInstrument === instrument) return;
-      form.setValue('instrument', nextInstrument);
-      form.setValue('tuning', getDefaultTuning(nextInstrument), { shouldValidate: true });
-    },
-    submitForm,
-  };
+  return { form, instrument, submitForm };
 }

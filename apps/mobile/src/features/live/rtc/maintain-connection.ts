@@ -58,7 +58,7 @@ async function runConnection(options: ConnectionOptions): Promise<boolean> {
       } else if (hasConnected) {
         options.onStatus?.('reconnecting');
       }
-      await waitForDelay(POLL_INTERVAL_MS);
+      await waitForDelay(POLL_INTERVAL_MS, signal);
     }
   } catch (error) {
     if (!signal.aborted) options.onSignallingError?.(error);
@@ -79,6 +79,6 @@ export async function maintainConnection(options: ConnectionOptions): Promise<vo
     failureCount = hasConnected ? 0 : failureCount + 1;
     // The jitter spreads the viewers that a relay restart disconnects together.
     const delayMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** failureCount);
-    await waitForDelay(delayMs * (0.5 + Math.random() / 2));
+    await waitForDelay(delayMs * (0.5 + Math.random() / 2), options.signal);
   }
 }

@@ -9,6 +9,7 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { usePlayerPreferences } from '@/features/preferences';
 import { colors } from '@/lib/theme';
 
 import { Fretboard, VISIBLE_FRET_COUNT } from './Fretboard';
@@ -23,7 +24,6 @@ interface ChordDiagramProps {
   setup: DiagramSetup;
   width: number;
   isActive?: boolean;
-  isLeftHanded?: boolean;
   /** Selects among a guitar chord's voicings; 0 is the most familiar. */
   voicingIndex?: number;
 }
@@ -32,9 +32,12 @@ function createDrawing({
   symbol,
   setup: { instrument, tuning },
   isActive = false,
-  isLeftHanded = false,
+  isLeftHanded,
   voicingIndex = 0,
-}: Omit<ChordDiagramProps, 'width'>): { description: string; content: ReactElement } | null {
+}: Omit<ChordDiagramProps, 'width'> & { isLeftHanded: boolean }): {
+  description: string;
+  content: ReactElement;
+} | null {
   if (instrument === 'piano') {
     return {
       description: 'on piano',
@@ -76,9 +79,9 @@ export const ChordDiagram = memo(function ChordDiagram({
   setup,
   width,
   isActive,
-  isLeftHanded,
   voicingIndex,
 }: ChordDiagramProps): ReactElement | null {
+  const isLeftHanded = usePlayerPreferences((preferences) => preferences.isLeftHanded);
   // A fretboard inherits its colour, so only piano keys are redrawn when isActive changes.
   const areKeysActive = isActive && setup.instrument === 'piano';
   const drawing = useMemo(

@@ -16,7 +16,6 @@ const DIAGRAM_WIDTH = 148;
 interface ChordVoicingPagerProps {
   symbol: string;
   setup: DiagramSetup;
-  isLeftHanded?: boolean;
 }
 
 function VoicingPages({

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { getAuthToken, getSocket, invalidateEndpoints } from '@/api';
 import { useLatestCallback } from '@/lib/useLatestCallback';
-import { useServices } from '@/services';
+import { getServices } from '@/services';
 
 import { storeNotification } from '../api/notification-cache';
 
@@ -13,7 +13,7 @@ function refetchMissedNotifications(): void {
 
 /** Registers with the PushGateway, caches each notification and passes it to onNotification. */
 export function usePushNotifications(onNotification: (notification: Notification) => void): void {
-  const { pushGateway } = useServices();
+  const { pushGateway } = getServices();
   const handleNotification = useLatestCallback((notification: Notification) => {
     storeNotification(notification);
     onNotification(notification);

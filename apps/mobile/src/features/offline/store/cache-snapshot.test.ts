@@ -1,5 +1,5 @@
 import { dehydrate, hydrate, QueryClient } from '@tanstack/react-query';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { serializeCacheSnapshot } from './cache-snapshot';
 
@@ -21,7 +21,7 @@ function restoreSnapshot(source: QueryClient) {
   return { restored, sizeBytes: Buffer.byteLength(json) };
 }
 
-test('restores a list whose last fetch failed as a stale success, and omits searches', () => {
+it('restores a list whose last fetch failed as a stale success, and omits searches', () => {
   const source = new QueryClient();
   source.setQueryData(FEED_KEY, buildList(2, 'riff'));
   source.setQueryData(['searchUsers', {}], buildList(1, ''));
@@ -40,7 +40,7 @@ test('restores a list whose last fetch failed as a stale success, and omits sear
   });
 });
 
-test('stays under 1 MB of UTF-8 and keeps the start of the feed before newer lists', () => {
+it('stays under 1 MB of UTF-8 and keeps the start of the feed before newer lists', () => {
   const source = new QueryClient();
   const list = buildList(5, '🎸'.repeat(1500));
   source.setQueryData(FEED_KEY, list, { updatedAt: 1 });

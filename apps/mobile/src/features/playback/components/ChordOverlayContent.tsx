@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { ChordDiagram } from '@/features/notation';
-import { usePlayerPreferences } from '@/features/preferences';
 
 import { RangeProgress } from './RangeProgress';
 import type { Playback } from '../hooks/usePlayback';
@@ -52,7 +51,6 @@ export const ChordOverlayContent = memo(function ChordOverlayContent({
   setup,
   size,
 }: ChordOverlayContentProps): ReactElement | null {
-  const isLeftHanded = usePlayerPreferences((preferences) => preferences.isLeftHanded);
   // The longest name sets the width, so the overlay keeps its size from chord to chord.
   const longestLength = useMemo(
     () => Math.max(3, ...chordMarks.map(({ chord }) => chord.length)),
@@ -102,13 +100,7 @@ export const ChordOverlayContent = memo(function ChordOverlayContent({
           </Text>
         </Text>
       </View>
-      <ChordDiagram
-        symbol={mark.chord}
-        setup={setup}
-        width={diagramWidth}
-        isActive={isActive}
-        isLeftHanded={isLeftHanded}
-      />
+      <ChordDiagram symbol={mark.chord} setup={setup} width={diagramWidth} isActive={isActive} />
     </>
   );
 });

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { hasErrorCode } from '@/api';
 import { EmptyState, QueryFallback, Screen, ScreenHeader } from '@/components/ui';
 import { usePost } from '@/features/posts';
+import { usePostsWithJobStatus } from '@/features/uploads';
 import type { ScreenProps } from '@/lib/navigation';
 
 import { PostCard } from '../components/PostCard';
@@ -14,7 +15,7 @@ export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>): Reac
   const { postId, opensComments } = route.params;
   const query = usePost(postId);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
-  const post = query.data?.post;
+  const [post] = usePostsWithJobStatus(query.data ? [query.data.post] : []);
 
   if (post?.status === 'published') {
     return (
@@ -34,7 +35,7 @@ export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>): Reac
     if (post && post.status !== 'published') {
       return <UnpublishedPost post={post} status={post.status} onDeleted={navigation.goBack} />;
     }
-    if (!hasErrorCode(query.error, 'not_found', 'validation_failed')) {
+    if (!query.data && !hasErrorCode(query.error, 'not_found', 'validation_failed')) {
       return <QueryFallback query={query} skeleton={<PostCardSkeleton />} />;
     }
     return (

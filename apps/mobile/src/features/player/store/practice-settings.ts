@@ -21,7 +21,7 @@ const DEFAULT_SETTINGS: PracticeSettings = {
 /** Keyed by post id, in order of last change. */
 const useSettingsByPostId = create<Record<string, PracticeSettings>>()(
   persist(() => ({}), {
-    name: 'practice-settings',
+    name: 'riffcue.practice-settings',
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );

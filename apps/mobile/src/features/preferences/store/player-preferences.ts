@@ -30,7 +30,7 @@ const DEFAULT_PREFERENCES: PlayerPreferences = {
 
 export const usePlayerPreferences = create<PlayerPreferences>()(
   persist(() => DEFAULT_PREFERENCES, {
-    name: 'player-preferences',
+    name: 'riffcue.player-preferences',
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );

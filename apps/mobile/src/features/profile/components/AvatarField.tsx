@@ -5,7 +5,7 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Avatar, Button, Icon, PressableScale, showToast } from '@/components/ui';
-import { useServices } from '@/services';
+import { getServices } from '@/services';
 
 import type { ProfileChanges } from '../api/save-profile';
 
@@ -15,7 +15,7 @@ interface AvatarFieldProps {
 }
 
 export function AvatarField({ control, savedAvatarUrl }: AvatarFieldProps): ReactElement {
-  const { avatarPicker } = useServices();
+  const { avatarPicker } = getServices();
   const { field } = useController({ control, name: 'avatarBase64' });
   const [handle, displayName, instruments] = useWatch({
     control,

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import { invalidateEndpoints, type PagedQuery, usePagedQuery } from '@/api';
 import { getStatusPollInterval } from '@/features/posts';
+import { usePostsWithJobStatus } from '@/features/uploads';
 
 /**
  * Returns the lists of the signed-in user's profile. The tab stays mounted, so gaining focus
@@ -27,5 +28,6 @@ export function useOwnPostLists(userId: string): Record<'posts' | 'saved', Paged
     if (isFocused) void invalidateEndpoints('getCurrentUser');
   }, [isFocused, unpublishedCount]);
 
-  return { posts, saved };
+  const items = usePostsWithJobStatus(posts.items);
+  return { posts: { ...posts, items }, saved };
 }

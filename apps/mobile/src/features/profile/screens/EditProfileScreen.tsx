@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 
-import { confirmAction, Screen, ScreenHeader } from '@/components/ui';
+import { confirmDiscardChanges, Screen, ScreenHeader } from '@/components/ui';
 import { useOwnProfile } from '@/features/session';
 import type { ScreenProps } from '@/lib/navigation';
 
@@ -14,12 +14,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const { isDirty, isSubmitSuccessful } = form.formState;
 
   usePreventRemove(isDirty && !isSubmitSuccessful, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: 'Discard your changes?',
-      message: 'Your profile stays as it was.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    });
+    const isConfirmed = await confirmDiscardChanges('Your profile stays as it was.');
     if (isConfirmed) navigation.dispatch(data.action);
   });
 

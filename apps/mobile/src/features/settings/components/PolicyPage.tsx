@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FormLayout, IconTile, Screen, ScreenHeader, SettingsGroup, Text } from '@/components/ui';
-import { useServices } from '@/services';
+import { getServices } from '@/services';
 
 import { ContactRow } from './ContactRow';
 
@@ -20,7 +20,7 @@ interface PolicyPageProps {
 }
 
 export function PolicyPage({ title, introduction, sections }: PolicyPageProps): ReactElement {
-  const { contactEmail } = useServices();
+  const { contactEmail } = getServices();
   return (
     <Screen>
       <ScreenHeader title={title} />

@@ -21,7 +21,7 @@ import {
 import { useOwnProfile, useSignOut } from '@/features/session';
 import { getAppVersion } from '@/lib/app-info';
 import type { ScreenProps } from '@/lib/navigation';
-import { useServices } from '@/services';
+import { getServices } from '@/services';
 
 import { AccountSummary } from '../components/AccountSummary';
 import { ContactRow } from '../components/ContactRow';
@@ -30,7 +30,7 @@ export function SettingsScreen({
   navigation: { navigate },
 }: ScreenProps<'Settings'>): ReactElement {
   const user = useOwnProfile();
-  const { contactEmail } = useServices();
+  const { contactEmail } = getServices();
   const { signOut } = useSignOut();
 
   return (

@@ -50,7 +50,6 @@ export function UploadJobCard({ job }: { job: UploadJob }): ReactElement {
       >
         {isExpanded && (
           <>
-            {' '}
             <Text role="alert" variant="caption">
               {failure.message}
             </Text>

@@ -9,6 +9,7 @@ import { RailButton } from '@/components/ui';
 import { CommentButton } from '@/features/comments';
 import { sharePost } from '@/features/posts';
 import { LikeButton, SaveButton } from '@/features/reactions';
+import { getTabTextLabel } from '@/lib/labels';
 import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 export interface ActionRailProps {
@@ -27,12 +28,18 @@ export function ActionRail({
   onOpenPanel,
 }: ActionRailProps): ReactElement {
   const isCompact = useIsCompactLayout();
+  const hasTextOnly = post.tabText !== null && post.chordMarks.length === 0;
   return (
     <View className={isCompact ? 'gap-1.5' : 'gap-[18px]'}>
       <LikeButton post={post} />
       <CommentButton post={post} onPress={onOpenComments} />
       <SaveButton post={post} />
-      <RailButton icon={Music} label="Chords and tab" caption="Chords" onPress={onOpenPanel} />
+      <RailButton
+        icon={Music}
+        label="Chords and tab"
+        caption={hasTextOnly ? getTabTextLabel(post.instrument) : 'Chords'}
+        onPress={onOpenPanel}
+      />
       <RailButton
         icon={Repeat}
         label="Loop"

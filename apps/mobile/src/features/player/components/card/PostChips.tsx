@@ -7,19 +7,16 @@ import { Chip } from '@/components/ui';
 import { SignalChainSheet } from '@/features/gear';
 import { PostTags } from '@/features/posts';
 import { formatQuantity } from '@/lib/locale-format';
-import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 export function PostChips({ post }: { post: Post }): ReactElement {
-  const isCompact = useIsCompactLayout();
   const [isGearOpen, setIsGearOpen] = useState(false);
 
-  const tags = <PostTags details={post} />;
   const gearButton = post.gearItems.length > 0 && (
     <Chip
       variant="outline"
       size="small"
       icon={Speaker}
-      label={isCompact ? String(post.gearItems.length) : `Gear · ${post.gearItems.length}`}
+      label={String(post.gearItems.length)}
       aria-label={`Gear, ${formatQuantity(post.gearItems.length, 'item')}`}
       onPress={() => setIsGearOpen(true)}
     />
@@ -27,20 +24,19 @@ export function PostChips({ post }: { post: Post }): ReactElement {
 
   return (
     <>
-      <View pointerEvents="box-none" className="mt-1.5 flex-row flex-wrap gap-1.5">
-        {isCompact ? (
-          <ScrollView
-            horizontal
-            tabIndex={0}
-            showsHorizontalScrollIndicator={false}
-            className="flex-1 rounded-full"
-            contentContainerClassName="gap-1.5"
-          >
-            {tags}
-          </ScrollView>
-        ) : (
-          tags
-        )}
+      <View pointerEvents="box-none" className="mt-1.5 flex-row gap-1.5">
+        <ScrollView
+          horizontal
+          role="group"
+          aria-label="Tags"
+          tabIndex={0}
+          showsHorizontalScrollIndicator={false}
+          className="rounded-full"
+          style={{ flexGrow: 0 }}
+          contentContainerClassName="gap-1.5"
+        >
+          <PostTags details={post} />
+        </ScrollView>
         {gearButton}
       </View>
       <SignalChainSheet

@@ -6,7 +6,6 @@ import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { ChordDiagram } from '@/features/notation';
 import { fitChordFontSize } from '@/features/playback';
-import { usePlayerPreferences } from '@/features/preferences';
 import { cn } from '@/lib/class-names';
 import { formatClockTime } from '@/lib/format';
 import { playHaptic } from '@/lib/haptics';
@@ -36,7 +35,6 @@ const CardContent = memo(function CardContent({
   size,
   isActive,
 }: Omit<ChordCardProps, 'index' | 'onSeek'>): ReactElement {
-  const isLeftHanded = usePlayerPreferences((preferences) => preferences.isLeftHanded);
   const { nameWidth, fontSize, diagramWidth } = CHORD_CARD_SIZES[size];
   const name = formatChordSymbol(mark.chord);
   const nameFontSize = Math.max(MIN_FONT_SIZE, fitChordFontSize(name, nameWidth, fontSize));
@@ -61,13 +59,7 @@ const CardContent = memo(function CardContent({
         </Text>
       </View>
       <View aria-hidden className={cn(!isSmall && 'grow justify-center')}>
-        <ChordDiagram
-          symbol={mark.chord}
-          setup={setup}
-          width={diagramWidth}
-          isActive={isActive}
-          isLeftHanded={isLeftHanded}
-        />
+        <ChordDiagram symbol={mark.chord} setup={setup} width={diagramWidth} isActive={isActive} />
       </View>
     </>
   );

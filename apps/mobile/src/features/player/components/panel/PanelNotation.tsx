@@ -102,7 +102,7 @@ export const PanelNotation = memo(function PanelNotation({
         )}
         {hasChords ? <SetupLabel chords={chords} /> : <View className="flex-1" />}
         {canDrawChords && <VoicingsButton playback={playback} chords={chords} />}
-        {tabText ? <TabTextButton tabText={tabText} /> : null}
+        {tabText ? <TabTextButton tabText={tabText} instrument={instrument} /> : null}
       </View>
       <View
         className={isCompact ? 'gap-1.5' : 'gap-2.5'}

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { ChipGroup, IconButton, Sheet } from '@/components/ui';
 import { ChordVoicingPager } from '@/features/notation';
 import type { Playback } from '@/features/playback';
-import { usePlayerPreferences } from '@/features/preferences';
 
 import type { PracticeChords } from '../../model/practice-chords';
 
@@ -18,7 +17,6 @@ interface VoicingsButtonProps {
 /** Opens large diagrams of the post's chords, starting at the active one. */
 export function VoicingsButton({ playback, chords }: VoicingsButtonProps): ReactElement {
   const { marks, setup } = chords;
-  const isLeftHanded = usePlayerPreferences((preferences) => preferences.isLeftHanded);
   const [isOpen, setIsOpen] = useState(false);
   const [symbol, setSymbol] = useState('');
   const symbols = [...new Set(marks.map((mark) => mark.chord))];
@@ -41,7 +39,7 @@ export function VoicingsButton({ playback, chords }: VoicingsButtonProps): React
       />
       <Sheet title="Chord shapes" isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <View className="gap-5">
-          <ChordVoicingPager symbol={symbol} setup={setup} isLeftHanded={isLeftHanded} />
+          <ChordVoicingPager symbol={symbol} setup={setup} />
           <ChipGroup
             label="Chord"
             options={symbols.map((value) => ({ value, label: formatChordSymbol(value) }))}
