@@ -64,6 +64,8 @@ export function startMetro({ port, apiUrl, isLan }: MetroOptions): RunningMetro 
       const [, bundlePath] = /<script src="([^"]+)"/.exec(await fetchPage()) ?? [];
       const response = await fetch(url + bundlePath);
       await response.arrayBuffer();
+      if (!response.ok)
+        console.error('The app does not bundle. Fix the error above, then open the preview.');
     },
     async stop() {
       subprocess.kill();

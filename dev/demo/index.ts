@@ -1,4 +1,4 @@
-import pg from 'pg';
+import { connectClient } from '@riffcue/server';
 
 import { isDemoDataLoaded, markDemoDataLoaded } from './demo-state.queries';
 import { getDemoCredentials } from './demo-users';
@@ -8,8 +8,7 @@ export const TEST_LOGIN = getDemoCredentials('riff_cat');
 
 /** Loads the demo data unless a load has completed, so that later changes to it are kept. */
 export async function loadDemoDataOnce(apiUrl: string, databaseUrl: string): Promise<void> {
-  const database = new pg.Client(databaseUrl);
-  await database.connect();
+  const database = await connectClient(databaseUrl);
   try {
     if (await isDemoDataLoaded(database)) return;
     await loadDemoData(apiUrl);

@@ -20,6 +20,7 @@ function printMail({ to, subject, text }: MailMessage): void {
 /** Starts the server with development defaults for the variables that environment lacks. */
 export async function startDevServer(
   environment: Environment,
+  previewOrigins: string[] = [],
 ): Promise<RunningServer & { mailer: FakeMailer }> {
   const port = environment.PORT ?? DEFAULT_PORT;
   const config = parseConfig({
@@ -35,7 +36,6 @@ export async function startDevServer(
   });
   await createDatabaseIfMissing(config.databaseUrl);
   const { services, mailer } = createDevServices(config, printMail);
-  const previewOrigins = environment.PREVIEW_ORIGINS?.split(',') ?? [];
   const server = await createServer(config, {
     ...services,
     corsOrigins: [...services.corsOrigins, ...previewOrigins],
