@@ -18,9 +18,9 @@ function renderSong(
   return renderNotes(notes, durationMs, sampleRateHz);
 }
 
-function renderSolo(voice: Voice, rootMidiNote: number) {
+function renderSolo(voice: Voice, rootMidiNote: number, rhythmMs?: number[]) {
   const events = SOLO_INTERVALS.map((interval) => [rootMidiNote + interval]);
-  return renderSong(arrangeRiff(events, { voice }));
+  return renderSong(arrangeRiff(events, { voice, rhythmMs }));
 }
 
 function listConfidentChords(samples: Float32Array, sampleRateHz = SAMPLE_RATE_HZ) {
@@ -75,6 +75,16 @@ describe('suggestChords', () => {
     );
   });
 
+  test('follows bars of uneven length', () => {
+    const song = arrangeSong('G Em C D Bm Am'.split(' '), 'strummed', { barVariation: 0.4 });
+    expectSongChords(listConfidentChords(renderSong(song)), song);
+  });
+
+  test('names power chords that are picked one note at a time', () => {
+    const song = arrangeSong(['B5', 'D5', 'A5', 'F#5'], 'fingerpicked');
+    expectSongChords(listConfidentChords(renderSong(song)), song);
+  });
+
   test.each([8000, 44_100, 48_000])('accepts quiet audio at sampleRateHz %i', (sampleRateHz) => {
     const song = arrangeSong(['Em', 'C'], 'strummed');
     const samples = renderSong(song, sampleRateHz).map((sample) => sample / 100);
@@ -90,6 +100,7 @@ describe('suggestChords', () => {
   test.each<[string, () => Float32Array]>([
     ['a guitar solo', () => renderSolo('acousticGuitar', 57)],
     ['an overdriven solo', () => renderSolo('electricGuitar', 64)],
+    ['a slow piano melody', () => renderSolo('piano', 60, [900, 450])],
     ['a bass line', () => renderSolo('bass', 33)],
     ['a sung melody', () => renderSolo('vocal', 57)],
     ['drums', () => renderSong({ notes: arrangeDrums(4, 2000), durationMs: 8000 })],

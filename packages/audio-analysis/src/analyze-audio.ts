@@ -1,3 +1,4 @@
+import { addChordFeatures } from './chords/chord-features';
 import {
   type ChordSuggestion,
   MIN_CHORD_CONFIDENCE,
@@ -10,7 +11,7 @@ import type { EventMidiNotes } from './tab/event-templates';
 
 /** Returns the most likely chords of mono samples. The caller drops the doubtful ones. */
 export function suggestChords(samples: Float32Array, sampleRateHz: number): ChordSuggestion[] {
-  return recognizeChords(extractFeatures(samples, sampleRateHz));
+  return recognizeChords(addChordFeatures(extractFeatures(samples, sampleRateHz)));
 }
 
 /** Returns the suggestions worth showing: none for a solo line, drums, speech or silence. */
@@ -53,7 +54,9 @@ export function analyzeAudio({
   const features = extractFeatures(samples, sampleRateHz);
   return {
     onsetTimesMs: selectSalientOnsets(features.onsets).map((onset) => onset.atMs),
-    confidentChords: eventMidiNotes ? [] : selectConfidentChords(recognizeChords(features)),
+    confidentChords: eventMidiNotes
+      ? []
+      : selectConfidentChords(recognizeChords(addChordFeatures(features))),
     tabSyncPoints: eventMidiNotes ? alignEvents(features, eventMidiNotes) : [],
   };
 }

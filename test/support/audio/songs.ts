@@ -12,8 +12,10 @@ export interface Song {
   durationMs: number;
 }
 
-interface SongOptions {
+export interface SongOptions {
   barMs?: number;
+  /** Each bar is longer or shorter than barMs by up to this share. */
+  barVariation?: number;
   startMs?: number;
   detuneCents?: number;
   seed?: number;
@@ -29,7 +31,7 @@ interface Harmony {
 
 const STRUM_BEATS_PER_STRING = 0.015;
 
-function raiseToRange(pitchClass: number, lowestMidiNote: number): number {
+export function raiseToRange(pitchClass: number, lowestMidiNote: number): number {
   return lowestMidiNote + ((pitchClass + 120 - lowestMidiNote) % 12);
 }
 
@@ -142,16 +144,22 @@ function placeBar(barNotes: readonly BarNote[], startMs: number, barMs: number):
 export function arrangeSong(
   chords: readonly string[],
   arrangement: Arrangement,
-  { barMs = 2000, startMs = 500, detuneCents = 0, seed = 1 }: SongOptions = {},
+  { barMs = 2000, barVariation = 0, startMs = 500, detuneCents = 0, seed = 1 }: SongOptions = {},
 ): Song {
   const random = createRandom(seed);
-  const spans = chords.map((chord, index) => ({
-    chord,
-    startMs: startMs + index * barMs,
-    endMs: startMs + (index + 1) * barMs,
-  }));
+  const randomTiming = createRandom(seed);
+  let endMs = startMs;
+  const spans = chords.map((chord) => {
+    const barStartMs = endMs;
+    endMs += barMs * (1 + randomTiming(-barVariation, barVariation));
+    return { chord, startMs: barStartMs, endMs };
+  });
   const notes = spans.flatMap((span) =>
-    placeBar(ARRANGERS[arrangement](parseChordSymbol(span.chord)!, random), span.startMs, barMs),
+    placeBar(
+      ARRANGERS[arrangement](parseChordSymbol(span.chord)!, random),
+      span.startMs,
+      span.endMs - span.startMs,
+    ),
   );
   return {
     notes: notes.map((note) => ({
@@ -160,7 +168,7 @@ export function arrangeSong(
       velocity: note.velocity * random(0.8, 1.2),
     })),
     spans,
-    durationMs: startMs + chords.length * barMs + 300,
+    durationMs: endMs + 300,
   };
 }
 
@@ -175,9 +183,9 @@ export function arrangeRandomSong(
   progression: string,
   arrangement: Arrangement,
   seed: number,
-  detuneCents = 0,
+  options?: SongOptions,
 ): Song {
   const random = createRandom(seed);
   const chords = transposeChords(progression.split(' '), Math.floor(random(0, 12)));
-  return arrangeSong(chords, arrangement, { barMs: random(1400, 2600), detuneCents, seed });
+  return arrangeSong(chords, arrangement, { barMs: random(1400, 2600), seed, ...options });
 }

@@ -1,7 +1,7 @@
-import type { ChordSegment } from './qualities';
 import type { Onset } from '../features/onsets';
 import { PITCH_FRAME_MS } from '../features/resolutions';
-import type { Polyphony } from '../notes/polyphony';
+import type { Polyphony } from '../harmony/polyphony';
+import type { ChordSegment } from '../naming/qualities';
 import { findMaximumIndex } from '../signal/vector';
 
 /** A frame counts as part of the chord when its evidence exceeds this. */
@@ -15,7 +15,7 @@ const MAX_SNAP_DISTANCE_MS = 250;
 /** Returns the frame on which the chord begins to sound, after any silence or speech in its segment. */
 export function findSoundingStartFrame(
   { startFrame, endFrame }: ChordSegment,
-  { pitched, harmonic }: Polyphony,
+  { pitched, dyads, triads }: Polyphony,
   followsHarmony: boolean,
 ): number {
   let soundingFrame = startFrame;
@@ -23,7 +23,10 @@ export function findSoundingStartFrame(
   let maxSum = 0;
   for (let frame = endFrame - 1; frame >= startFrame; frame--) {
     sum +=
-      (harmonic[frame] ?? 0) + PITCHED_WEIGHT * (pitched[frame] ?? 0) ** 2 - MIN_SOUNDING_EVIDENCE;
+      (dyads[frame] ?? 0) +
+      (triads[frame] ?? 0) +
+      PITCHED_WEIGHT * (pitched[frame] ?? 0) ** 2 -
+      MIN_SOUNDING_EVIDENCE;
     if (sum > maxSum) [maxSum, soundingFrame] = [sum, frame];
   }
   const isRest = followsHarmony && soundingFrame - startFrame < MIN_PAUSE_FRAMES;

@@ -1,18 +1,14 @@
 import { respellChords } from '@riffcue/music';
 
+import { computeChordEvidence } from './chord-evidence';
+import type { ChordFeatures } from './chord-features';
 import { findSoundingStartFrame, snapToOnset } from './chord-starts';
-import { computeChromaFrames } from './chroma';
 import { decodeTriads } from './decode-triads';
-import { type ChordSegment, resolveQualities } from './qualities';
-import { computeTriadEvidence } from './triad-evidence';
-import type { AudioFeatures } from '../features/extract-features';
+import { computeHarmonyFeatures } from '../harmony/harmony-features';
+import { computeHarmonyLevel, measurePolyphony } from '../harmony/polyphony';
 import { type ChordModel, TRAINED_MODEL } from '../model/chord-model';
-import { detectNotes } from '../notes/detect-notes';
-import {
-  computeAccompanimentLevel,
-  computeHarmonyLevel,
-  measurePolyphony,
-} from '../notes/polyphony';
+import { type ChordSegment, resolveQualities } from '../naming/qualities';
+import { predictProbability } from '../network/logistic-model';
 
 export interface ChordSuggestion {
   atMs: number;
@@ -25,6 +21,7 @@ export interface ChordSuggestion {
 export const MIN_CHORD_CONFIDENCE = 0.5;
 /** A segment whose harmony level is below this share of the whole audio's is speech or a solo. */
 const MIN_SEGMENT_LEVEL_SHARE = 0.13;
+const MIN_SEGMENT_LEVEL = 0.02;
 
 /** Returns a confidence from 0 to 1 that is MIN_CHORD_CONFIDENCE where level equals threshold. */
 function computeConfidence(level: number, threshold: number): number {
@@ -43,22 +40,19 @@ function mergeRepeatedChords(segments: readonly ChordSegment[]): ChordSegment[] 
 
 /** Returns the most likely chords with strictly ascending atMs, whatever their confidence. */
 export function recognizeChords(
-  features: AudioFeatures,
+  features: ChordFeatures,
   model: ChordModel = TRAINED_MODEL,
 ): ChordSuggestion[] {
-  const { pitchClassFrames, bassShare } = detectNotes(features, model.noteNetwork);
-  const polyphony = measurePolyphony(pitchClassFrames, model.harmonySettings);
-  const evidence = computeTriadEvidence(
-    computeChromaFrames(features.pitchSpectra),
-    model.triadNetwork,
+  const evidence = computeChordEvidence(features, model);
+  const triads = decodeTriads(evidence, model.decoderSettings);
+  const segments = mergeRepeatedChords(resolveQualities(triads, evidence, model.namingSettings));
+  const harmonyProbability = predictProbability(
+    model.harmonyModel,
+    computeHarmonyFeatures(features, evidence),
   );
-  const triads = decodeTriads(evidence, features, model.decoderSettings);
-  const segments = mergeRepeatedChords(
-    resolveQualities(triads, pitchClassFrames, model.namingSettings),
-  );
-  const accompanimentLevel = computeAccompanimentLevel(polyphony, bassShare, model.harmonySettings);
+  const polyphony = measurePolyphony(evidence.pitchClassFrames);
   const segmentThreshold =
-    MIN_SEGMENT_LEVEL_SHARE * (computeHarmonyLevel(polyphony) + model.harmonyThreshold);
+    MIN_SEGMENT_LEVEL + MIN_SEGMENT_LEVEL_SHARE * computeHarmonyLevel(polyphony);
   const spelledSymbols = respellChords(segments.map((segment) => segment.symbol));
 
   return segments
@@ -77,10 +71,7 @@ export function recognizeChords(
       return {
         atMs: snapToOnset(startFrame, features.onsets),
         chord: spelledSymbols[index] ?? segment.symbol,
-        confidence: Math.min(
-          computeConfidence(accompanimentLevel, model.harmonyThreshold),
-          computeConfidence(segmentLevel, segmentThreshold),
-        ),
+        confidence: Math.min(harmonyProbability, computeConfidence(segmentLevel, segmentThreshold)),
       };
     })
     .filter(({ atMs }, index, suggestions) => atMs < (suggestions[index + 1]?.atMs ?? Infinity));

@@ -1,18 +1,17 @@
 import trainedModel from './trained-model.json' with { type: 'json' };
+import type { ChordNetworks } from '../chords/chord-evidence';
 import type { DecoderSettings } from '../chords/decode-triads';
-import type { NamingSettings } from '../chords/qualities';
-import { mapNetwork, type Network } from '../network/network';
-import type { HarmonySettings } from '../notes/polyphony';
+import type { NamingSettings } from '../naming/qualities';
+import type { LogisticModel } from '../network/logistic-model';
+import { mapNetwork } from '../network/network';
+import { copyVector } from '../signal/vector';
 
 /** Everything that is fitted to recordings. */
-export interface ChordModel {
-  noteNetwork: Network;
-  triadNetwork: Network;
+export interface ChordModel extends ChordNetworks {
   decoderSettings: DecoderSettings;
   namingSettings: NamingSettings;
-  harmonySettings: HarmonySettings;
-  /** The accompaniment level below which all chords are doubtful. */
-  harmonyThreshold: number;
+  /** Predicts whether the audio has harmony. */
+  harmonyModel: LogisticModel;
 }
 
 /**
@@ -21,6 +20,11 @@ export interface ChordModel {
  */
 export const TRAINED_MODEL: ChordModel = {
   ...trainedModel,
-  noteNetwork: mapNetwork(trainedModel.noteNetwork, (values) => new Float32Array(values)),
-  triadNetwork: mapNetwork(trainedModel.triadNetwork, (values) => new Float32Array(values)),
+  noteNetwork: mapNetwork(trainedModel.noteNetwork, copyVector),
+  triadNetwork: mapNetwork(trainedModel.triadNetwork, copyVector),
+  changeNetwork: mapNetwork(trainedModel.changeNetwork, copyVector),
+  harmonyModel: {
+    ...trainedModel.harmonyModel,
+    weights: copyVector(trainedModel.harmonyModel.weights),
+  },
 };

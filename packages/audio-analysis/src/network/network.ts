@@ -62,3 +62,12 @@ export function classifyInputs(
   });
   return { activations, logProbabilities: computeLogSoftmax(logits) };
 }
+
+/** Returns the log-odds of the second of a binary classifier's two classes. */
+export function computeLogOdds({ hidden, output }: Network, input: Float32Array): number {
+  const hiddenOutputs = allocateVector(hidden.biases.length);
+  const logits = allocateVector(2);
+  applyLayer(hidden, input, 0, hiddenOutputs);
+  applyLayer(output, hiddenOutputs, -Infinity, logits);
+  return (logits[1] ?? 0) - (logits[0] ?? 0);
+}

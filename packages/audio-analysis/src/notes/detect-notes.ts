@@ -1,8 +1,8 @@
 import { listNoteCandidates } from './note-candidates';
 import type { AudioFeatures } from '../features/extract-features';
-import { classifyInputs, type Network } from '../network/network';
+import { computeLogOdds, type Network } from '../network/network';
 import type { Frames } from '../signal/frames';
-import { findMaximum } from '../signal/vector';
+import { computeSigmoid, findMaximum } from '../signal/vector';
 
 export interface DetectedNotes {
   /** For each pitch frame, the probability that a note of each pitch class is sounding. */
@@ -20,7 +20,7 @@ export function detectNotes(features: AudioFeatures, noteNetwork: Network): Dete
     const probabilities = new Float32Array(12);
     let bassProbability = 0;
     for (const { midiNote, input } of listNoteCandidates(features, frameIndex)) {
-      const probability = Math.exp(classifyInputs(noteNetwork, [input]).logProbabilities[1] ?? 0);
+      const probability = computeSigmoid(computeLogOdds(noteNetwork, input));
       probabilities[midiNote % 12] = Math.max(probability, probabilities[midiNote % 12] ?? 0);
       if (midiNote < E3_MIDI_NOTE) bassProbability = Math.max(probability, bassProbability);
     }

@@ -22,11 +22,8 @@ const CONTEXT_FRAMES = 3;
 const HARMONIC_OFFSETS = [0, 12, 19];
 /** The quarter tones below and above each of those harmonics. */
 const QUARTER_TONE_OFFSETS = HARMONIC_OFFSETS.flatMap((offset) => [offset - 1, offset]);
-/** Semitones to a note's own harmonics, and to those of each lower note that it could be a harmonic of. */
-const RELATED_OFFSETS = [
-  -36, -34, -31, -28, -24, -22, -19, -16, -12, -9, -7, -5, -4, -2, -1, 0, 1, 2, 3, 5, 7, 12, 19, 24,
-  28,
-];
+/** Spans a note's first seven harmonics, and each lower note that it could be a harmonic of. */
+const SURROUNDING_OFFSETS = Array.from({ length: 69 }, (_, index) => index - 34);
 
 /** A spectrum that the network reads at offsets from a candidate's bin. */
 interface Probe {
@@ -77,7 +74,7 @@ export function listNoteCandidates(
 
   const levels = computeLevels(pitchSpectra);
   const probes = [
-    { levels, offsets: RELATED_OFFSETS },
+    { levels, offsets: SURROUNDING_OFFSETS },
     { levels: computeLevels(quarterToneSpectra), offsets: QUARTER_TONE_OFFSETS },
     { levels: computeLevels(pitchSpectra, -CONTEXT_FRAMES), offsets: HARMONIC_OFFSETS },
     { levels: computeLevels(pitchSpectra, CONTEXT_FRAMES), offsets: HARMONIC_OFFSETS },

@@ -38,3 +38,15 @@ export function computeMaximumFrame(
   }
   return maximum;
 }
+
+/** Returns a function that sums the frames from startIndex up to endIndex, in constant time. */
+export function createRangeSummer(
+  frames: Frames,
+): (startIndex: number, endIndex: number) => Float32Array {
+  const prefixSums = [allocateVector(getFrame(frames, 0).length)];
+  frames.forEach((frame, index) =>
+    prefixSums.push(addScaled(copyVector(frame), getFrame(prefixSums, index), 1)),
+  );
+  return (startIndex, endIndex) =>
+    addScaled(copyVector(getFrame(prefixSums, endIndex)), getFrame(prefixSums, startIndex), -1);
+}

@@ -1,18 +1,19 @@
 /** Operations on Float32Array. An index outside a vector reads as 0 throughout this package. */
 
-const SLAB_LENGTH = 16_384;
-let slab = new Float32Array(SLAB_LENGTH);
-let slabOffset = 0;
+const SLAB_BYTES = 65_536;
+let slab = new ArrayBuffer(SLAB_BYTES);
+let usedBytes = 0;
 
 /** Returns zeros. Short vectors share a buffer, since allocating one each dominates the run time. */
 export function allocateVector(length: number): Float32Array {
-  if (length > SLAB_LENGTH) return new Float32Array(length);
-  if (slabOffset + length > SLAB_LENGTH) {
-    slab = new Float32Array(SLAB_LENGTH);
-    slabOffset = 0;
+  const byteCount = length * Float32Array.BYTES_PER_ELEMENT;
+  if (byteCount > SLAB_BYTES) return new Float32Array(length);
+  if (usedBytes + byteCount > SLAB_BYTES) {
+    slab = new ArrayBuffer(SLAB_BYTES);
+    usedBytes = 0;
   }
-  slabOffset += length;
-  return slab.subarray(slabOffset - length, slabOffset);
+  usedBytes += byteCount;
+  return new Float32Array(slab, usedBytes - byteCount, length);
 }
 
 export function copyVector(values: ArrayLike<number>): Float32Array {
@@ -88,7 +89,17 @@ export function findMaximumIndex(values: ArrayLike<number>): number {
 }
 
 export function findMaximum(vector: Float32Array): number {
-  return vector[findMaximumIndex(vector)] ?? 0;
+  let maximum = vector[0] ?? 0;
+  for (let index = 1; index < vector.length; index++) {
+    const value = vector[index] ?? 0;
+    if (value > maximum) maximum = value;
+  }
+  return maximum;
+}
+
+/** A rank of 1 selects the maximum. */
+export function findNthLargest(vector: Float32Array, rank: number): number {
+  return vector.toSorted().at(-rank) ?? 0;
 }
 
 /** quantile is in the range 0–1. */
@@ -112,6 +123,23 @@ export function subtractBackground(vector: Float32Array, radius: number, share =
     background[index] = Math.max(0, (vector[index] ?? 0) - share * (background[index] ?? 0));
   }
   return background;
+}
+
+/** Returns each value as a multiple of the moving average, or of minBackground if that is higher. */
+export function divideByBackground(
+  vector: Float32Array,
+  radius: number,
+  minBackground: number,
+): Float32Array {
+  const background = computeMovingAverage(vector, radius);
+  return createVector(
+    vector.length,
+    (index) => (vector[index] ?? 0) / Math.max(minBackground, background[index] ?? 0),
+  );
+}
+
+export function computeSigmoid(logOdds: number): number {
+  return 1 / (1 + Math.exp(-logOdds));
 }
 
 export function computeLogSoftmax(logits: Float32Array): Float32Array {

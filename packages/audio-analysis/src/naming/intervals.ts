@@ -1,9 +1,7 @@
-import type { Segment } from './segment-decoder';
-import { getRootPitchClass } from './triads';
+import type { Segment } from '../chords/segment-decoder';
+import { getRootPitchClass } from '../chords/triads';
 import type { Frames } from '../signal/frames';
 import { createVector } from '../signal/vector';
-
-export const THIRD_INTERVALS = [3, 4];
 
 /** Returns the triad segment's note probabilities, indexed by semitones above its root. */
 export function listIntervalFrames(
@@ -16,9 +14,6 @@ export function listIntervalFrames(
     .map((frame) => createVector(12, (interval) => frame[(rootPitchClass + interval) % 12] ?? 0));
 }
 
-export function findStrongestInterval(
-  probabilities: Float32Array,
-  intervals: readonly number[],
-): number {
-  return Math.max(...intervals.map((interval) => probabilities[interval] ?? 0));
+export function findStrongerThird(probabilities: Float32Array): number {
+  return Math.max(probabilities[3] ?? 0, probabilities[4] ?? 0);
 }

@@ -1,22 +1,24 @@
-import { LOWEST_MIDI_NOTE, SEMITONE_COUNT } from '../features/semitones';
+import { LOWEST_MIDI_NOTE, SEMITONE_COUNT } from './semitones';
 import { computeMaximumFrame, computeMeanFrame, type Frames } from '../signal/frames';
 import {
   allocateVector,
   computeNorm,
   createVector,
+  divideByBackground,
   mapVector,
   normalizeVector,
   scaleVector,
   subtractBackground,
 } from '../signal/vector';
 
-export interface ChromaFrame {
-  treble: Float32Array;
-  bass: Float32Array;
+/** Pitch class profiles, one for each pitch frame. */
+export interface Chroma {
+  treble: Frames;
+  bass: Frames;
   /** Six chroma vectors in sequence: the input of the triad network for the root C. */
-  networkInput: Float32Array;
-  /** The norm of the frame's spectral peaks. */
-  salience: number;
+  networkInputs: Frames;
+  /** The norm of each frame's peaks relative to its neighbours', so that rests count for little. */
+  saliences: Float32Array;
 }
 
 const WHITENING_RADIUS_SEMITONES = 6;
@@ -24,6 +26,8 @@ const CURRENT_RADIUS_FRAMES = 4;
 /** About 0.75 s, which holds a bass note or an arpeggio's first notes after they have decayed. */
 const RECENT_FRAME_COUNT = 16;
 const NETWORK_INPUT_GAIN = 3;
+const SALIENCE_RADIUS_FRAMES = 40;
+const MIN_MEAN_SALIENCE = 0.1;
 
 function createRegister(centerMidiNote: number, deviationSemitones: number): Float32Array {
   return createVector(SEMITONE_COUNT, (bin) =>
@@ -48,7 +52,7 @@ function foldOctaves(spectrum: Float32Array, registers: Frames): Float32Array {
   return normalizeVector(chroma);
 }
 
-export function computeChromaFrames(pitchSpectra: Frames): ChromaFrame[] {
+export function computeChroma(pitchSpectra: Frames): Chroma {
   const compressedSpectra = pitchSpectra.map((spectrum) => mapVector(spectrum, Math.sqrt));
   const whitenSpectra = (share: number): Frames =>
     compressedSpectra.map((spectrum) =>
@@ -57,7 +61,7 @@ export function computeChromaFrames(pitchSpectra: Frames): ChromaFrame[] {
   const peakSpectra = whitenSpectra(1);
   const softSpectra = whitenSpectra(0.5);
 
-  return peakSpectra.map((peaks, index) => {
+  const networkInputs = peakSpectra.map((_, index) => {
     const current = computeMeanFrame(
       softSpectra,
       index - CURRENT_RADIUS_FRAMES,
@@ -71,13 +75,15 @@ export function computeChromaFrames(pitchSpectra: Frames): ChromaFrame[] {
     const networkInput = allocateVector(12 * (CURRENT_REGISTERS.length + RECENT_REGISTERS.length));
     networkInput.set(foldOctaves(current, CURRENT_REGISTERS));
     networkInput.set(foldOctaves(recent, RECENT_REGISTERS), 12 * CURRENT_REGISTERS.length);
-    return {
-      treble: foldOctaves(peaks, [TREBLE_REGISTER]),
-      bass: foldOctaves(peaks, [BASS_REGISTER]),
-      networkInput: scaleVector(networkInput, NETWORK_INPUT_GAIN),
-      salience: computeNorm(peaks),
-    };
+    return scaleVector(networkInput, NETWORK_INPUT_GAIN);
   });
+  const peakNorms = Float32Array.from(peakSpectra, computeNorm);
+  return {
+    treble: peakSpectra.map((peaks) => foldOctaves(peaks, [TREBLE_REGISTER])),
+    bass: peakSpectra.map((peaks) => foldOctaves(peaks, [BASS_REGISTER])),
+    networkInputs,
+    saliences: divideByBackground(peakNorms, SALIENCE_RADIUS_FRAMES, MIN_MEAN_SALIENCE),
+  };
 }
 
 /** Returns networkInput as seen from each of the 12 roots, so that one network serves all keys. */
