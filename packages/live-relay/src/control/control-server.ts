@@ -26,7 +26,8 @@ async function runCommand(relay: Relay, request: IncomingMessage): Promise<unkno
 
 export function createControlServer(relay: Relay, secret: string): Server {
   const expectedDigest = computeDigest(createAuthorizationHeader(secret));
-  return createServer((request, response) => {
+  // Only clients close idle connections, so that none is closed while a command is on its way.
+  return createServer({ keepAliveTimeout: 0 }, (request, response) => {
     const sendJson = (status: number, body: unknown = null): void => {
       response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
     };

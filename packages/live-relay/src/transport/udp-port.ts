@@ -20,7 +20,8 @@ export interface UdpPort {
   address: string;
   port: number;
   candidates: CandidateAddress[];
-  close(): void;
+  /** Keeps the port bound while no peer is connected. */
+  listener: IceUdpMuxListener;
 }
 
 function listLocalIps(boundAddress: string): string[] {
@@ -43,7 +44,6 @@ export async function openUdpPort({
   const { address, port } = socket.address();
   await once(socket.close(), 'close');
 
-  // The listener keeps the port bound while no peer is connected.
   const listener = new IceUdpMuxListener(port, address);
   listener.onUnhandledStunRequest(() => undefined);
   const ips = publicIp ? [publicIp] : listLocalIps(address);
@@ -51,6 +51,6 @@ export async function openUdpPort({
     address,
     port,
     candidates: ips.map((ip) => ({ ip, port })),
-    close: () => listener.stop(),
+    listener,
   };
 }
