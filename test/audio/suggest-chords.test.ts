@@ -1,7 +1,7 @@
 import { selectConfidentChords, suggestChords } from '@riffcue/audio-analysis';
 import { describe, expect, test } from 'vitest';
 
-import { renderNotes, type Voice } from '../../dev/demo/synthesis';
+import { createLowPassFilter, renderNotes, type Voice } from '../../dev/demo/synthesis';
 import { createRandom } from '../support/audio/random';
 import { arrangeRiff } from '../support/audio/riffs';
 import { arrangeDrums, type Arrangement, arrangeSong, type Song } from '../support/audio/songs';
@@ -21,6 +21,24 @@ function renderSong(
 function renderSolo(voice: Voice, rootMidiNote: number, rhythmMs?: number[]) {
   const events = SOLO_INTERVALS.map((interval) => [rootMidiNote + interval]);
   return renderSong(arrangeRiff(events, { voice, rhythmMs }));
+}
+
+function renderNoise(cutoffHz: number) {
+  const random = createRandom(1);
+  return new Float32Array(5 * SAMPLE_RATE_HZ)
+    .map(() => random(-0.1, 0.1))
+    .map(createLowPassFilter(cutoffHz, SAMPLE_RATE_HZ))
+    .map(createLowPassFilter(cutoffHz, SAMPLE_RATE_HZ));
+}
+
+function renderHum() {
+  return renderNoise(2000).map((noise, index) => {
+    const phase = (2 * Math.PI * 50 * index) / SAMPLE_RATE_HZ;
+    return [1, 2, 3, 5].reduce(
+      (sum, harmonic) => sum + (0.2 * Math.sin(harmonic * phase)) / harmonic,
+      noise,
+    );
+  });
 }
 
 function listConfidentChords(samples: Float32Array, sampleRateHz = SAMPLE_RATE_HZ) {
@@ -80,6 +98,14 @@ describe('suggestChords', () => {
     expectSongChords(listConfidentChords(renderSong(song)), song);
   });
 
+  test('finds the bar lines again after a pause', () => {
+    const song = arrangeSong(['C', 'Am', 'F', 'G'], 'strummed');
+    const samples = renderSong(song);
+    const suggestions = listConfidentChords(concatenateAudio(samples, samples));
+    expectSongChords(suggestions.slice(0, song.spans.length), song);
+    expectSongChords(suggestions.slice(song.spans.length), song, { offsetMs: song.durationMs });
+  });
+
   test('names power chords that are picked one note at a time', () => {
     const song = arrangeSong(['B5', 'D5', 'A5', 'F#5'], 'fingerpicked');
     expectSongChords(listConfidentChords(renderSong(song)), song);
@@ -91,7 +117,7 @@ describe('suggestChords', () => {
     expectSongChords(listConfidentChords(samples, sampleRateHz), song);
   });
 
-  test.each([3000, 8000])('starts at the first strum after %i ms of speech', (offsetMs) => {
+  test.each([3000, 8000, 40_000])('starts at the first strum after %i ms of speech', (offsetMs) => {
     const song = arrangeSong(['C', 'G', 'Am'], 'strummed');
     const samples = concatenateAudio(renderSpeech(offsetMs, SAMPLE_RATE_HZ), renderSong(song));
     expectSongChords(listConfidentChords(samples), song, { offsetMs });
@@ -106,13 +132,9 @@ describe('suggestChords', () => {
     ['drums', () => renderSong({ notes: arrangeDrums(4, 2000), durationMs: 8000 })],
     ['speech', () => renderSpeech(8000, SAMPLE_RATE_HZ)],
     ['silence', () => new Float32Array(5 * SAMPLE_RATE_HZ)],
-    [
-      'noise',
-      () => {
-        const random = createRandom(1);
-        return new Float32Array(5 * SAMPLE_RATE_HZ).map(() => random(-0.1, 0.1));
-      },
-    ],
+    ['white noise', () => renderNoise(Infinity)],
+    ['the rumble of a room', () => renderNoise(200)],
+    ['mains hum', renderHum],
   ])('is confident of no chord in %s', (_name, renderSamples) => {
     expect(listConfidentChords(renderSamples())).toEqual([]);
   });

@@ -11,10 +11,11 @@ export { formatChord, formatTriad, getTriadIndex } from './chords/triads';
 export { listRotations } from './features/chroma';
 export { extractFeatures } from './features/extract-features';
 export { PITCH_FRAME_MS } from './features/resolutions';
+export { computeHarmonyCurves } from './harmony/harmony-curves';
 export { computeHarmonyFeatures } from './harmony/harmony-features';
 export type { ChordModel } from './model/chord-model';
 export { type NamingSettings, resolveQualities } from './naming/qualities';
-export { type LogisticModel, predictProbability } from './network/logistic-model';
+export { type LogisticModel, predictLogOdds } from './network/logistic-model';
 export { classifyInputs, type Layer, mapNetwork, type Network } from './network/network';
 export { detectNotes } from './notes/detect-notes';
 export { listNoteCandidates } from './notes/note-candidates';
@@ -23,6 +24,7 @@ export {
   addScaled,
   allocateVector,
   computeDotProduct,
+  computeSigmoid,
   createVector,
   mapVector,
 } from './signal/vector';

@@ -1,23 +1,29 @@
 import type { Onset } from '../features/onsets';
 import { PITCH_FRAME_MS } from '../features/resolutions';
-import type { Polyphony } from '../harmony/polyphony';
+import type { HarmonyCurves } from '../harmony/harmony-curves';
+import { computeHarmonyLevel } from '../harmony/harmony-features';
 import type { ChordSegment } from '../naming/qualities';
 import { findMaximumIndex } from '../signal/vector';
 
-/** A frame counts as part of the chord when its evidence exceeds this. */
-const MIN_SOUNDING_EVIDENCE = 0.12;
+/** A frame counts as part of the chord when its evidence exceeds this share of minLevel. */
+const SOUNDING_LEVEL_SHARE = 0.5;
 const PITCHED_WEIGHT = 0.3;
 /** About 2 s. A shorter gap after a chord change is a rest within the bar. */
 const MIN_PAUSE_FRAMES = 45;
 const SNAP_DEVIATION_MS = 90;
 const MAX_SNAP_DISTANCE_MS = 250;
 
-/** Returns the frame on which the chord begins to sound, after any silence or speech in its segment. */
+/**
+ * Returns the frame on which the chord begins to sound, after any silence or speech in its segment.
+ * minLevel is the harmony level from which a segment counts as a chord.
+ */
 export function findSoundingStartFrame(
   { startFrame, endFrame }: ChordSegment,
-  { pitched, dyads, triads }: Polyphony,
-  followsHarmony: boolean,
+  previousSegment: ChordSegment | undefined,
+  curves: HarmonyCurves,
+  minLevel: number,
 ): number {
+  const { pitched, dyads, triads } = curves;
   let soundingFrame = startFrame;
   let sum = 0;
   let maxSum = 0;
@@ -26,9 +32,11 @@ export function findSoundingStartFrame(
       (dyads[frame] ?? 0) +
       (triads[frame] ?? 0) +
       PITCHED_WEIGHT * (pitched[frame] ?? 0) ** 2 -
-      MIN_SOUNDING_EVIDENCE;
+      SOUNDING_LEVEL_SHARE * minLevel;
     if (sum > maxSum) [maxSum, soundingFrame] = [sum, frame];
   }
+  const followsHarmony =
+    computeHarmonyLevel(curves, previousSegment?.startFrame, startFrame) >= minLevel;
   const isRest = followsHarmony && soundingFrame - startFrame < MIN_PAUSE_FRAMES;
   return isRest ? startFrame : soundingFrame;
 }

@@ -4,11 +4,11 @@ import { computeChordEvidence } from './chord-evidence';
 import type { ChordFeatures } from './chord-features';
 import { findSoundingStartFrame, snapToOnset } from './chord-starts';
 import { decodeTriads } from './decode-triads';
-import { computeHarmonyFeatures } from '../harmony/harmony-features';
-import { computeHarmonyLevel, measurePolyphony } from '../harmony/polyphony';
+import { assessHarmony } from '../harmony/assess-harmony';
+import { computeHarmonyCurves } from '../harmony/harmony-curves';
+import { computeHarmonyLevel } from '../harmony/harmony-features';
 import { type ChordModel, TRAINED_MODEL } from '../model/chord-model';
 import { type ChordSegment, resolveQualities } from '../naming/qualities';
-import { predictProbability } from '../network/logistic-model';
 
 export interface ChordSuggestion {
   atMs: number;
@@ -19,7 +19,7 @@ export interface ChordSuggestion {
 }
 
 export const MIN_CHORD_CONFIDENCE = 0.5;
-/** A segment whose harmony level is below this share of the whole audio's is speech or a solo. */
+/** A segment whose harmony level is below this share of the assessed one is speech or a solo. */
 const MIN_SEGMENT_LEVEL_SHARE = 0.13;
 const MIN_SEGMENT_LEVEL = 0.02;
 
@@ -46,32 +46,27 @@ export function recognizeChords(
   const evidence = computeChordEvidence(features, model);
   const triads = decodeTriads(evidence, model.decoderSettings);
   const segments = mergeRepeatedChords(resolveQualities(triads, evidence, model.namingSettings));
-  const harmonyProbability = predictProbability(
-    model.harmonyModel,
-    computeHarmonyFeatures(features, evidence),
-  );
-  const polyphony = measurePolyphony(evidence.pitchClassFrames);
-  const segmentThreshold =
-    MIN_SEGMENT_LEVEL + MIN_SEGMENT_LEVEL_SHARE * computeHarmonyLevel(polyphony);
+  const curves = computeHarmonyCurves(features, evidence);
+  const harmony = assessHarmony(curves, model.harmonyModel);
+  const segmentThreshold = MIN_SEGMENT_LEVEL + MIN_SEGMENT_LEVEL_SHARE * harmony.level;
   const spelledSymbols = respellChords(segments.map((segment) => segment.symbol));
 
   return segments
     .map((segment, index) => {
-      const previousLevel = computeHarmonyLevel(
-        polyphony,
-        segments[index - 1]?.startFrame,
-        segment.startFrame,
-      );
       const startFrame = findSoundingStartFrame(
         segment,
-        polyphony,
-        previousLevel >= segmentThreshold,
+        segments[index - 1],
+        curves,
+        segmentThreshold,
       );
-      const segmentLevel = computeHarmonyLevel(polyphony, startFrame, segment.endFrame);
+      const segmentLevel = computeHarmonyLevel(curves, startFrame, segment.endFrame);
       return {
         atMs: snapToOnset(startFrame, features.onsets),
         chord: spelledSymbols[index] ?? segment.symbol,
-        confidence: Math.min(harmonyProbability, computeConfidence(segmentLevel, segmentThreshold)),
+        confidence: Math.min(
+          harmony.probability,
+          computeConfidence(segmentLevel, segmentThreshold),
+        ),
       };
     })
     .filter(({ atMs }, index, suggestions) => atMs < (suggestions[index + 1]?.atMs ?? Infinity));

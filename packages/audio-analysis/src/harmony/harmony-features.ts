@@ -1,76 +1,41 @@
-import { countPitchedFrames, measurePolyphony } from './polyphony';
-import type { ChordFeatures } from '../chords/chord-features';
-import { matchTriadTemplates } from '../chords/triads';
-import { computeFlux } from '../features/onsets';
-import type { DetectedNotes } from '../notes/detect-notes';
-import { createRangeSummer, type Frames, getFrame } from '../signal/frames';
-import {
-  computeDotProduct,
-  computeSum,
-  createVector,
-  findMaximum,
-  findNthLargest,
-  normalizeVector,
-} from '../signal/vector';
+import type { HarmonyCurves } from './harmony-curves';
+import { computeDotProduct, computeSum } from '../signal/vector';
 
-/** About 0.5 s: longer than most notes of a solo, and shorter than most chords. */
-const STABILITY_LAG_FRAMES = 10;
-const TRIAD_FIT_RADIUS_FRAMES = 12;
-const ATTACK_RADIUS_FRAMES = 2;
+/** Added to the pitched frames, so that a few stray detections do not count as harmony. */
+const PRIOR_FRAME_COUNT = 8;
 const LOG_FLOOR = 0.01;
 
-/** Returns the cosine between each frame and the one STABILITY_LAG_FRAMES later. */
-function measureStability(frames: Frames): Float32Array {
-  const unitFrames = frames.map(normalizeVector);
-  return Float32Array.from(unitFrames, (frame, index) =>
-    computeDotProduct(frame, getFrame(unitFrames, index + STABILITY_LAG_FRAMES)),
-  );
+/** Returns the evidence for dyads and triads per pitched frame, from startFrame up to endFrame. */
+export function computeHarmonyLevel(
+  { pitched, dyads, triads }: HarmonyCurves,
+  startFrame = 0,
+  endFrame = Infinity,
+): number {
+  const sumRange = (curve: Float32Array): number =>
+    computeSum(curve.subarray(startFrame, endFrame));
+  return (sumRange(dyads) + sumRange(triads)) / (sumRange(pitched) + PRIOR_FRAME_COUNT);
 }
 
-/** Returns how well the notes around each frame fit one triad, as an arpeggio's do. */
-function measureTriadFit(pitchClassFrames: Frames): Float32Array {
-  const sumRange = createRangeSummer(pitchClassFrames);
-  return createVector(pitchClassFrames.length, (frame) => {
-    const notes = sumRange(frame - TRIAD_FIT_RADIUS_FRAMES, frame + TRIAD_FIT_RADIUS_FRAMES + 1);
-    return findMaximum(matchTriadTemplates(normalizeVector(notes)));
-  });
-}
-
-/** Returns the probability that each frame holds a fifth. Double stops are more often thirds. */
-function measureFifths(pitchClassFrames: Frames): Float32Array {
-  return Float32Array.from(pitchClassFrames, (frame) =>
-    findMaximum(frame.map((probability, root) => probability * (frame[(root + 7) % 12] ?? 0))),
-  );
-}
-
-/** Returns the share of attacks on which a second pitch class starts too. */
-function computeJointAttackShare(pitchClassFrames: Frames): number {
-  const rises = pitchClassFrames.map((_, frame) =>
-    computeFlux(pitchClassFrames, frame - ATTACK_RADIUS_FRAMES, frame + ATTACK_RADIUS_FRAMES),
-  );
-  const sumRises = (rank: number): number =>
-    rises.reduce((sum, rise) => sum + findNthLargest(rise, rank), 0);
-  return sumRises(2) / (sumRises(1) + 1);
-}
-
-/** Returns the input of the model that tells harmony from a solo line, drums or speech. */
+/** Returns the harmony model's input for the frames from startFrame up to endFrame. */
 export function computeHarmonyFeatures(
-  { chroma, residualShares }: ChordFeatures,
-  { pitchClassFrames, bassShare }: DetectedNotes,
+  curves: HarmonyCurves,
+  startFrame = 0,
+  endFrame = Infinity,
 ): Float32Array {
-  const { pitched, dyads, triads } = measurePolyphony(pitchClassFrames);
-  const pitchedFrameCount = countPitchedFrames(pitched);
-  const averageWherePitched = (values: Float32Array): number =>
-    computeDotProduct(values, pitched) / pitchedFrameCount;
+  const selectRange = (curve: Float32Array): Float32Array => curve.subarray(startFrame, endFrame);
+  const sumRange = (curve: Float32Array): number => computeSum(selectRange(curve));
+  const pitchedFrameCount = sumRange(curves.pitched) + PRIOR_FRAME_COUNT;
+  const averageWherePitched = (curve: Float32Array): number =>
+    computeDotProduct(selectRange(curve), selectRange(curves.pitched)) / pitchedFrameCount;
   return Float32Array.of(
-    Math.log(LOG_FLOOR + computeSum(dyads) / pitchedFrameCount),
-    Math.log(LOG_FLOOR + computeSum(triads) / pitchedFrameCount),
-    Math.log(LOG_FLOOR + averageWherePitched(measureFifths(pitchClassFrames))),
-    averageWherePitched(residualShares),
-    averageWherePitched(measureStability(chroma.treble)),
-    averageWherePitched(measureStability(pitchClassFrames)),
-    averageWherePitched(measureTriadFit(pitchClassFrames)),
-    computeJointAttackShare(pitchClassFrames),
-    bassShare,
+    Math.log(LOG_FLOOR + sumRange(curves.dyads) / pitchedFrameCount),
+    Math.log(LOG_FLOOR + sumRange(curves.triads) / pitchedFrameCount),
+    Math.log(LOG_FLOOR + averageWherePitched(curves.fifths)),
+    averageWherePitched(curves.bassProbabilities),
+    averageWherePitched(curves.residualShares),
+    averageWherePitched(curves.chromaStability),
+    averageWherePitched(curves.noteStability),
+    averageWherePitched(curves.triadFit),
+    sumRange(curves.jointAttacks) / (sumRange(curves.attacks) + 1),
   );
 }

@@ -1,17 +1,10 @@
-import type { Segment } from '../chords/segment-decoder';
 import { getRootPitchClass } from '../chords/triads';
-import type { Frames } from '../signal/frames';
 import { createVector } from '../signal/vector';
 
-/** Returns the triad segment's note probabilities, indexed by semitones above its root. */
-export function listIntervalFrames(
-  { stateIndex, startFrame, endFrame }: Segment,
-  pitchClassFrames: Frames,
-): Frames {
-  const rootPitchClass = getRootPitchClass(stateIndex);
-  return pitchClassFrames
-    .slice(startFrame, endFrame)
-    .map((frame) => createVector(12, (interval) => frame[(rootPitchClass + interval) % 12] ?? 0));
+/** Returns the pitch classes' probabilities, indexed by semitones above the triad's root. */
+export function rotateToRoot(probabilities: Float32Array, triadIndex: number): Float32Array {
+  const rootPitchClass = getRootPitchClass(triadIndex);
+  return createVector(12, (interval) => probabilities[(rootPitchClass + interval) % 12] ?? 0);
 }
 
 export function findStrongerThird(probabilities: Float32Array): number {

@@ -1,4 +1,4 @@
-import { listIntervalFrames } from './intervals';
+import { rotateToRoot } from './intervals';
 import type { Segment } from '../chords/segment-decoder';
 import { computeMeanFrame, type Frames } from '../signal/frames';
 import { findMaximum, findNthLargest } from '../signal/vector';
@@ -21,8 +21,15 @@ interface PowerChordFit {
 }
 
 function measureFit(triad: Segment, pitchClassFrames: Frames): PowerChordFit {
-  const frames = listIntervalFrames(triad, pitchClassFrames);
-  const mean = computeMeanFrame(frames, OVERLAP_FRAME_COUNT, frames.length - OVERLAP_FRAME_COUNT);
+  const { stateIndex: triadIndex, startFrame, endFrame } = triad;
+  const mean = rotateToRoot(
+    computeMeanFrame(
+      pitchClassFrames,
+      startFrame + OVERLAP_FRAME_COUNT,
+      endFrame - OVERLAP_FRAME_COUNT,
+    ),
+    triadIndex,
+  );
   const fifthProbability = Math.min(mean[0] ?? 0, mean[7] ?? 0);
   const impurities = mean.map(
     (probability, interval) => probability * (IMPURITY_WEIGHTS[interval] ?? 0),

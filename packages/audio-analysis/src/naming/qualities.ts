@@ -1,4 +1,4 @@
-import { findStrongerThird, listIntervalFrames } from './intervals';
+import { findStrongerThird, rotateToRoot } from './intervals';
 import { selectPowerChords } from './power-chords';
 import type { ChordEvidence } from '../chords/chord-evidence';
 import { decodeSegments, type Segment } from '../chords/segment-decoder';
@@ -76,12 +76,13 @@ function dropLeadIn(parts: Segment[], intervalFrames: Frames): Segment[] {
 }
 
 function resolveVariants(
-  triad: Segment,
+  { stateIndex: triadIndex, startFrame, endFrame }: Segment,
   { pitchClassFrames, barLineFrames }: ChordEvidence,
   settings: NamingSettings,
 ): ChordSegment[] {
-  const { stateIndex: triadIndex, startFrame } = triad;
-  const intervalFrames = listIntervalFrames(triad, pitchClassFrames);
+  const intervalFrames = pitchClassFrames
+    .slice(startFrame, endFrame)
+    .map((frame) => rotateToRoot(frame, triadIndex));
   const variants = isMinorTriad(triadIndex) ? MINOR_VARIANTS : MAJOR_VARIANTS;
   const frameScores = intervalFrames.map((frame) => scoreVariants(variants, frame, settings));
   const changePenalties = createVector(frameScores.length, (frame) =>

@@ -1,10 +1,10 @@
-import { computeDotProduct, computeSigmoid } from '../signal/vector';
+import { computeDotProduct } from '../signal/vector';
 
 export interface LogisticModel {
   weights: Float32Array;
   bias: number;
 }
 
-export function predictProbability({ weights, bias }: LogisticModel, input: Float32Array): number {
-  return computeSigmoid(bias + computeDotProduct(weights, input));
+export function predictLogOdds({ weights, bias }: LogisticModel, input: Float32Array): number {
+  return bias + computeDotProduct(weights, input);
 }

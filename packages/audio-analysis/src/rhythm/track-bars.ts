@@ -1,6 +1,5 @@
 import type { BarPeriod } from './bar-periods';
-import { createRangeSummer, type Frames } from '../signal/frames';
-import { findMaximum } from '../signal/vector';
+import { type Frames, getFrame, listPrefixSums } from '../signal/frames';
 
 /** A bar line with the best sequence of bar lines that leads to it. */
 interface BarLine {
@@ -17,7 +16,22 @@ const CHANGE_WEIGHT = 4;
 const SALIENCE_WEIGHT = 2;
 /** For each squared frame by which a bar differs from the period. */
 const DEVIATION_PENALTY = 8;
-const MAX_DEVIATION_SHARE = 0.1;
+/** The cost of starting a new grid, as after a pause or a bar with an extra beat. */
+const MAX_DEVIATION_PENALTY = 60;
+
+/** Returns a function that tells how well the best single triad fits a range of frames. */
+function createRangeScorer(triadScores: Frames): RangeScorer {
+  const prefixSums = listPrefixSums(triadScores);
+  return (startFrame, endFrame) => {
+    const startSums = getFrame(prefixSums, startFrame);
+    const endSums = getFrame(prefixSums, endFrame);
+    let maxSum = 0;
+    for (let index = 0; index < endSums.length; index++) {
+      maxSum = Math.max(maxSum, (endSums[index] ?? 0) - (startSums[index] ?? 0));
+    }
+    return CHORD_FIT_WEIGHT * maxSum;
+  };
+}
 
 function findBestLine(lines: readonly BarLine[]): BarLine {
   return lines.reduce((best, line) => (line.score > best.score ? line : best));
@@ -30,20 +44,16 @@ function trackPeriod(
   scoreRange: RangeScorer,
 ): BarLine {
   const lines: BarLine[] = [];
-  const minBarFrames = Math.floor((1 - MAX_DEVIATION_SHARE) * period);
-  const maxBarFrames = Math.ceil((1 + MAX_DEVIATION_SHARE) * period);
   changeLogOdds.forEach((logOdds, frame) => {
-    const candidates = lines.slice(-maxBarFrames, 1 - minBarFrames).map((previous): BarLine => {
-      const penalty = DEVIATION_PENALTY * (frame - previous.frame - period) ** 2;
-      return {
-        frame,
-        previous,
-        score: previous.score + scoreRange(previous.frame, frame) - penalty,
-      };
-    });
-    if (frame < period) candidates.push({ frame, score: scoreRange(0, frame) });
-    const line = findBestLine(candidates);
-    lines.push({ ...line, score: line.score + CHANGE_WEIGHT * logOdds });
+    const line: BarLine = { frame, score: frame < period ? scoreRange(0, frame) : -Infinity };
+    for (const previous of lines.slice(-1.5 * period, -0.5 * period)) {
+      const deviation = frame - previous.frame - period;
+      const penalty = Math.min(MAX_DEVIATION_PENALTY, DEVIATION_PENALTY * deviation ** 2);
+      const score = previous.score + scoreRange(previous.frame, frame) - penalty;
+      if (score > line.score) [line.score, line.previous] = [score, previous];
+    }
+    line.score += CHANGE_WEIGHT * logOdds;
+    lines.push(line);
   });
   return findBestLine(
     lines
@@ -61,9 +71,7 @@ export function trackBars(
   changeLogOdds: Float32Array,
   triadScores: Frames,
 ): Set<number> {
-  const sumTriadScores = createRangeSummer(triadScores);
-  const scoreRange: RangeScorer = (startFrame, endFrame) =>
-    CHORD_FIT_WEIGHT * findMaximum(sumTriadScores(startFrame, endFrame));
+  const scoreRange = createRangeScorer(triadScores);
   const lastLines = periods.map(({ frameCount, salience }) => {
     const line = trackPeriod(frameCount, changeLogOdds, scoreRange);
     return { ...line, score: line.score + SALIENCE_WEIGHT * salience * triadScores.length };

@@ -39,14 +39,17 @@ export function computeMaximumFrame(
   return maximum;
 }
 
+/** Returns the element-wise sum of the frames before each index from 0 to frames.length. */
+export function listPrefixSums(frames: Frames): Frames {
+  const sum = allocateVector(getFrame(frames, 0).length);
+  return [copyVector(sum), ...frames.map((frame) => copyVector(addScaled(sum, frame, 1)))];
+}
+
 /** Returns a function that sums the frames from startIndex up to endIndex, in constant time. */
 export function createRangeSummer(
   frames: Frames,
 ): (startIndex: number, endIndex: number) => Float32Array {
-  const prefixSums = [allocateVector(getFrame(frames, 0).length)];
-  frames.forEach((frame, index) =>
-    prefixSums.push(addScaled(copyVector(frame), getFrame(prefixSums, index), 1)),
-  );
+  const prefixSums = listPrefixSums(frames);
   return (startIndex, endIndex) =>
     addScaled(copyVector(getFrame(prefixSums, endIndex)), getFrame(prefixSums, startIndex), -1);
 }
