@@ -109,7 +109,7 @@ it('ends the list for another user’s snapshot and for an expired one', async (
   expect(await otherViewer.api.listDiscoverFeed({ query: { cursor } })).toEqual(emptyPage);
 
   await server.queryRows(`UPDATE discover_snapshots SET updated_at = now() - interval '25 hours'`);
-  await server.runRecurringJob('expire_discover_snapshots');
+  await server.runRecurringJob('prune_discover_snapshots');
 
   expect(await fetchPage(cursor)).toEqual(emptyPage);
 });

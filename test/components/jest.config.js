@@ -47,4 +47,9 @@ function createProject(platform) {
   };
 }
 
-export default { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+export default {
+  projects: ['ios', 'android'].map(createProject),
+  // The default, one less than the core count, would leave one of two cores idle.
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

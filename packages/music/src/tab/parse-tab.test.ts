@@ -130,6 +130,14 @@ describe('notes', () => {
 });
 
 describe('bars', () => {
+  it.each([/[|\\~]/g, /[|\\~-]/g])('reads tab in which Markdown escaped %s', (symbolPattern) => {
+    const text = 'G|-7\\5-|-2~-|\nD|-----|----|\nA|-----|-3--|\nE|-----|----|';
+    const expected = parseTab(text);
+    const { events, bars } = parseTab(text.replace(symbolPattern, '\\$&'));
+    expect(events).toHaveLength(3);
+    expect({ events, bars }).toEqual({ events: expected.events, bars: expected.bars });
+  });
+
   it('reads repeat dots and a count in the closing bar line', () => {
     const tab = parseTab('G|----||------3|\nD|-2--||o-4--o||\nA|----||o----o||\nE|----||------||');
     expect(tab.events).toHaveLength(2);

@@ -5,7 +5,7 @@ import { PAGE_QUERY_LIMIT } from '../../infra/paging';
 /** In result order. A user has only the first type that applies. */
 export const MATCH_TYPES = ['exactHandle', 'name', 'gear'] as const;
 
-export interface UserSearchCursor {
+interface UserSearchCursor {
   matchType: (typeof MATCH_TYPES)[number];
   handle: string;
 }

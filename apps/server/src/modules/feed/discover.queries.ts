@@ -70,10 +70,6 @@ export async function extendSnapshot(
   );
 }
 
-export async function deleteSnapshotsBefore(queryable: Queryable, cutoff: Date): Promise<void> {
-  await queryable.query('DELETE FROM discover_snapshots WHERE updated_at < $1', [cutoff]);
-}
-
 /** Removes up to batchSize rows created before cutoff from the score and returns their number. */
 export async function unscoreReactions(
   queryable: Queryable,

@@ -1,13 +1,12 @@
-import { deleteSnapshotsBefore, unscoreReactions } from './discover.queries';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../infra/clock';
+import { unscoreReactions } from './discover.queries';
+import { addMilliseconds, DAY_MS } from '../../infra/clock';
 import type { ServerContext } from '../../infra/context';
 import type { RecurringJob } from '../../infra/jobs/job';
+import { createRetentionJob } from '../../infra/jobs/retention-job';
 
 const SCORE_WINDOW_MS = 7 * DAY_MS;
 /** A like or comment must leave the score at most a minute after SCORE_WINDOW_MS. */
 const SCORE_EXPIRY_INTERVAL_MS = 20_000;
-const SNAPSHOT_LIFETIME_MS = DAY_MS;
-const SNAPSHOT_EXPIRY_INTERVAL_MS = 10 * MINUTE_MS;
 /** Each batch commits on its own, which keeps the locks on post_stats short. */
 const EXPIRY_BATCH_SIZE = 500;
 
@@ -21,10 +20,6 @@ async function expireScores({ database, clock }: ServerContext): Promise<void> {
   }
 }
 
-function expireSnapshots({ database, clock }: ServerContext): Promise<void> {
-  return deleteSnapshotsBefore(database.write, addMilliseconds(clock.now(), -SNAPSHOT_LIFETIME_MS));
-}
-
 export function createFeedRecurringJobs(context: ServerContext): RecurringJob[] {
   return [
     {
@@ -32,10 +27,10 @@ export function createFeedRecurringJobs(context: ServerContext): RecurringJob[] 
       intervalMs: SCORE_EXPIRY_INTERVAL_MS,
       run: () => expireScores(context),
     },
-    {
-      name: 'expire_discover_snapshots',
-      intervalMs: SNAPSHOT_EXPIRY_INTERVAL_MS,
-      run: () => expireSnapshots(context),
-    },
+    createRetentionJob(context, {
+      tableName: 'discover_snapshots',
+      columnName: 'updated_at',
+      retentionMs: DAY_MS,
+    }),
   ];
 }
