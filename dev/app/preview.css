@@ -11,9 +11,10 @@ textarea {
   field-sizing: content;
 }
 
-/* A browser scrolls an `overflow: hidden` box to a focused mark, which would offset the playhead. */
-[aria-label='Timeline'] .overflow-hidden {
-  overflow: clip;
+/* A browser scrolls an `overflow: hidden` box to its focused child, which offsets a playhead or a sheet. */
+[aria-label='Timeline'] .overflow-hidden,
+[role='dialog'] > div {
+  overflow: clip !important;
 }
 
 /* A fling moves the pager by one page, as it does on a phone. */

@@ -7,6 +7,7 @@ import { TabField, TimelineEditor } from '@/features/editor';
 import { fakeVideoPlayers } from './support/fake-expo-video';
 import { renderScreen } from './support/render-screen';
 import { pressButton, pressControl } from './support/user-actions';
+import { mockSmallWindow } from './support/window-size';
 
 const TAB_TEXT = 'G|1-2-|3-4-|\nD|----|----|\nA|----|----|\nE|----|----|';
 const TIMELINE_WIDTH = 400;
@@ -154,6 +155,19 @@ describe('TimelineEditor', () => {
     expect(screen.getByText('Listening')).toBeOnTheScreen();
     await pressButton('Cancel');
     expect(cancel).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('TimelineEditor on a small screen with large text', () => {
+  mockSmallWindow();
+
+  it('shortens its labels and has every modifier in one row', async () => {
+    const { getTimeline } = await renderEditor();
+    expect(screen.getByText('Tap to place')).toBeOnTheScreen();
+    expect(screen.getByText('Suggest chords')).toHaveProp('maxFontSizeMultiplier', 1.15);
+
+    for (const name of ['C', 'aug']) await pressButton(name);
+    expect(getTimeline().chordMarks).toEqual([{ atMs: 0, chord: 'Caug' }]);
   });
 });
 

@@ -5,7 +5,7 @@ import { PlayerScreen } from '@/features/player';
 import { buildPost } from './support/builders';
 import { mockEndpoint } from './support/fake-api';
 import { renderScreen } from './support/render-screen';
-import { pressButton } from './support/user-actions';
+import { pressButton, pressControl } from './support/user-actions';
 
 async function renderPost(overrides) {
   const post = buildPost(overrides);
@@ -36,4 +36,26 @@ it.each([
   expect(screen.getByText(label)).toBeOnTheScreen();
   await pressButton('Original text');
   expect(screen.getByLabelText(`Copy ${label.toLowerCase()}`)).toBeOnTheScreen();
+});
+
+it('labels the tab with the capo of the post after the viewer removes the capo', async () => {
+  await renderPost({ capoFret: 2, tabText: 'Let it ring', chordMarks: [{ atMs: 0, chord: 'G' }] });
+  for (const name of ['Chords and tab', 'Key, capo', 'Capo down', 'Capo down'])
+    await pressButton(name);
+  expect(screen.getByText('The tab stays as played: capo 2.')).toBeOnTheScreen();
+  await pressButton('Close');
+  expect(screen.queryByText('Capo 2')).toBeNull();
+
+  await pressControl('radio', 'Tab');
+  expect(screen.getByText('Capo 2')).toBeOnTheScreen();
+});
+
+it('speaks of neither tab nor capo on a piano post, and cannot mirror it', async () => {
+  const chordMarks = [{ atMs: 0, chord: 'C' }];
+  await renderPost({ instrument: 'piano', tuning: '', tabText: 'Use the pedal', chordMarks });
+  await pressButton('Chords and tab');
+  expect(screen.getByLabelText('Left hand')).toBeDisabled();
+
+  for (const name of ['Key, capo', 'Transpose up']) await pressButton(name);
+  expect(screen.getByText('The notes stay as written.')).toBeOnTheScreen();
 });

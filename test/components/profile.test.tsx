@@ -4,6 +4,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { ApiError } from '@/api';
+import { UserRow } from '@/features/follows';
 import { GearPostsScreen } from '@/features/gear';
 import { ProfileScreen, UserProfileScreen } from '@/features/profile';
 
@@ -11,6 +12,7 @@ import { buildOwnProfile, buildPage, buildPost, buildUser } from './support/buil
 import { mockEndpoint, setApiReachable } from './support/fake-api';
 import { renderScreen } from './support/render-screen';
 import { pressButton, pressControl } from './support/user-actions';
+import { mockSmallWindow } from './support/window-size';
 
 const findButton = (name) => screen.findByRole('button', { name });
 
@@ -135,4 +137,17 @@ it('the posts of a gear item open the Player', async () => {
   });
   await pressButton(`${post.caption}, by @low_end, 0 likes`);
   expect(getCurrentRoute()).toMatchObject({ name: 'Player', params: { postId: post.id } });
+});
+
+describe('a user row on a small screen with large text', () => {
+  mockSmallWindow();
+
+  it('follows from an icon that keeps the full accessible name', async () => {
+    const followUser = mockEndpoint('followUser');
+    await renderScreen(() => <UserRow user={buildUser({ isFollower: true })} />);
+    expect(screen.queryByText('Follow back')).toBeNull();
+
+    await pressButton('Follow back @low_end');
+    await waitFor(() => expect(followUser).toHaveBeenCalledTimes(1));
+  });
 });

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { PlayerScreen } from '@/features/player';
 import { ProfileScreen } from '@/features/profile';
 import { listUnsavedData } from '@/features/session';
 import { UploadStatusCards } from '@/features/uploads';
 
-import { buildPage } from './support/builders';
+import { buildPage, buildPost } from './support/builders';
 import { setOnline } from './support/connectivity';
 import { mockEndpoint } from './support/fake-api';
 import { assertNoBareText } from './support/native-tree';
@@ -55,4 +56,20 @@ it('marks the tile of a refused upload, and removes it with a discard while offl
   await setOnline(false);
   for (const name of ['Discard upload', 'Discard']) await pressButton(name);
   expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+});
+
+it('offers the recovery of a failed job on the screen of its post', async () => {
+  const post = buildPost({ status: 'uploading' });
+  const { server, publishVideo } = await renderUploadQueue(({ navigation }) => (
+    <PlayerScreen navigation={navigation} route={{ params: { postId: post.id } }} />
+  ));
+  server.records.push({ post, fileSizeBytes: 1000, offsetBytes: 0 });
+  server.createPost.mockReturnValue({ post, uploadUrl: post.id });
+  server.sendVideo.mockResolvedValueOnce(413);
+  await publishVideo();
+
+  expect(await screen.findByText('This wasn’t published')).toBeOnTheScreen();
+  expect(screen.getByText('That’s too large to send.')).toBeOnTheScreen();
+  await pressButton('Edit post');
+  await waitFor(() => expect(listUnsavedData()).toEqual(['your draft']));
 });

@@ -135,6 +135,16 @@ test('acceptance 5: the chord H7 is rejected with a format hint', async ({
   await expect(page.getByRole('radiogroup', { name: 'Marks' }).getByRole('radio')).toHaveText([
     'F♯m',
   ]);
+
+  await test.step('the keys fit a 320 by 568 screen at the size of a thumb', async () => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await expect(getButton(page, 'More keys')).toBeHidden();
+    for (const name of ['C', 'B', 'Sharp', 'Bass note', 'Next']) {
+      await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
+      const { width, height } = (await getButton(page, name).boundingBox())!;
+      expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
+    }
+  });
 });
 
 test('a teacher pastes tab, taps 16 changes and the bars, publishes and edits', async ({

@@ -30,7 +30,11 @@ test('acceptance 7: a followed user’s post reaches the Following feed and thei
   await sheet.getByRole('textbox', { name: 'Search followers' }).fill('@USER_b');
   await sheet.getByRole('button', { name: 'Follow back @user_b' }).click();
   await expectAccessible(authorPage);
-  await sheet.getByRole('button', { name: 'Close' }).click();
+  await sheet.getByRole('heading', { name: 'Followers' }).hover();
+  await authorPage.mouse.down();
+  await authorPage.mouse.move(150, 800, { steps: 10 });
+  await authorPage.mouse.up();
+  await expect(sheet).toBeHidden();
   await expect(authorPage.getByRole('button', { name: '1 Following' })).toBeVisible();
 
   await getButton(page, '@user_a').click();

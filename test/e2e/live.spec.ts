@@ -57,6 +57,8 @@ test('acceptance 10: a follower is notified, watches, chats and sees "Stream end
     await hostPage.getByLabel('Title').fill(TITLE);
     await hostPage.getByRole('radio', { name: 'Drop D' }).click();
     await expectAccessible(hostPage);
+    await getButton(hostPage, 'Back').click();
+    await getButton(hostPage, 'Keep editing').click();
     await getButton(hostPage, 'Go live').click();
     await expect(hostPage.getByRole('timer')).toBeVisible();
   });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { cn } from '@/lib/class-names';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -23,10 +24,22 @@ export function EmptyState({
   action,
   className,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
-    <View className={cn('grow items-center justify-center gap-2 px-8 py-8', className)}>
-      <View className="mb-2 h-[72px] w-[72px] items-center justify-center rounded-full border border-primary/15 bg-primary/10">
-        <Icon icon={icon} size={30} strokeWidth={1.7} color="primary" />
+    <View
+      className={cn(
+        'grow items-center justify-center gap-2 px-8',
+        isCompact ? 'py-3' : 'py-8',
+        className,
+      )}
+    >
+      <View
+        className={cn(
+          'items-center justify-center rounded-full border border-primary/15 bg-primary/10',
+          isCompact ? 'h-12 w-12' : 'mb-2 h-[72px] w-[72px]',
+        )}
+      >
+        <Icon icon={icon} size={isCompact ? 22 : 30} strokeWidth={1.7} color="primary" />
       </View>
       <Text role="heading" aria-level={2} variant="heading" className="text-center">
         {title}

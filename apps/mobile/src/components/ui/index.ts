@@ -12,6 +12,7 @@ export { QueryFallback } from './QueryFallback';
 export { FadeInView } from './FadeInView';
 export { Field, InlineError } from './Field';
 export { FormLayout } from './FormLayout';
+export { HeaderScrim } from './HeaderScrim';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';

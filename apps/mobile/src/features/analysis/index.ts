@@ -1,2 +1,2 @@
 export type { AnalysisOutcome, EditorAnalysis } from './model/editor-analysis';
-export { type AnalysisSource, useEditorAnalysis } from './hooks/useEditorAnalysis';
+export { useEditorAnalysis } from './hooks/useEditorAnalysis';

@@ -27,7 +27,7 @@ interface DraftSource extends TrimRange {
   }): Promise<string>;
 }
 
-export type AnalysisSource = DraftSource | { postId: string };
+type AnalysisSource = DraftSource | { postId: string };
 
 interface AnalysisSubject extends Pick<
   PostDetails,

@@ -5,26 +5,34 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { ChordDiagram } from '@/features/notation';
 import { cn } from '@/lib/class-names';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 const DIAGRAM_SETUP = resolveDiagramSetup({ instrument: 'guitar', tuning: 'Standard' }, null);
 const CARDS = [
-  { symbol: 'Am', isActive: false, transform: [{ translateY: 40 }, { rotate: '-8deg' }] },
-  { symbol: 'G/B', isActive: true, transform: [] },
-  { symbol: 'C', isActive: false, transform: [{ translateY: -36 }, { rotate: '8deg' }] },
+  { symbol: 'Am', isActive: false, direction: -1 },
+  { symbol: 'G/B', isActive: true, direction: 0 },
+  { symbol: 'C', isActive: false, direction: 1 },
 ];
+const METRICS = {
+  regular: { diagramWidthPx: 72, offsetPx: 38 },
+  compact: { diagramWidthPx: 52, offsetPx: 20 },
+};
 
 /** The decorative chord progression of the Welcome screen. */
-export function ChordCards({ diagramWidth }: { diagramWidth: number }): ReactElement {
+export function ChordCards(): ReactElement {
+  const { diagramWidthPx, offsetPx } = METRICS[useIsCompactLayout() ? 'compact' : 'regular'];
   return (
-    <View aria-hidden className="flex-row gap-4 py-11">
-      {CARDS.map(({ symbol, isActive, transform }) => (
+    <View aria-hidden className="my-1.5 flex-row gap-4" style={{ paddingVertical: offsetPx }}>
+      {CARDS.map(({ symbol, isActive, direction }) => (
         <View
           key={symbol}
           className={cn(
             'items-center gap-1 rounded-tile border bg-background/90 px-3 pb-2.5 pt-2',
             isActive ? 'border-primary' : 'border-white/10',
           )}
-          style={{ transform }}
+          style={{
+            transform: [{ translateY: -direction * offsetPx }, { rotate: `${8 * direction}deg` }],
+          }}
         >
           <Text
             variant="heading"
@@ -36,7 +44,7 @@ export function ChordCards({ diagramWidth }: { diagramWidth: number }): ReactEle
           <ChordDiagram
             symbol={symbol}
             setup={DIAGRAM_SETUP}
-            width={diagramWidth}
+            width={diagramWidthPx}
             isActive={isActive}
           />
         </View>

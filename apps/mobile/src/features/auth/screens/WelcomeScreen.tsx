@@ -28,7 +28,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           <View className="absolute inset-x-0 -bottom-12 top-0">
             <StageBackdrop />
           </View>
-          <ChordCards diagramWidth={isCompact ? 54 : 72} />
+          <ChordCards />
         </View>
         <View className="gap-2.5 px-6 pb-4">
           <Wordmark />

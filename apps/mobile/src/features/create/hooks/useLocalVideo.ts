@@ -5,12 +5,15 @@ import type { VideoFrame } from '@/services/local-media-store';
 
 const FRAME_HEIGHT_PX = 160;
 
-/** Returns null until the URI is known. */
+/** Returns null until the URI is known, and for a video that is no longer stored. */
 export function useLocalVideoUri(videoId: string): string | null {
   const { localMediaStore } = getServices();
   const [resolved, setResolved] = useState<{ videoId: string; uri: string }>();
   useEffect(() => {
-    void localMediaStore.getVideoUri(videoId).then((uri) => setResolved({ videoId, uri }));
+    void localMediaStore.getVideoUri(videoId).then(
+      (uri) => setResolved({ videoId, uri }),
+      () => setResolved(undefined),
+    );
   }, [localMediaStore, videoId]);
   return resolved?.videoId === videoId ? resolved.uri : null;
 }

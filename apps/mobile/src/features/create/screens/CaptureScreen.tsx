@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CapturePermissionGate } from '@/components/CapturePermissionGate';
-import { InlineError, Screen, ScreenHeader, Spinner } from '@/components/ui';
+import { HeaderScrim, InlineError, Screen, ScreenHeader, Spinner } from '@/components/ui';
 import { getDraft } from '@/features/drafts';
 import { confirmDraftReplacement } from '@/features/uploads';
 import type { ScreenProps } from '@/lib/navigation';
@@ -31,6 +31,7 @@ export function CaptureScreen({ navigation }: ScreenProps<'Capture'>): ReactElem
           onRecorded={(recordingUri) => startImport({ recordingUri })}
         />
       </CapturePermissionGate>
+      <HeaderScrim />
       <View pointerEvents="box-none" className="absolute inset-x-0" style={{ top }}>
         <ScreenHeader variant="overlay">{isImporting && <Spinner color="white" />}</ScreenHeader>
         <InlineError message={errorMessage} className="mx-4 rounded-control bg-card p-3" />

@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import { ChipGroup, type ChipOption, Icon, PressableScale, Text } from '@/components/ui';
 import { TabScore } from '@/features/notation';
 import { usePlaybackState } from '@/features/playback';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
 import { TapPad } from './TapPad';
 import type { Editor } from '../hooks/useEditor';
@@ -35,7 +36,7 @@ function SideButton({ icon, label, ...props }: SideButtonProps): ReactElement {
       {...props}
     >
       <Icon icon={icon} size={18} />
-      <Text variant="micro" className="text-center">
+      <Text variant="micro" maxFontSizeMultiplier={1.15} className="text-center">
         {label}
       </Text>
     </PressableScale>
@@ -49,6 +50,7 @@ export function TabControls({
   editor: Editor;
 }): ReactElement {
   const { syncPoints, nextEventIndex, tapUnit, selectedAtMs } = useStore(store);
+  const isCompact = useIsCompactLayout();
   const isMoving = usePlaybackState(playback, (state) => state.isPlaying || state.isScrubbing);
   const cues = useMemo(() => listTabCues(tab, syncPoints), [tab, syncPoints]);
   const selectedPoint = syncPoints.find((point) => point.atMs === selectedAtMs);
@@ -59,7 +61,7 @@ export function TabControls({
   );
 
   return (
-    <View className="gap-2">
+    <View className={isCompact ? 'gap-1.5' : 'gap-2'}>
       <View className="flex-row gap-2">
         <SideButton
           icon={Repeat}
@@ -87,10 +89,10 @@ export function TabControls({
         tab={tab}
         activeEventIndex={activeEventIndex}
         onEventPress={actions.chooseEvent}
-        className="h-[150px]"
+        className={isCompact ? 'h-[116px]' : 'h-[150px]'}
       />
       <View className="flex-row items-center gap-3">
-        <Text variant="micro" className="flex-1 text-muted-foreground">
+        <Text variant="micro" maxFontSizeMultiplier={1.15} className="flex-1 text-muted-foreground">
           {selectedPoint ? 'Pick the note for this point.' : 'Pick any note to go on from there.'}
         </Text>
         <ChipGroup

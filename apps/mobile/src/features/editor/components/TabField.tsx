@@ -12,9 +12,9 @@ import { getTabTextLabel, hasTabStaff } from '@/lib/labels';
 import { formatQuantity } from '@/lib/locale-format';
 import { fonts } from '@/lib/theme';
 
-const FONT_SIZE = 13;
-const LINE_HEIGHT = 18;
-const VERTICAL_PADDING = 13;
+const FONT_SIZE_PX = 13;
+const LINE_HEIGHT_PX = 18;
+const VERTICAL_PADDING_PX = 13;
 /** Covers the input's padding and the characters typed before the next render. */
 const SPARE_COLUMN_COUNT = 8;
 /** Bounds the native view's size. A longer line is prose, which may wrap. */
@@ -73,7 +73,7 @@ export function TabField({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{
               minWidth: '100%',
-              width: (columnCount + SPARE_COLUMN_COUNT) * FONT_SIZE * MONOSPACE_ADVANCE_EM,
+              width: (columnCount + SPARE_COLUMN_COUNT) * FONT_SIZE_PX * MONOSPACE_ADVANCE_EM,
             }}
           >
             <Input
@@ -92,7 +92,7 @@ export function TabField({
               className="flex-1 border-0 pl-3 pr-0"
               style={[
                 styles.text,
-                { height: visibleLineCount * LINE_HEIGHT + 2 * VERTICAL_PADDING },
+                { height: visibleLineCount * LINE_HEIGHT_PX + 2 * VERTICAL_PADDING_PX },
               ]}
               value={value}
               onChangeText={onChangeText}
@@ -122,8 +122,8 @@ export function TabField({
 const styles = StyleSheet.create({
   text: {
     fontFamily: fonts.mono,
-    fontSize: FONT_SIZE,
-    lineHeight: LINE_HEIGHT,
+    fontSize: FONT_SIZE_PX,
+    lineHeight: LINE_HEIGHT_PX,
     // The font joins `|-` and `--` into ligatures.
     fontVariant: ['no-contextual'],
   },

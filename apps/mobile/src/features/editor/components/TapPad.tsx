@@ -57,10 +57,15 @@ export function TapPad({
         isTapHandled.current = false;
       }}
     >
-      <Text variant={isLarge ? 'display' : 'subheading'} numberOfLines={1} className="text-primary">
+      <Text
+        variant={isLarge ? 'display' : 'subheading'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="text-primary"
+      >
         {title}
       </Text>
-      <Text variant="caption" numberOfLines={1}>
+      <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
         {subtitle}
       </Text>
     </PressableScale>

@@ -13,15 +13,15 @@ import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 import { useLayoutSize } from '@/lib/useLayoutSize';
 
 import { TimelineBackground, type TimelineMedia } from './TimelineBackground';
-import { LANE_HEIGHT, TimelineLane } from './TimelineLane';
+import { LANE_HEIGHT_PX, TimelineLane } from './TimelineLane';
 import type { Editor } from '../hooks/useEditor';
 import { useTimelineGestures } from '../hooks/useTimelineGestures';
 import { selectTrackItems } from '../store/editor-store';
 
-const PADDING = 6;
-const RULER_HEIGHT = 19;
+const PADDING_PX = 6;
+const RULER_HEIGHT_PX = 19;
 /** The window of mounted content moves each time the playhead has travelled this far. */
-const WINDOW_STEP = 120;
+const WINDOW_STEP_PX = 120;
 const NUDGE_MS = 50;
 const PLAYHEAD_STEP_MS = 500;
 
@@ -81,7 +81,7 @@ export function Timeline({ editor, pixelsPerMs, onZoom, ...media }: TimelineProp
     selectTrackItems(state).length === 0 ? state.track : null,
   );
   const playheadX = width / 2;
-  const laneBottom = LANE_HEIGHT + 2 * PADDING;
+  const laneBottom = LANE_HEIGHT_PX + 2 * PADDING_PX;
   const { gesture, drag, pressItem } = useTimelineGestures(
     editor,
     { playheadX, laneBottom, pixelsPerMs },
@@ -91,8 +91,8 @@ export function Timeline({ editor, pixelsPerMs, onZoom, ...media }: TimelineProp
     transform: [{ translateX: playheadX - positionMs.get() * pixelsPerMs }],
   }));
 
-  const windowCenterMs = useQuantizedPosition(positionMs, WINDOW_STEP / pixelsPerMs);
-  const windowRadiusMs = (playheadX + 2 * WINDOW_STEP) / pixelsPerMs;
+  const windowCenterMs = useQuantizedPosition(positionMs, WINDOW_STEP_PX / pixelsPerMs);
+  const windowRadiusMs = (playheadX + 2 * WINDOW_STEP_PX) / pixelsPerMs;
   const windowProps = {
     pixelsPerMs,
     windowStartMs: windowCenterMs - windowRadiusMs,
@@ -107,11 +107,11 @@ export function Timeline({ editor, pixelsPerMs, onZoom, ...media }: TimelineProp
         <View
           collapsable={false}
           className="overflow-hidden bg-card"
-          style={{ height: laneBottom + backgroundHeight + RULER_HEIGHT }}
+          style={{ height: laneBottom + backgroundHeight + RULER_HEIGHT_PX }}
         >
           <Animated.View
             style={[
-              { flex: 1, width: contentWidth, paddingTop: PADDING, gap: PADDING },
+              { flex: 1, width: contentWidth, paddingTop: PADDING_PX, gap: PADDING_PX },
               scrollStyle,
             ]}
           >

@@ -6,10 +6,10 @@ import { Text } from '@/components/ui';
 import { type Playback, Waveform } from '@/features/playback';
 import { formatClockTime } from '@/lib/format';
 
-const TILE_WIDTH = 240;
-const FRAME_WIDTH = 48;
+const TILE_WIDTH_PX = 240;
+const FRAME_WIDTH_PX = 48;
 const RULER_STEPS_MS = [1000, 2000, 5000];
-const MIN_RULER_SPACING = 56;
+const MIN_RULER_SPACING_PX = 56;
 
 export interface TimelineMedia {
   /** Evenly spread over the trimmed range. Shown while there are no waveformPeaks. */
@@ -42,7 +42,7 @@ const BackgroundTile = memo(function BackgroundTile({
   waveformPeaks,
 }: TileProps): ReactElement {
   const totalWidth = playback.durationMs * pixelsPerMs;
-  const width = Math.min(TILE_WIDTH, totalWidth - left);
+  const width = Math.min(TILE_WIDTH_PX, totalWidth - left);
   const peaks = useMemo(() => {
     const peaksPerPixel = (waveformPeaks?.length ?? 0) / totalWidth;
     return waveformPeaks?.slice(
@@ -68,12 +68,12 @@ const BackgroundTile = memo(function BackgroundTile({
   }
   return (
     <View className="absolute flex-row overflow-hidden bg-muted" style={{ left, width, height }}>
-      {listSteps(left, left + width, FRAME_WIDTH).map((x) => (
+      {listSteps(left, left + width, FRAME_WIDTH_PX).map((x) => (
         <Image
           key={x}
           accessibilityLabel=""
           source={filmstripFrames[Math.floor((x / totalWidth) * filmstripFrames.length)]}
-          style={{ width: FRAME_WIDTH, height, opacity: 0.8 }}
+          style={{ width: FRAME_WIDTH_PX, height, opacity: 0.8 }}
         />
       ))}
     </View>
@@ -94,10 +94,10 @@ export function TimelineBackground({
   const { playback, pixelsPerMs, height } = tileProps;
   const endMs = Math.min(windowEndMs, playback.durationMs);
   const rulerStepMs =
-    RULER_STEPS_MS.find((stepMs) => stepMs * pixelsPerMs >= MIN_RULER_SPACING) ?? 10_000;
+    RULER_STEPS_MS.find((stepMs) => stepMs * pixelsPerMs >= MIN_RULER_SPACING_PX) ?? 10_000;
   return (
     <View aria-hidden pointerEvents="none">
-      {listSteps(windowStartMs * pixelsPerMs, endMs * pixelsPerMs, TILE_WIDTH).map((left) => (
+      {listSteps(windowStartMs * pixelsPerMs, endMs * pixelsPerMs, TILE_WIDTH_PX).map((left) => (
         <BackgroundTile key={left} left={left} {...tileProps} />
       ))}
       {listSteps(windowStartMs, endMs, rulerStepMs).map((timeMs) => (

@@ -12,6 +12,7 @@ import type { TimelineMarks } from '@/features/drafts';
 import { clamp } from '@/lib/clamp';
 import { cn } from '@/lib/class-names';
 import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
+import { useIsNarrowLayout } from '@/lib/useIsNarrowLayout';
 
 import { ChordControls } from './ChordControls';
 import { EditorPreview, PreviewButton, type PreviewOptions } from './EditorPreview';
@@ -59,10 +60,21 @@ export function TimelineEditor({
   const canRedo = useStore(store.temporal, (history) => history.futureStates.length > 0);
   const [pixelsPerMs, zoomBy] = useReducer(applyZoom, DEFAULT_PIXELS_PER_MS);
   const isCompact = useIsCompactLayout();
+  // On the smallest screens, the submit button replaces the title so that the keypad fits.
+  const isSubmitInHeader = useIsNarrowLayout() && isCompact;
+  const title = track === 'chords' ? 'Add chords' : 'Time the tab';
+  const submitButton = (
+    <Button
+      label={submitLabel}
+      size={isCompact ? 'medium' : 'large'}
+      className={isSubmitInHeader ? 'px-5' : 'mx-4'}
+      onPress={() => onSubmit(selectTimeline(store.getState()))}
+    />
+  );
 
   return (
     <Screen edges={['top', 'bottom']}>
-      <ScreenHeader title={track === 'chords' ? 'Add chords' : 'Time the tab'} onBack={onBack}>
+      <ScreenHeader title={isSubmitInHeader ? undefined : title} onBack={onBack}>
         <IconButton
           icon={Undo2}
           label="Undo"
@@ -75,9 +87,10 @@ export function TimelineEditor({
           disabled={!canRedo}
           onPress={() => store.temporal.getState().redo()}
         />
+        {isSubmitInHeader && submitButton}
       </ScreenHeader>
-      {stepIndicator}
-      <View className={cn('flex-1', isCompact ? 'pb-2' : 'pb-4')}>
+      {!isSubmitInHeader && stepIndicator}
+      <View className={cn('flex-1', !isSubmitInHeader && (isCompact ? 'pb-2' : 'pb-4'))}>
         <EditorPreview
           editor={editor}
           instrument={instrument}
@@ -117,12 +130,7 @@ export function TimelineEditor({
             )}
           </View>
         </ScrollView>
-        <Button
-          label={submitLabel}
-          size={isCompact ? 'medium' : 'large'}
-          className="mx-4"
-          onPress={() => onSubmit(selectTimeline(store.getState()))}
-        />
+        {!isSubmitInHeader && submitButton}
       </View>
     </Screen>
   );

@@ -13,12 +13,12 @@ import type { ItemDrag } from '../hooks/useTimelineGestures';
 import { describeEvent } from '../model/tab-taps';
 import { selectTrackItems } from '../store/editor-store';
 
-export const LANE_HEIGHT = 34;
-const BLOCK_GAP = 2;
-const MIN_BLOCK_WIDTH = 2;
+export const LANE_HEIGHT_PX = 34;
+const BLOCK_GAP_PX = 2;
+const MIN_BLOCK_WIDTH_PX = 2;
 /** The mean advance of a label's characters at the smaller font size. */
-const CHARACTER_WIDTH = 7.5;
-const MIN_LAST_BLOCK_WIDTH = 44;
+const CHARACTER_WIDTH_PX = 7.5;
+const MIN_LAST_BLOCK_WIDTH_PX = 44;
 
 interface TimelineBlockProps {
   atMs: number;
@@ -43,9 +43,9 @@ const TimelineBlock = memo(function TimelineBlock({
 }: TimelineBlockProps): ReactElement {
   const shortLabel = label.replace('Bar ', '').replace(', note ', '.');
   const fullLabel = label.includes(',') ? shortLabel : label;
-  const isNarrow = width < 1.2 * CHARACTER_WIDTH * (fullLabel.length + 1);
+  const isNarrow = width < 1.2 * CHARACTER_WIDTH_PX * (fullLabel.length + 1);
   // A clipped name would read as another chord.
-  const isLabelVisible = width >= CHARACTER_WIDTH * shortLabel.length + BLOCK_GAP;
+  const isLabelVisible = width >= CHARACTER_WIDTH_PX * shortLabel.length + BLOCK_GAP_PX;
   return (
     <Pressable
       role="radio"
@@ -102,12 +102,12 @@ export function TimelineLane({
   const startTimesMs = items.map(({ atMs }) => (atMs === drag?.fromMs ? drag.toMs : atMs));
 
   return (
-    <View role="radiogroup" aria-label="Marks" style={{ height: LANE_HEIGHT }}>
+    <View role="radiogroup" aria-label="Marks" style={{ height: LANE_HEIGHT_PX }}>
       {items.map((item, index) => {
         const startMs = startTimesMs[index] ?? 0;
         const endMs =
           startTimesMs[index + 1] ??
-          Math.max(playback.durationMs, startMs + MIN_LAST_BLOCK_WIDTH / pixelsPerMs);
+          Math.max(playback.durationMs, startMs + MIN_LAST_BLOCK_WIDTH_PX / pixelsPerMs);
         if (endMs < windowStartMs || startMs > windowEndMs) return null;
         const isChord = 'chord' in item;
         return (
@@ -116,7 +116,7 @@ export function TimelineLane({
             atMs={item.atMs}
             label={isChord ? formatChordSymbol(item.chord) : describeEvent(tab, item.eventIndex)}
             left={startMs * pixelsPerMs}
-            width={Math.max(MIN_BLOCK_WIDTH, (endMs - startMs) * pixelsPerMs - BLOCK_GAP)}
+            width={Math.max(MIN_BLOCK_WIDTH_PX, (endMs - startMs) * pixelsPerMs - BLOCK_GAP_PX)}
             isSuggested={isChord && item.isSuggested === true}
             isSelected={item.atMs === selectedAtMs}
             isActive={index === activeIndex}

@@ -9,7 +9,7 @@ import { useLatestCallback } from '@/lib/useLatestCallback';
 import type { Editor } from './useEditor';
 import { selectTrackItems } from '../store/editor-store';
 
-const PAN_THRESHOLD = 4;
+const PAN_THRESHOLD_PX = 4;
 /** A browser sends a click after a mouse drag; it arrives within this time. */
 const CLICK_SUPPRESSION_MS = 100;
 
@@ -95,7 +95,7 @@ export function useTimelineGestures(
         Gesture.Pan()
           .runOnJS(true)
           .maxPointers(1)
-          .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
+          .activeOffsetX([-PAN_THRESHOLD_PX, PAN_THRESHOLD_PX])
           .onBegin(({ x, y }) => beginPan(x, y))
           .onStart(startPan)
           .onUpdate(({ x }) => updatePan(x, false))

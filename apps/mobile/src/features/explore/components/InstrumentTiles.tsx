@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, InstrumentGradient, PressableScale, Text } from '@/components/ui';
+import { cn } from '@/lib/class-names';
 import { INSTRUMENT_ICONS } from '@/lib/instrument-icons';
 import { INSTRUMENT_LABELS } from '@/lib/labels';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 import { useLayoutSize } from '@/lib/useLayoutSize';
 
 interface InstrumentTilesProps {
@@ -16,6 +18,7 @@ interface InstrumentTilesProps {
 
 export function InstrumentTiles({ value, onChange }: InstrumentTilesProps): ReactElement {
   const [{ width }, onLayout] = useLayoutSize();
+  const isCompact = useIsCompactLayout();
   return (
     <View
       role="group"
@@ -31,7 +34,10 @@ export function InstrumentTiles({ value, onChange }: InstrumentTilesProps): Reac
               aria-label={INSTRUMENT_LABELS[instrument]}
               isSelected={isSelected}
               haptic="selection"
-              className="aspect-[7/5] justify-end overflow-hidden rounded-tile bg-card"
+              className={cn(
+                'justify-end overflow-hidden rounded-tile bg-card',
+                isCompact ? 'aspect-[9/5]' : 'aspect-[7/5]',
+              )}
               onPress={() => onChange(isSelected ? undefined : instrument)}
             >
               <View

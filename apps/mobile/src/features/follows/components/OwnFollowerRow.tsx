@@ -1,5 +1,5 @@
 import type { UserSummary } from '@riffcue/contracts';
-import UserMinus from 'lucide-react-native/icons/user-minus';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -36,7 +36,7 @@ export function OwnFollowerRow({ user }: { user: UserSummary }): ReactElement {
         <View className="-mr-2.5 flex-row items-center">
           <FollowButton user={user} />
           <IconButton
-            icon={UserMinus}
+            icon={X}
             label={`Remove @${user.handle}`}
             variant="ghost"
             color="muted-foreground"

@@ -6,7 +6,7 @@ import { Avatar, PressableScale, Text } from '@/components/ui';
 import { cn } from '@/lib/class-names';
 import { useLatestCallback } from '@/lib/useLatestCallback';
 
-const MAX_SCREEN_SHARE = 0.3;
+const MAX_HEIGHT_FRACTION = 0.3;
 const FADE_HEIGHT_PX = 46;
 const FADED_OPACITY = 0.6;
 const SCROLLED_OFFSET_PX = 12;
@@ -72,7 +72,7 @@ interface ChatListProps {
 
 /** Until the user scrolls back, shows the latest messages that fit whole, and fades the topmost. */
 export function ChatList({ messages, hostId, onSelectUser }: ChatListProps): ReactElement {
-  const maxHeight = useWindowDimensions().height * MAX_SCREEN_SHARE;
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const [heightById, setHeightById] = useState<Record<string, number | undefined>>({});
   const [isScrolled, setIsScrolled] = useState(false);
   const selectUser = useLatestCallback(onSelectUser);

@@ -9,6 +9,7 @@ import {
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { useFormSubmit } from '@/api';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useOwnProfile } from '@/features/session';
 
 import { sendLiveEvent } from '../api/send-live-event';
@@ -30,6 +31,7 @@ export function useLiveSetupForm(onStarted: (session: LiveSession) => void): Liv
     },
   });
   const instrument = useWatch({ control: form.control, name: 'instrument' });
+  useDiscardGuard(form.formState.dirtyFields.title === true, 'Your title won’t be kept.');
   const submitForm = useFormSubmit(form, async (input) =>
     onStarted((await sendLiveEvent('live:start', input)).session),
   );

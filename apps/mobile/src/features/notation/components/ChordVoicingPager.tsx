@@ -10,8 +10,8 @@ import { IconButton, Text } from '@/components/ui';
 import { ChordDiagram } from './ChordDiagram';
 import { getVoicings } from '../model/voicing-cache';
 
-const PAGE_WIDTH = 184;
-const DIAGRAM_WIDTH = 148;
+const PAGE_WIDTH_PX = 184;
+const DIAGRAM_WIDTH_PX = 148;
 
 interface ChordVoicingPagerProps {
   symbol: string;
@@ -25,7 +25,7 @@ function VoicingPages({
   const scrollRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const scrollToPage = (index: number): void =>
-    scrollRef.current?.scrollTo({ x: index * PAGE_WIDTH });
+    scrollRef.current?.scrollTo({ x: index * PAGE_WIDTH_PX });
 
   return (
     <View className="items-center gap-3">
@@ -43,14 +43,19 @@ function VoicingPages({
           tabIndex={0}
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={50}
-          style={{ width: PAGE_WIDTH, flexGrow: 0 }}
+          style={{ width: PAGE_WIDTH_PX, flexGrow: 0 }}
           onScroll={({ nativeEvent }) =>
-            setPageIndex(Math.round(nativeEvent.contentOffset.x / PAGE_WIDTH))
+            setPageIndex(Math.round(nativeEvent.contentOffset.x / PAGE_WIDTH_PX))
           }
         >
           {Array.from({ length: pageCount }, (_, index) => (
-            <View key={index} className="items-center" style={{ width: PAGE_WIDTH }}>
-              <ChordDiagram {...diagramProps} width={DIAGRAM_WIDTH} voicingIndex={index} isActive />
+            <View key={index} className="items-center" style={{ width: PAGE_WIDTH_PX }}>
+              <ChordDiagram
+                {...diagramProps}
+                width={DIAGRAM_WIDTH_PX}
+                voicingIndex={index}
+                isActive
+              />
             </View>
           ))}
         </ScrollView>
@@ -75,7 +80,7 @@ export function ChordVoicingPager(props: ChordVoicingPagerProps): ReactElement |
   if (pageCount > 1) return <VoicingPages key={symbol} {...props} pageCount={pageCount} />;
   return (
     <View className="items-center gap-3">
-      <ChordDiagram {...props} width={DIAGRAM_WIDTH} isActive />
+      <ChordDiagram {...props} width={DIAGRAM_WIDTH_PX} isActive />
       {setup.instrument === 'bass' && (
         <Text variant="caption">Solid dots are the bass note. Rings are chord tones.</Text>
       )}

@@ -11,7 +11,7 @@ import { findNearestEventIndex } from '../model/staff-segments';
 import { MONOSPACE_ADVANCE_EM, wrapTextLines } from '../model/text-wrap';
 
 /** The size of the `mono` text variant. */
-const TEXT_FONT_SIZE = 13;
+const TEXT_FONT_SIZE_PX = 13;
 
 interface StaffLineProps extends Pick<StaffDrawingProps, 'activeEventIndex'> {
   row: StaffLineRow;
@@ -51,7 +51,7 @@ interface ScoreTextProps {
 
 export const ScoreText = memo(function ScoreText({ lines, width }: ScoreTextProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const columnCount = Math.floor(width / (TEXT_FONT_SIZE * MONOSPACE_ADVANCE_EM * fontScale));
+  const columnCount = Math.floor(width / (TEXT_FONT_SIZE_PX * MONOSPACE_ADVANCE_EM * fontScale));
   return (
     <Text variant="mono" className="py-2 text-muted-foreground">
       {wrapTextLines(lines, columnCount).map(({ text, isChordLine }, index) => {

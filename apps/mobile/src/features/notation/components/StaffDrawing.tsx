@@ -9,8 +9,8 @@ import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
 import { applyOpacity, colors, fonts } from '@/lib/theme';
 
-import { NOTE_WIDTH } from '../model/column-widths';
-import { ANNOTATION_HEIGHT, getRowY, type StaffMetrics } from '../model/staff-metrics';
+import { NOTE_WIDTH_PX } from '../model/column-widths';
+import { ANNOTATION_HEIGHT_PX, getRowY, type StaffMetrics } from '../model/staff-metrics';
 import type { StaffSegment } from '../model/staff-segments';
 import { createStaffShapes, type GlyphRun, type StaffShapes } from '../model/staff-shapes';
 
@@ -46,8 +46,8 @@ function renderAnnotations(
   return annotations.flatMap(({ kind, placement, words }, rowIndex) => {
     const y =
       placement === 'above'
-        ? (rowIndex + 1) * ANNOTATION_HEIGHT
-        : height - (annotations.length - 1 - rowIndex) * ANNOTATION_HEIGHT - 6;
+        ? (rowIndex + 1) * ANNOTATION_HEIGHT_PX
+        : height - (annotations.length - 1 - rowIndex) * ANNOTATION_HEIGHT_PX - 6;
     return words.map(({ text, x }, wordIndex) => (
       <SvgText key={`${rowIndex} ${wordIndex}`} x={x} y={y} {...ANNOTATION_STYLES[kind]}>
         {text}
@@ -67,7 +67,7 @@ function StaffCursor({
   activeEventIndex,
 }: Required<StaffDrawingProps> & { shapes: StaffShapes }): ReactElement {
   const firstEventIndex = segment.events[0]?.eventIndex ?? 0;
-  const lefts = useMemo(() => segment.events.map(({ x }) => x - NOTE_WIDTH / 2), [segment]);
+  const lefts = useMemo(() => segment.events.map(({ x }) => x - NOTE_WIDTH_PX / 2), [segment]);
   const left = useDerivedValue(() => lefts[activeEventIndex.get() - firstEventIndex] ?? null);
   const windowStyle = useAnimatedStyle(() => ({
     opacity: left.get() === null ? 0 : 1,
@@ -76,7 +76,7 @@ function StaffCursor({
   const contentStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: -(left.get() ?? 0) }],
   }));
-  const margin = Math.min(NOTE_WIDTH / 2 + 1, metrics.padding - 2);
+  const margin = Math.min(NOTE_WIDTH_PX / 2 + 1, metrics.padding - 2);
   const top = metrics.top - margin;
   const height = getRowY(metrics, segment.staff.rowLabels.length - 1) + margin - top;
 
@@ -140,8 +140,8 @@ const styles = StyleSheet.create({
   cursor: {
     position: 'absolute',
     left: 0,
-    width: NOTE_WIDTH,
-    borderRadius: NOTE_WIDTH / 3,
+    width: NOTE_WIDTH_PX,
+    borderRadius: NOTE_WIDTH_PX / 3,
     overflow: 'hidden',
     backgroundColor: applyOpacity(colors.primary, 0.18),
   },

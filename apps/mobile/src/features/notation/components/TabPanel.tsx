@@ -21,7 +21,7 @@ export const TabPanel = memo(function TabPanel({
       activeEventIndex={activeEventIndex}
       onEventPress={seekToEvent}
       isNestedScrollEnabled={false}
-      className="flex-1"
+      className="shrink grow"
     />
   );
 });

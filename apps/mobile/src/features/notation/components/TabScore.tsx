@@ -12,10 +12,10 @@ import { useTransitionState } from '@/lib/useTransitionState';
 import { ScoreText, StaffLine } from './ScoreRows';
 import { createScoreRows, listEventRowIndexes } from '../model/score-layout';
 
-const HORIZONTAL_PADDING = 12;
+const HORIZONTAL_PADDING_PX = 12;
 /** The window of mounted lines moves by less than a line's height, so a step mounts one line. */
-const WINDOW_STEP = 80;
-const OVERSCAN_HEIGHT = 160;
+const WINDOW_STEP_PX = 80;
+const OVERSCAN_HEIGHT_PX = 160;
 /** After the user scrolls, the score does not follow the cursor for this long. */
 const FOLLOW_SUSPENSION_MS = 3000;
 
@@ -43,7 +43,7 @@ export const TabScore = memo(function TabScore({
   const [viewport, onLayout] = useLayoutSize();
   const [windowIndex, setWindowIndex] = useTransitionState(0);
   const [textHeights, setTextHeights] = useState<Record<number, number>>({});
-  const contentWidth = Math.floor(viewport.width) - 2 * HORIZONTAL_PADDING;
+  const contentWidth = Math.floor(viewport.width) - 2 * HORIZONTAL_PADDING_PX;
   const rows = useMemo(() => createScoreRows(tab, contentWidth), [tab, contentWidth]);
   const eventRowIndexes = useMemo(() => listEventRowIndexes(rows), [rows]);
 
@@ -66,8 +66,8 @@ export const TabScore = memo(function TabScore({
     },
   );
 
-  const windowTop = windowIndex * WINDOW_STEP - OVERSCAN_HEIGHT;
-  const windowBottom = (windowIndex + 1) * WINDOW_STEP + viewport.height + OVERSCAN_HEIGHT;
+  const windowTop = windowIndex * WINDOW_STEP_PX - OVERSCAN_HEIGHT_PX;
+  const windowBottom = (windowIndex + 1) * WINDOW_STEP_PX + viewport.height + OVERSCAN_HEIGHT_PX;
   return (
     <View className={cn('overflow-hidden rounded-card border border-border bg-card', className)}>
       <ScrollView
@@ -78,10 +78,10 @@ export const TabScore = memo(function TabScore({
         nestedScrollEnabled={isNestedScrollEnabled}
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={50}
-        contentContainerStyle={{ paddingHorizontal: HORIZONTAL_PADDING, paddingVertical: 4 }}
+        contentContainerStyle={{ paddingHorizontal: HORIZONTAL_PADDING_PX, paddingVertical: 4 }}
         onLayout={onLayout}
         onScroll={({ nativeEvent }) =>
-          setWindowIndex(Math.floor(nativeEvent.contentOffset.y / WINDOW_STEP))
+          setWindowIndex(Math.floor(nativeEvent.contentOffset.y / WINDOW_STEP_PX))
         }
         onScrollBeginDrag={() => {
           lastDragTimeMs.current = Date.now();

@@ -21,10 +21,10 @@ import { findNearestEventIndex } from '../model/staff-segments';
 import { createStripLayout, findFloorIndex } from '../model/strip-layout';
 
 /** The cursor's position as a share of the viewport; the rest shows what comes next. */
-const CURSOR_POSITION = 0.3;
+const CURSOR_X_FRACTION = 0.3;
 /** Tiles kept behind the viewport, so that a short loop returns to a drawn tile. */
 const RETAINED_TILE_COUNT = 1;
-const OVERSCAN_WIDTH = 80;
+const OVERSCAN_WIDTH_PX = 80;
 
 interface TabStripProps extends TabPlaybackProps {
   tab: Tab;
@@ -53,7 +53,11 @@ export const TabStrip = memo(function TabStrip({
   );
   const scrollX = useDerivedValue(() => {
     const cursorX = findTabCursor(pixelCues, positionMs.get()).column;
-    return clamp(cursorX - CURSOR_POSITION * viewportWidth, 0, Math.max(0, width - viewportWidth));
+    return clamp(
+      cursorX - CURSOR_X_FRACTION * viewportWidth,
+      0,
+      Math.max(0, width - viewportWidth),
+    );
   });
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
 
@@ -67,7 +71,7 @@ export const TabStrip = memo(function TabStrip({
 
   const firstTile = tiles[firstTileIndex] ?? tiles[0];
   if (!firstTile || tab.events.length === 0) return null;
-  const windowEndX = (tileXs[firstTileIndex + 1] ?? width) + viewportWidth + OVERSCAN_WIDTH;
+  const windowEndX = (tileXs[firstTileIndex + 1] ?? width) + viewportWidth + OVERSCAN_WIDTH_PX;
 
   const seekToTouch = (touchX: number): void => {
     const x = touchX + scrollX.get();
@@ -82,7 +86,7 @@ export const TabStrip = memo(function TabStrip({
   return (
     <View
       pointerEvents={seekToEvent ? 'auto' : 'none'}
-      className="flex-row rounded-tile bg-background/75 px-3"
+      className="flex-row rounded-tile bg-background/85 px-3"
     >
       <StaffLabels staff={firstTile.staff} metrics={metrics} />
       <StaffPressable

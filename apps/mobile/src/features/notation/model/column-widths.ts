@@ -7,13 +7,13 @@ import {
 } from '@riffcue/music';
 
 /** Also the width of the cursor, which therefore never covers two events. */
-export const NOTE_WIDTH = 20;
-const EMPTY_COLUMN_WIDTH = 4;
-const BAR_LINE_MARGIN = 3;
-const REPEAT_SIGN_WIDTH = 10;
+export const NOTE_WIDTH_PX = 20;
+const EMPTY_COLUMN_WIDTH_PX = 4;
+const BAR_LINE_MARGIN_PX = 3;
+const REPEAT_SIGN_WIDTH_PX = 10;
 /** Upper estimates of the mean advance at the sizes that StaffDrawing uses. */
-const CHARACTER_WIDTHS = { chords: 8.4, text: 6.6 };
-const WORD_GAP = 5;
+const CHARACTER_WIDTHS_PX = { chords: 8.4, text: 6.6 };
+const WORD_GAP_PX = 5;
 
 const EXTRA_WIDTH_BY_TECHNIQUE: Partial<Record<TabNote['techniques'][number], number>> = {
   slideUp: 16,
@@ -53,7 +53,7 @@ export function measureWords({ kind, words }: TabAnnotation, endColumn: number):
     const fullWidthCount = word.text.match(/[\u2e80-\ud7ff]/g)?.length ?? 0;
     return {
       ...word,
-      width: (word.text.length + fullWidthCount) * CHARACTER_WIDTHS[kind] + WORD_GAP,
+      width: (word.text.length + fullWidthCount) * CHARACTER_WIDTHS_PX[kind] + WORD_GAP_PX,
     };
   });
 }
@@ -61,7 +61,7 @@ export function measureWords({ kind, words }: TabAnnotation, endColumn: number):
 function measureNote({ text, techniques }: TabNote): number {
   return techniques.reduce(
     (width, technique) => width + (EXTRA_WIDTH_BY_TECHNIQUE[technique] ?? 0),
-    NOTE_WIDTH + (text.length - 1) * 4,
+    NOTE_WIDTH_PX + (text.length - 1) * 4,
   );
 }
 
@@ -75,19 +75,19 @@ export function measureColumns(
   annotations: readonly TabAnnotation[],
 ): number[] {
   const [startColumn, endColumn] = getStaffColumnRange(staff);
-  const widths = new Array<number>(endColumn - startColumn).fill(EMPTY_COLUMN_WIDTH);
+  const widths = new Array<number>(endColumn - startColumn).fill(EMPTY_COLUMN_WIDTH_PX);
   const widenColumn = (column: number, extraWidth: number): void => {
     widths[column - startColumn] = (widths[column - startColumn] ?? 0) + extraWidth;
   };
 
   for (const bar of staff.bars) {
-    widenColumn(bar.startColumn, bar.hasRepeatStart ? REPEAT_SIGN_WIDTH : BAR_LINE_MARGIN);
-    widenColumn(bar.endColumn - 1, bar.hasRepeatEnd ? REPEAT_SIGN_WIDTH : BAR_LINE_MARGIN);
+    widenColumn(bar.startColumn, bar.hasRepeatStart ? REPEAT_SIGN_WIDTH_PX : BAR_LINE_MARGIN_PX);
+    widenColumn(bar.endColumn - 1, bar.hasRepeatEnd ? REPEAT_SIGN_WIDTH_PX : BAR_LINE_MARGIN_PX);
     for (const event of tab.events.slice(
       bar.firstEventIndex,
       bar.firstEventIndex + bar.eventCount,
     )) {
-      widenColumn(event.column, Math.max(...event.notes.map(measureNote)) - EMPTY_COLUMN_WIDTH);
+      widenColumn(event.column, Math.max(...event.notes.map(measureNote)) - EMPTY_COLUMN_WIDTH_PX);
     }
   }
 

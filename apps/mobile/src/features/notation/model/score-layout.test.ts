@@ -2,7 +2,7 @@ import { parseTab } from '@riffcue/music';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { NOTE_WIDTH } from './column-widths';
+import { NOTE_WIDTH_PX } from './column-widths';
 import { createScoreRows } from './score-layout';
 import { createStaffShapes } from './staff-shapes';
 import { createStripLayout } from './strip-layout';
@@ -51,7 +51,7 @@ describe('createScoreRows', () => {
         for (const { segment, metrics } of rows) {
           expect(metrics.labelWidth + segment.width).toBeLessThanOrEqual(width);
           const gaps = segment.events.slice(1).map(({ x }, index) => x - segment.events[index].x);
-          expect(Math.min(...gaps)).toBeGreaterThanOrEqual(NOTE_WIDTH);
+          expect(Math.min(...gaps)).toBeGreaterThanOrEqual(NOTE_WIDTH_PX);
         }
       }),
       { seed: 1 },

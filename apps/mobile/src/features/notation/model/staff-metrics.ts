@@ -2,8 +2,8 @@ import type { TabNote, TabStaff } from '@riffcue/music';
 
 import type { StaffSegment } from './staff-segments';
 
-export const ANNOTATION_HEIGHT = 16;
-const TECHNIQUE_LABEL_HEIGHT = 10;
+export const ANNOTATION_HEIGHT_PX = 16;
+const TECHNIQUE_LABEL_HEIGHT_PX = 10;
 const LABELLED_TECHNIQUES: TabNote['techniques'] = ['hammerOn', 'pullOff', 'tap', 'bend'];
 
 export const STAFF_SIZES = {
@@ -43,12 +43,12 @@ export function computeStaffMetrics(
   const findMaximum = (getCount: (segment: StaffSegment) => number): number =>
     Math.max(0, ...segments.map(getCount));
   const measureAnnotations = (placement: 'above' | 'below'): number =>
-    ANNOTATION_HEIGHT *
+    ANNOTATION_HEIGHT_PX *
     findMaximum(
       ({ annotations }) => annotations.filter((row) => row.placement === placement).length,
     );
 
-  const labelHeight = segments.some(hasTechniqueLabels) ? TECHNIQUE_LABEL_HEIGHT : 0;
+  const labelHeight = segments.some(hasTechniqueLabels) ? TECHNIQUE_LABEL_HEIGHT_PX : 0;
   const top = measureAnnotations('above') + labelHeight + size.padding;
   const staffHeight = size.rowGap * findMaximum(({ staff }) => staff.rowLabels.length - 1);
   return {

@@ -11,7 +11,7 @@ import { getStaffColumnRange, measureColumns, measureWords } from './column-widt
 
 const MAX_STRETCH_RATIO = 2.2;
 /** A word starts this far left of the centre of its column, flush with a fret number. */
-const WORD_INSET = 4;
+const WORD_INSET_PX = 4;
 
 interface PositionedEvent extends TabEvent {
   eventIndex: number;
@@ -79,7 +79,7 @@ function positionWords(
   for (const word of measureWords(annotation, getStaffColumnRange(staff)[1]).reverse()) {
     const columnX = columnXs[word.column - startColumn];
     if (columnX === undefined) continue;
-    rightLimit = Math.max(0, Math.min(columnX - WORD_INSET, rightLimit - word.width));
+    rightLimit = Math.max(0, Math.min(columnX - WORD_INSET_PX, rightLimit - word.width));
     words.unshift({ text: word.text, x: rightLimit });
   }
   return { ...annotation, words };

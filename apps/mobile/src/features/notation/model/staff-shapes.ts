@@ -1,6 +1,6 @@
 import type { TabNote } from '@riffcue/music';
 
-import { NOTE_WIDTH } from './column-widths';
+import { NOTE_WIDTH_PX } from './column-widths';
 import { getRowY, type StaffMetrics } from './staff-metrics';
 import type { StaffSegment } from './staff-segments';
 import { createCirclePath, createLinePath, createRectanglePath } from './svg-paths';
@@ -60,7 +60,7 @@ function addNotes(shapes: StaffShapes, segment: StaffSegment, metrics: StaffMetr
       lastBoxes[note.stringIndex] = box;
 
       shapes.stringPath += createLinePath(previousBox?.right ?? 0, y, box.left, y);
-      shapes.discPath += createCirclePath(x, y, Math.min(NOTE_WIDTH / 2, 0.7 * fontSize));
+      shapes.discPath += createCirclePath(x, y, Math.min(NOTE_WIDTH_PX / 2, 0.7 * fontSize));
       shapes.glyphs.text += text;
       let glyphX = x - textWidth / 2;
       for (const advance of advances) {

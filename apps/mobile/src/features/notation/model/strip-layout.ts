@@ -2,7 +2,7 @@ import type { Tab } from '@riffcue/music';
 
 import { splitStaff, type StaffSegment } from './staff-segments';
 
-const MAX_TILE_WIDTH = 400;
+const MAX_TILE_WIDTH_PX = 400;
 
 interface StripLayout {
   tiles: StaffSegment[];
@@ -16,7 +16,7 @@ interface StripLayout {
 /** Lays every staff of tab end to end. */
 export function createStripLayout(tab: Tab): StripLayout {
   const tiles = tab.blocks.flatMap((block) =>
-    block.type === 'staff' ? splitStaff(tab, block, MAX_TILE_WIDTH, 'tiles') : [],
+    block.type === 'staff' ? splitStaff(tab, block, MAX_TILE_WIDTH_PX, 'tiles') : [],
   );
   const layout: StripLayout = { tiles, tileXs: [], columnXs: [], width: 0 };
   for (const tile of tiles) {

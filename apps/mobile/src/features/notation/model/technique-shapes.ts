@@ -2,8 +2,8 @@ import type { TabNote } from '@riffcue/music';
 
 import { createLinePath } from './svg-paths';
 
-const SLIDE_LENGTH = 12;
-const BEND_WIDTH = 8;
+const SLIDE_LENGTH_PX = 12;
+const BEND_WIDTH_PX = 8;
 const BEND_LABELS: Record<number, string> = { 0.5: '¼', 1: '½', 2: 'full', 3: '1½', 5: '2½' };
 
 /** The horizontal extent of a note's text, on its string at y. */
@@ -29,11 +29,11 @@ function addBend(
   { right, y }: NoteBox,
   staffTop: number,
 ): void {
-  const x = right + BEND_WIDTH;
+  const x = right + BEND_WIDTH_PX;
   const peakY = staffTop - 9;
   shapes.path += `M${right} ${y}Q${x} ${y} ${x} ${peakY}${createArrowHead(x, peakY, -1)}`;
   if (note.techniques.includes('release')) {
-    const endX = x + BEND_WIDTH;
+    const endX = x + BEND_WIDTH_PX;
     shapes.path += `M${x} ${peakY}Q${endX} ${peakY} ${endX} ${y}${createArrowHead(endX, y, 1)}`;
   }
   if (note.bendSemitones !== undefined) {
@@ -65,14 +65,14 @@ export function createTechniqueShapes(
       }
       case 'slideUp':
       case 'slideDown': {
-        const isConnected = previousBox && left - previousBox.right < 4 * SLIDE_LENGTH;
-        const startX = isConnected ? previousBox.right + 1 : left - SLIDE_LENGTH;
+        const isConnected = previousBox && left - previousBox.right < 4 * SLIDE_LENGTH_PX;
+        const startX = isConnected ? previousBox.right + 1 : left - SLIDE_LENGTH_PX;
         shapes.path += createLinePath(startX, y + rise, left - 1, y - rise);
         break;
       }
       case 'slideOutUp':
       case 'slideOutDown':
-        shapes.path += createLinePath(right + 1, y + rise, right + SLIDE_LENGTH, y - rise);
+        shapes.path += createLinePath(right + 1, y + rise, right + SLIDE_LENGTH_PX, y - rise);
         break;
       case 'vibrato':
         shapes.path += `M${right} ${y - 4}q1.5 -3 3 0${'t3 0'.repeat(4)}`;

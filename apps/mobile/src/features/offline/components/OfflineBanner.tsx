@@ -18,10 +18,10 @@ export function OfflineBanner(): ReactElement | null {
   return (
     <View className="flex-row items-center justify-center gap-2 border-b border-border bg-card px-4 py-1.5">
       <Icon icon={WifiOff} size={14} color="primary" />
-      <Text variant="label" className="text-[13px]">
+      <Text variant="label" className="shrink-0 text-[13px]">
         Offline
       </Text>
-      <Text variant="caption" className="shrink">
+      <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit className="shrink">
         {toggleCount > 0
           ? `${formatQuantity(toggleCount, 'change')} will sync later`
           : 'Showing what’s on this phone'}

@@ -5,7 +5,7 @@ import { memo, type ReactElement, type Ref, useImperativeHandle, useState } from
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, ScreenHeader } from '@/components/ui';
+import { HeaderScrim, IconButton, ScreenHeader } from '@/components/ui';
 import { CommentsSheet } from '@/features/comments';
 import { type Playback, VideoSurface } from '@/features/playback';
 import { usePlayerPreferences } from '@/features/preferences';
@@ -76,7 +76,10 @@ export const PostCard = memo(function PostCard({
           hasPlayIndicator={!isPanelOpen}
         />
         {isPanelOpen ? (
-          <LoopCountIn post={post} playback={playback} />
+          <>
+            <HeaderScrim />
+            <LoopCountIn post={post} playback={playback} />
+          </>
         ) : (
           <CardOverlay
             post={post}

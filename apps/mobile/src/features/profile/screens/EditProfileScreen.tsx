@@ -1,7 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 
-import { confirmDiscardChanges, Screen, ScreenHeader } from '@/components/ui';
+import { Screen, ScreenHeader } from '@/components/ui';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useOwnProfile } from '@/features/session';
 import type { ScreenProps } from '@/lib/navigation';
 
@@ -13,10 +13,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const form = useProfileForm(profile);
   const { isDirty, isSubmitSuccessful } = form.formState;
 
-  usePreventRemove(isDirty && !isSubmitSuccessful, async ({ data }) => {
-    const isConfirmed = await confirmDiscardChanges('Your profile stays as it was.');
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+  useDiscardGuard(isDirty && !isSubmitSuccessful, 'Your profile stays as it was.');
 
   useEffect(() => {
     if (isSubmitSuccessful) navigation.goBack();

@@ -38,7 +38,7 @@ const SECTIONS: PolicySection[] = [
     icon: Radio,
     title: 'Live jams',
     paragraphs: [
-      'Picture and sound pass through our server and aren’t recorded. We keep the title, the times, the chat and who joined.',
+      'Picture and sound pass through our server and aren’t recorded. We keep the title, the times, the chat and who joined for 30 days.',
     ],
   },
   {
@@ -61,6 +61,7 @@ const SECTIONS: PolicySection[] = [
     title: 'Deleting your data',
     paragraphs: [
       'Deleting a post removes its video, likes and comments. Delete account, in Settings, removes every record and file of yours from our server.',
+      'We delete notifications after 90 days, and a report a year after it’s closed.',
     ],
   },
 ];

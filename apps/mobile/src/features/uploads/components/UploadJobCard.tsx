@@ -7,24 +7,19 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
 
 import { useIsOnline } from '@/api';
-import { Button, IconButton, ProgressBar, Spinner, Text } from '@/components/ui';
+import { IconButton, ProgressBar, Spinner, Text } from '@/components/ui';
 
+import { RecoveryButton } from './RecoveryButton';
 import { StatusCard } from './StatusCard';
 import { useJobActions } from '../hooks/useJobActions';
-import type { UploadFailure, UploadJob } from '../model/upload-job';
+import type { UploadJob } from '../model/upload-job';
 import { useUploadStore } from '../store/upload-store';
-
-const RECOVERY_LABELS: Record<UploadFailure['recovery'], string> = {
-  retry: 'Retry',
-  replace_video: 'Pick another video',
-  edit_draft: 'Edit post',
-};
 
 export function UploadJobCard({ job }: { job: UploadJob }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(true);
   const isOnline = useIsOnline();
   const progress = useUploadStore((state) => state.progressByJobId[job.id] ?? 0);
-  const { confirmDiscard, recoverJob } = useJobActions(job);
+  const { confirmDiscard } = useJobActions(job);
   const { category } = job.draft.details;
   const closeAction = { label: 'Discard upload', onPress: confirmDiscard };
 
@@ -47,21 +42,17 @@ export function UploadJobCard({ job }: { job: UploadJob }): ReactElement {
           />
         }
         closeAction={closeAction}
-      >
-        {isExpanded && (
-          <>
-            <Text role="alert" variant="caption">
-              {failure.message}
-            </Text>
-            <Button
-              label={RECOVERY_LABELS[failure.recovery]}
-              size="small"
-              className="mt-1 self-start"
-              onPress={() => recoverJob(failure)}
-            />
-          </>
-        )}
-      </StatusCard>
+        footer={
+          isExpanded && (
+            <>
+              <Text role="alert" variant="caption" className="shrink">
+                {failure.message}
+              </Text>
+              <RecoveryButton job={job} failure={failure} size="small" />
+            </>
+          )
+        }
+      />
     );
   }
 

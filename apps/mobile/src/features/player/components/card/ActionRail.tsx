@@ -30,7 +30,7 @@ export function ActionRail({
   const isCompact = useIsCompactLayout();
   const hasTextOnly = post.tabText !== null && post.chordMarks.length === 0;
   return (
-    <View className={isCompact ? 'gap-1.5' : 'gap-[18px]'}>
+    <View className={isCompact ? 'gap-0.5' : 'gap-[18px]'}>
       <LikeButton post={post} />
       <CommentButton post={post} onPress={onOpenComments} />
       <SaveButton post={post} />

@@ -13,11 +13,14 @@ import { usePracticeChords } from '../../hooks/usePracticeChords';
 import { ChordChangeNote } from '../ChordChangeNote';
 import { ActionRail, type ActionRailProps } from './ActionRail';
 import { CardScrim } from './CardScrim';
+import { CHIP_ROW_HEIGHT_PX, PostChips } from './PostChips';
 import { PostDetails } from './PostDetails';
 import { ProgressScrubber } from './ProgressScrubber';
 
 export const CARD_HEADER_HEIGHT_PX = 64;
-const SCRUBBER_HEIGHT_PX = 28;
+/** Without the part of its touch area that overlaps the chip row's margin. */
+const SCRUBBER_HEIGHT_PX = 22;
+const FOOTER_HEIGHT_PX = CHIP_ROW_HEIGHT_PX + SCRUBBER_HEIGHT_PX;
 const MIN_BOTTOM_INSET_PX = 8;
 
 interface CardOverlayProps extends ActionRailProps {
@@ -42,7 +45,7 @@ export const CardOverlay = memo(function CardOverlay({
 
   return (
     <>
-      <CardScrim bottomHeight={bottomInset + SCRUBBER_HEIGHT_PX + detailsSize.height} />
+      <CardScrim bottomHeight={bottomInset + FOOTER_HEIGHT_PX + detailsSize.height} />
       <View
         pointerEvents="box-none"
         className="absolute inset-x-0 justify-end"
@@ -80,9 +83,10 @@ export const CardOverlay = memo(function CardOverlay({
             <PostDetails post={post} />
           </View>
         </View>
-        <View className="absolute right-1" style={{ bottom: SCRUBBER_HEIGHT_PX }}>
+        <View className="absolute right-1" style={{ bottom: FOOTER_HEIGHT_PX }}>
           <ActionRail post={post} {...railProps} />
         </View>
+        <PostChips post={post} />
         <ProgressScrubber playback={playback} />
       </View>
     </>

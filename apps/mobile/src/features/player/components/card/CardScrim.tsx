@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { HeaderScrim } from '@/components/ui';
 import { applyOpacity, colors } from '@/lib/theme';
 
 const getShade = (opacity: number): string => applyOpacity(colors.black, opacity);
@@ -9,8 +10,8 @@ const getShade = (opacity: number): string => applyOpacity(colors.black, opacity
 /** Darkens the edges of the video under the header, the action rail and the post's details. */
 export function CardScrim({ bottomHeight }: { bottomHeight: number }): ReactElement {
   return (
-    <View pointerEvents="none" className="absolute inset-0 justify-between">
-      <LinearGradient colors={[getShade(0.55), getShade(0)]} style={{ height: 150 }} />
+    <View pointerEvents="none" className="absolute inset-0 justify-end">
+      <HeaderScrim fadeHeightPx={110} />
       <LinearGradient
         colors={[getShade(0), getShade(0.1), getShade(0.52), getShade(0.6)]}
         locations={[0, 0.28, 0.75, 1]}

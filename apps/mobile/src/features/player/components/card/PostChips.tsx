@@ -1,12 +1,14 @@
 import type { Post } from '@riffcue/contracts';
 import Speaker from 'lucide-react-native/icons/speaker';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui';
 import { SignalChainSheet } from '@/features/gear';
 import { PostTags } from '@/features/posts';
 import { formatQuantity } from '@/lib/locale-format';
+
+export const CHIP_ROW_HEIGHT_PX = 44;
 
 export function PostChips({ post }: { post: Post }): ReactElement {
   const [isGearOpen, setIsGearOpen] = useState(false);
@@ -24,21 +26,17 @@ export function PostChips({ post }: { post: Post }): ReactElement {
 
   return (
     <>
-      <View pointerEvents="box-none" className="mt-1.5 flex-row gap-1.5">
-        <ScrollView
-          horizontal
-          role="group"
-          aria-label="Tags"
-          tabIndex={0}
-          showsHorizontalScrollIndicator={false}
-          className="rounded-full"
-          style={{ flexGrow: 0 }}
-          contentContainerClassName="gap-1.5"
-        >
-          <PostTags details={post} />
-        </ScrollView>
-        {gearButton}
-      </View>
+      <ScrollView
+        horizontal
+        role="group"
+        aria-label="Tags"
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        style={{ flexGrow: 0, flexShrink: 0, height: CHIP_ROW_HEIGHT_PX }}
+        contentContainerClassName="items-center gap-1.5 px-4"
+      >
+        <PostTags details={post}>{gearButton}</PostTags>
+      </ScrollView>
       <SignalChainSheet
         gearItems={post.gearItems}
         isOpen={isGearOpen}

@@ -8,8 +8,6 @@ import { FollowButton } from '@/features/follows';
 import { useAppNavigation } from '@/lib/navigation';
 import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 
-import { PostChips } from './PostChips';
-
 const MAX_CAPTION_HEIGHT_PX = 168;
 
 function AuthorRow({ author }: Pick<Post, 'author'>): ReactElement {
@@ -52,7 +50,6 @@ export function PostDetails({ post }: { post: Post }): ReactElement {
     <View pointerEvents="box-none" className="gap-0.5">
       <AuthorRow author={post.author} />
       {post.caption ? <Caption caption={post.caption} /> : null}
-      <PostChips post={post} />
     </View>
   );
 }

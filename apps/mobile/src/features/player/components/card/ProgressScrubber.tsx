@@ -10,7 +10,7 @@ import { ScrubArea } from '../ScrubArea';
 export function ProgressScrubber({ playback }: { playback: Playback }): ReactElement {
   const isScrubbing = usePlaybackState(playback, (state) => state.isScrubbing);
   return (
-    <View className="px-4">
+    <View className="-mt-1.5 px-4">
       {isScrubbing && (
         <View pointerEvents="none" className="absolute inset-x-0 bottom-10 items-center">
           <View className="flex-row rounded-full bg-background/90 px-4 py-2">

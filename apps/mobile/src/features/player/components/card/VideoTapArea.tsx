@@ -15,8 +15,10 @@ import Animated, {
 import { Icon } from '@/components/ui';
 import { type Playback, usePlaybackState } from '@/features/playback';
 import { setPostLiked } from '@/features/reactions';
+import { cn } from '@/lib/class-names';
 import { playHaptic } from '@/lib/haptics';
 import { TIMING_CONFIG } from '@/lib/motion';
+import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
 import { useLatestCallback } from '@/lib/useLatestCallback';
 
 const DOUBLE_TAP_INTERVAL_MS = 250;
@@ -36,6 +38,7 @@ export function VideoTapArea({
   isActive,
   hasPlayIndicator,
 }: VideoTapAreaProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
   const hasEnded = usePlaybackState(playback, (state) => state.hasEnded);
   const singleTapTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -72,7 +75,11 @@ export function VideoTapArea({
     <Pressable
       role="button"
       aria-label={isPlaying ? 'Pause video' : 'Play video'}
-      className="absolute inset-0 items-center justify-center"
+      // On a short screen, the tab strip reaches the centre.
+      className={cn(
+        'absolute inset-0 items-center justify-center',
+        isCompact && hasPlayIndicator && 'pb-24',
+      )}
       onPress={handlePress}
     >
       {hasPlayIndicator && isActive && !isPlaying && (

@@ -18,7 +18,7 @@ export const CHORD_CARD_SIZES = {
 };
 export type ChordCardSize = keyof typeof CHORD_CARD_SIZES;
 
-const MIN_FONT_SIZE = 12;
+const MIN_FONT_SIZE_PX = 12;
 
 interface ChordCardProps {
   mark: ChordMark;
@@ -37,7 +37,7 @@ const CardContent = memo(function CardContent({
 }: Omit<ChordCardProps, 'index' | 'onSeek'>): ReactElement {
   const { nameWidth, fontSize, diagramWidth } = CHORD_CARD_SIZES[size];
   const name = formatChordSymbol(mark.chord);
-  const nameFontSize = Math.max(MIN_FONT_SIZE, fitChordFontSize(name, nameWidth, fontSize));
+  const nameFontSize = Math.max(MIN_FONT_SIZE_PX, fitChordFontSize(name, nameWidth, fontSize));
   const time = formatClockTime(mark.atMs);
   const isSmall = size === 'small';
 

@@ -20,7 +20,7 @@ import { View } from 'react-native';
 import { Chip, Icon, SettingsGroup, Sheet, StepperRow, Text } from '@/components/ui';
 import { DiagramInstrumentPicker } from '@/features/preferences';
 import { cn } from '@/lib/class-names';
-import { formatCapo } from '@/lib/labels';
+import { formatCapo, getTabTextLabel, hasTabStaff } from '@/lib/labels';
 
 import {
   describeChordChanges,
@@ -32,7 +32,7 @@ import { updatePracticeSettings } from '../../store/practice-settings';
 const MAX_TRANSPOSE_SEMITONES = 6;
 
 interface KeyCapoProps {
-  post: Pick<Post, 'id' | 'capoFret' | 'tabText'>;
+  post: Pick<Post, 'id' | 'instrument' | 'capoFret' | 'tabText'>;
   chords: PracticeChords;
 }
 
@@ -99,7 +99,9 @@ function KeyCapoControls({ post, chords }: KeyCapoProps): ReactElement {
       </SettingsGroup>
       {post.tabText && describeChordChanges(chords) !== null ? (
         <Text variant="caption">
-          The tab stays as played: {formatCapo(post.capoFret).toLowerCase()}.
+          {hasTabStaff(post.instrument)
+            ? `The tab stays as played: ${formatCapo(post.capoFret).toLowerCase()}.`
+            : `The ${getTabTextLabel(post.instrument).toLowerCase()} stay as written.`}
         </Text>
       ) : null}
       <View className="flex-row flex-wrap gap-2">

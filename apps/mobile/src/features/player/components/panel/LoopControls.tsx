@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Chip, IconButton, Text } from '@/components/ui';
 import type { LoopRange } from '@/features/playback';
 import { updatePlayerPreferences, usePlayerPreferences } from '@/features/preferences';
+import { useIsNarrowLayout } from '@/lib/useIsNarrowLayout';
 
 import { type LoopEdge, type LoopGrid, stepLoopEdge } from '../../model/loop-grid';
 
@@ -53,12 +54,13 @@ function EdgeStepper({
 
 /** Moves either edge of the loop range by one chord or bar: the alternative to dragging it. */
 export function LoopControls(props: LoopControlsProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const hasCountIn = usePlayerPreferences((preferences) => preferences.hasCountIn);
   return (
     <View className="-mx-1.5 flex-row items-center justify-between">
       <EdgeStepper edge="startMs" {...props} />
       <Chip
-        icon={Metronome}
+        icon={isNarrow ? undefined : Metronome}
         label="Count-in"
         variant="outline"
         size="small"

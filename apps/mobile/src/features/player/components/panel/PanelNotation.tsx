@@ -1,5 +1,5 @@
 import type { Post } from '@riffcue/contracts';
-import { formatChordSymbol, hasDiagrams } from '@riffcue/music';
+import { formatChordSymbol, hasDiagrams, parseTuning, type Tuning } from '@riffcue/music';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -15,6 +15,7 @@ import {
 import { cn } from '@/lib/class-names';
 import { formatCapo, getTabTextLabel } from '@/lib/labels';
 import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
+import { useIsNarrowLayout } from '@/lib/useIsNarrowLayout';
 
 import { ChordCardList } from './ChordCardList';
 import { VoicingsButton } from './VoicingsButton';
@@ -26,13 +27,17 @@ const CHORD_VIEW_OPTIONS: { value: PanelView; label: string }[] = [
 ];
 const CONTENT_HEIGHTS_PX = { regular: 276, compact: 180 };
 
-/** The tuning and capo that the diagrams are drawn for. */
-function SetupLabel({ chords }: { chords: PracticeChords }): ReactElement {
-  const separator = useIsCompactLayout() ? '' : '\u2009';
-  const stringNames = chords.setup.tuning?.stringNames.map(formatChordSymbol).join(separator);
+interface SetupLabelProps {
+  tuning: Tuning | null;
+  capoFret: number;
+}
+
+function SetupLabel({ tuning, capoFret }: SetupLabelProps): ReactElement {
+  const separator = useIsNarrowLayout() ? '' : '\u2009';
+  const stringNames = tuning?.stringNames.map(formatChordSymbol).join(separator);
   return (
-    <View className="flex-1 items-end pl-1">
-      {[stringNames, chords.capoFret > 0 && formatCapo(chords.capoFret)].map(
+    <View pointerEvents="none" className="-mr-2 flex-1 items-end pl-1">
+      {[stringNames, capoFret > 0 && formatCapo(capoFret)].map(
         (line) =>
           line && (
             <Text
@@ -57,11 +62,12 @@ interface PanelNotationProps {
 }
 
 export const PanelNotation = memo(function PanelNotation({
-  post: { instrument, tabText, tabSyncPoints },
+  post: { instrument, tuning, capoFret, tabText, tabSyncPoints },
   playback,
   chords,
 }: PanelNotationProps): ReactElement {
   const isCompact = useIsCompactLayout();
+  const isNarrow = useIsNarrowLayout();
   const preferredView = usePlayerPreferences((preferences) => preferences.panelView);
   const hasChords = chords.marks.length > 0;
   if (!hasChords && !tabText) {
@@ -78,13 +84,19 @@ export const PanelNotation = memo(function PanelNotation({
   const view = hasChords && tabText ? preferredView : onlyView;
   const canDrawChords = hasChords && hasDiagrams(chords.setup);
   const sharedCardSize = isCompact || !canDrawChords ? 'small' : 'regular';
+  const heightPx = CONTENT_HEIGHTS_PX[isCompact ? 'compact' : 'regular'];
   const hasNamesOnly = view === 'chords' && !canDrawChords;
+  // The viewer's capo and instrument change the chords, but never the tab.
+  const shownSetup =
+    view === 'tab'
+      ? { tuning: parseTuning(tuning, instrument), capoFret }
+      : { tuning: chords.setup.tuning, capoFret: chords.capoFret };
 
   return (
     <>
       <View
         className={cn(
-          '-mt-1 mb-1.5 min-h-11 flex-row items-center px-4',
+          '-mt-1 mb-1.5 min-h-11 flex-row items-center pl-4 pr-6',
           (canDrawChords || tabText) && 'pr-0.5',
         )}
       >
@@ -92,21 +104,22 @@ export const PanelNotation = memo(function PanelNotation({
           <ChipGroup<PanelView>
             label="Notation"
             options={[...CHORD_VIEW_OPTIONS, { value: 'tab', label: tabLabel }]}
-            size={isCompact ? 'small' : 'medium'}
-            className="flex-nowrap gap-1.5"
+            size={isCompact || isNarrow ? 'small' : 'medium'}
+            className="flex-nowrap gap-1"
             value={view}
             onChange={(panelView) => updatePlayerPreferences({ panelView })}
           />
         ) : (
           <Text variant="heading">{hasChords ? 'Chords' : tabLabel}</Text>
         )}
-        {hasChords ? <SetupLabel chords={chords} /> : <View className="flex-1" />}
+        <SetupLabel {...shownSetup} />
         {canDrawChords && <VoicingsButton playback={playback} chords={chords} />}
         {tabText ? <TabTextButton tabText={tabText} instrument={instrument} /> : null}
       </View>
       <View
         className={isCompact ? 'gap-1.5' : 'gap-2.5'}
-        style={!hasNamesOnly && { height: CONTENT_HEIGHTS_PX[isCompact ? 'compact' : 'regular'] }}
+        // A fixed height keeps the video still when the view changes.
+        style={!hasNamesOnly && (hasChords ? { height: heightPx } : { maxHeight: heightPx })}
       >
         {view !== 'tab' && (
           <ChordCardList
@@ -126,7 +139,7 @@ export const PanelNotation = memo(function PanelNotation({
           </View>
         )}
         {view !== 'chords' && tabText ? (
-          <View className="flex-1 px-4">
+          <View className="shrink grow px-4">
             <TabPanel
               tabText={tabText}
               syncPoints={tabSyncPoints}

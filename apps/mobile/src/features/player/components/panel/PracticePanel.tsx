@@ -72,6 +72,7 @@ export const PracticePanel = memo(function PracticePanel({
         <TransportBar
           playback={playback}
           chords={chords}
+          canMirror={post.instrument !== 'piano' || chords.setup.instrument !== 'piano'}
           isSpeedOpen={openTool === 'speed'}
           onToggleSpeed={() => setOpenTool(openTool === 'speed' ? null : 'speed')}
           onToggleLoopRange={toggleLoopRange}

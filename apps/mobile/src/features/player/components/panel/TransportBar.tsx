@@ -48,6 +48,8 @@ function ToolButton({ icon, caption, isHighlighted, ...props }: ToolButtonProps)
 interface TransportBarProps {
   playback: Playback;
   chords: PracticeChords;
+  /** False when neither the video nor the diagrams can be mirrored. */
+  canMirror: boolean;
   isSpeedOpen: boolean;
   onToggleSpeed: () => void;
   onToggleLoopRange: () => void;
@@ -57,6 +59,7 @@ interface TransportBarProps {
 export function TransportBar({
   playback,
   chords,
+  canMirror,
   isSpeedOpen,
   onToggleSpeed,
   onToggleLoopRange,
@@ -104,7 +107,8 @@ export function TransportBar({
       <ToolButton
         icon={FlipHorizontal2}
         caption="Left hand"
-        isSelected={isLeftHanded}
+        disabled={!canMirror}
+        isSelected={isLeftHanded && canMirror}
         onPress={() => updatePlayerPreferences({ isLeftHanded: !isLeftHanded })}
       />
     </View>
