@@ -59,6 +59,18 @@ it('is silent in the background and releases the player when the screen is left'
   expect(fakeVideoPlayers).toEqual([]);
 });
 
+it('offers Retry instead of Zoom while the video cannot play', async () => {
+  const { player } = await renderPlayer();
+  await pressButton('Chords and tab');
+
+  await act(async () => player.setStatus('error'));
+  await screen.findByText('Couldn’t play this video');
+  expect(screen.queryByLabelText('Zoom in')).toBeNull();
+
+  await pressButton('Retry');
+  expect(await screen.findByLabelText('Zoom in')).toBeOnTheScreen();
+});
+
 it('reloads with a fresh URL after a playback error, and reports a deleted post', async () => {
   const post = buildPost();
   const { getPost, player } = await renderPlayer(post);

@@ -14,8 +14,9 @@ const TOKEN_PATTERN = /(?:[^\s|,;>→]|,(?=[#b]?\d+[,)]))+/g;
 const COMMON_SYMBOL_PATTERN = /^[A-G][#b]?m?7?(?:\/[A-G][#b]?)?$/;
 /** Tells a mistyped chord (`H7`, `Cmm`, `Fmja7`) from a word of the lyrics. */
 const MISTYPED_CHORD_PATTERN = /^[A-H](?:m*$|[a-z]{0,4}[#\d/])/;
-/** A line whose note names are not chords: a tuning, a key or an empty row of a staff. */
-const NOTE_LIST_PATTERN = /^\s*(?:tuning|key)\b|^\s*[A-G][#b]?[ |]*[–—-]{2}[ |–—-]*$/i;
+/** A line whose note names are not chords: a tuning, a key, a melody or an empty row of a staff. */
+const NOTE_LIST_PATTERN =
+  /^\s*(?:tuning|key|melody|notes|scale|(?:left|right) hand|[lr]\.?h)\b|^\s*[A-G][#b]?[ |]*[–—-]{2}[ |–—-]*$/i;
 
 interface ChordToken {
   column: number;

@@ -49,23 +49,33 @@ export function findGridBars(rows: readonly string[], isDrums: boolean): GridBar
   return bars;
 }
 
-/** Groups notes by column. A one-digit fret under either digit of a two-digit fret joins it. */
+/** True for a one-digit fret under the second digit of one of previousNotes. */
+function isRightAligned(note: TabNote | undefined, previousNotes: readonly TabNote[]): boolean {
+  return (
+    note?.text.length === 1 &&
+    previousNotes.some(({ text }) => text.length === 2) &&
+    previousNotes.every(({ stringIndex }) => stringIndex !== note.stringIndex)
+  );
+}
+
+/**
+ * Groups positionedNotes, which are in string order, by column. A one-digit fret under either digit
+ * of a two-digit fret joins it.
+ */
 export function groupSimultaneousNotes(
   positionedNotes: readonly PositionedNote[],
 ): { column: number; notes: TabNote[] }[] {
+  const notesByColumn: TabNote[][] = [];
+  for (const { column, note } of positionedNotes) (notesByColumn[column] ??= []).push(note);
+
   const groups: { column: number; notes: TabNote[] }[] = [];
-  for (const { column, note } of [...positionedNotes].sort(
-    (left, right) => left.column - right.column,
-  )) {
-    const group = groups[groups.length - 1];
-    const isRightAligned =
-      group?.column === column - 1 &&
-      note.text.length === 1 &&
-      group.notes.some(({ text }) => text.length === 2) &&
-      group.notes.every(({ stringIndex }) => stringIndex !== note.stringIndex);
-    if (group && (group.column === column || isRightAligned)) group.notes.push(note);
-    else groups.push({ column, notes: [note] });
-  }
-  for (const { notes } of groups) notes.sort((left, right) => left.stringIndex - right.stringIndex);
+  notesByColumn.forEach((notes, column) => {
+    const previousGroup = groups[groups.length - 1];
+    while (previousGroup?.column === column - 1 && isRightAligned(notes[0], previousGroup.notes)) {
+      previousGroup.notes.push(...notes.splice(0, 1));
+      previousGroup.notes.sort((left, right) => left.stringIndex - right.stringIndex);
+    }
+    if (notes.length > 0) groups.push({ column, notes });
+  });
   return groups;
 }

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderScrim, IconButton, ScreenHeader } from '@/components/ui';
 import { CommentsSheet } from '@/features/comments';
-import { type Playback, VideoSurface } from '@/features/playback';
+import { type Playback, usePlaybackState, VideoSurface } from '@/features/playback';
 import { usePlayerPreferences } from '@/features/preferences';
 import { useLatestCallback } from '@/lib/useLatestCallback';
 
@@ -52,6 +52,7 @@ export const PostCard = memo(function PostCard({
   const [areCommentsOpen, setAreCommentsOpen] = useState(opensComments);
   const playback = usePostPlayback(post, { isActive, isLoopEnabled, isPanelOpen });
   useImperativeHandle(playbackRef, () => playback, [playback]);
+  const hasPlaybackError = usePlaybackState(playback, (state) => state.hasError);
 
   const toggleLoop = useLatestCallback(() => setIsLoopEnabled(!isLoopEnabled));
   const openComments = useLatestCallback(() => setAreCommentsOpen(true));
@@ -93,7 +94,7 @@ export const PostCard = memo(function PostCard({
         )}
         <View pointerEvents="box-none" className="absolute inset-x-0" style={{ top: topInset }}>
           <ScreenHeader variant={handleBack ? 'overlay' : 'tab'} onBack={handleBack}>
-            {isPanelOpen && (
+            {isPanelOpen && !hasPlaybackError && (
               <IconButton
                 icon={isZoomed ? Minimize2 : Maximize2}
                 label={isZoomed ? 'Show the whole video' : 'Zoom in'}
