@@ -60,7 +60,7 @@ it('marks the tile of a refused upload, and removes it with a discard while offl
 
 it('offers the recovery of a failed job on the screen of its post', async () => {
   const post = buildPost({ status: 'uploading' });
-  const { server, publishVideo } = await renderUploadQueue(({ navigation }) => (
+  const { server, publishVideo, getCurrentRoute } = await renderUploadQueue(({ navigation }) => (
     <PlayerScreen navigation={navigation} route={{ params: { postId: post.id } }} />
   ));
   server.records.push({ post, fileSizeBytes: 1000, offsetBytes: 0 });
@@ -72,4 +72,6 @@ it('offers the recovery of a failed job on the screen of its post', async () => 
   expect(screen.getByText('That’s too large to send.')).toBeOnTheScreen();
   await pressButton('Edit post');
   await waitFor(() => expect(listUnsavedData()).toEqual(['your draft']));
+  await waitFor(() => expect(getCurrentRoute()).toMatchObject({ name: 'Trim' }));
+  expect(screen.UNSAFE_queryByType(PlayerScreen)).toBeNull();
 });

@@ -9,7 +9,7 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, PressableScale, Text } from '@/components/ui';
+import { Icon, MAX_TOOLBAR_FONT_SCALE, PressableScale, Text } from '@/components/ui';
 import { cn } from '@/lib/class-names';
 import { applyOpacity, colors } from '@/lib/theme';
 
@@ -71,7 +71,7 @@ function TabButton({ name, badge, isSelected, onPress }: TabButtonProps): ReactE
       <View pointerEvents="none" className="w-24">
         <Text
           variant="micro"
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
           className={cn('text-center', !isSelected && icon && 'font-sans text-muted-foreground')}
         >
           {name}

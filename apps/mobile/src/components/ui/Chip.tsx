@@ -7,10 +7,7 @@ import { type ColorName, colors } from '@/lib/theme';
 
 import { Icon } from './Icon';
 import { PressableScale, type PressableScaleProps } from './PressableScale';
-import { MAX_FONT_SCALE, Text } from './Text';
-
-/** Small chips are used in toolbars and over video, where a row cannot wrap. */
-const MAX_SMALL_FONT_SCALE = 1.15;
+import { MAX_FONT_SCALE, MAX_TOOLBAR_FONT_SCALE, Text } from './Text';
 
 const CHIP_VARIANTS = {
   solid: { base: 'bg-muted', selected: 'bg-foreground', selectedColor: 'background' },
@@ -57,7 +54,7 @@ export function Chip({
       <Text
         variant="label"
         numberOfLines={1}
-        maxFontSizeMultiplier={isSmall ? MAX_SMALL_FONT_SCALE : MAX_FONT_SCALE}
+        maxFontSizeMultiplier={isSmall ? MAX_TOOLBAR_FONT_SCALE : MAX_FONT_SCALE}
         className={cn(
           'shrink',
           isSmall ? 'text-[12px]' : 'text-[13px]',

@@ -5,6 +5,8 @@ import { Text as NativeText } from 'react-native';
 import { cn } from '@/lib/class-names';
 
 export const MAX_FONT_SCALE = 1.5;
+/** For text in a row that cannot wrap or grow. */
+export const MAX_TOOLBAR_FONT_SCALE = 1.15;
 
 // `min-w-0` lets a long word wrap inside a row in a browser, as it does on a phone.
 const textVariants = cva('min-w-0', {

@@ -7,7 +7,14 @@ import { View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { ChipGroup, type ChipOption, Icon, PressableScale, Text } from '@/components/ui';
+import {
+  ChipGroup,
+  Icon,
+  MAX_TOOLBAR_FONT_SCALE,
+  PressableScale,
+  Text,
+  type ChipOption,
+} from '@/components/ui';
 import { TabScore } from '@/features/notation';
 import { usePlaybackState } from '@/features/playback';
 import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
@@ -36,7 +43,7 @@ function SideButton({ icon, label, ...props }: SideButtonProps): ReactElement {
       {...props}
     >
       <Icon icon={icon} size={18} />
-      <Text variant="micro" maxFontSizeMultiplier={1.15} className="text-center">
+      <Text variant="micro" maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE} className="text-center">
         {label}
       </Text>
     </PressableScale>
@@ -92,7 +99,11 @@ export function TabControls({
         className={isCompact ? 'h-[116px]' : 'h-[150px]'}
       />
       <View className="flex-row items-center gap-3">
-        <Text variant="micro" maxFontSizeMultiplier={1.15} className="flex-1 text-muted-foreground">
+        <Text
+          variant="micro"
+          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+          className="flex-1 text-muted-foreground"
+        >
           {selectedPoint ? 'Pick the note for this point.' : 'Pick any note to go on from there.'}
         </Text>
         <ChipGroup

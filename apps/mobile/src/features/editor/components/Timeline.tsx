@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { IconButton, Text } from '@/components/ui';
+import { IconButton, MAX_TOOLBAR_FONT_SCALE, Text } from '@/components/ui';
 import { useQuantizedPosition } from '@/features/playback';
 import { sizes } from '@/lib/theme';
 import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
@@ -131,7 +131,7 @@ export function Timeline({ editor, pixelsPerMs, onZoom, ...media }: TimelineProp
           className="absolute left-1/2 right-0 justify-center pl-3"
           style={{ height: laneBottom }}
         >
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}>
             {EMPTY_TRACK_HINTS[emptyTrack]}
           </Text>
         </View>

@@ -2,7 +2,14 @@ import type { User } from '@riffcue/contracts';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Avatar, PressableScale, SectionLabel, SkillBadge, Text } from '@/components/ui';
+import {
+  Avatar,
+  MAX_TOOLBAR_FONT_SCALE,
+  PressableScale,
+  SectionLabel,
+  SkillBadge,
+  Text,
+} from '@/components/ui';
 import { FollowerTag, formatUserSubtitle } from '@/features/follows';
 import { GearCard } from '@/features/gear';
 import { cn } from '@/lib/class-names';
@@ -43,7 +50,7 @@ export function ProfileHeader({ user, action }: ProfileHeaderProps): ReactElemen
           <Text
             role="heading"
             variant="heading"
-            maxFontSizeMultiplier={1.15}
+            maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
             className={cn('max-w-full', isShortName && 'text-[24px] leading-[29px]')}
           >
             {user.displayName}

@@ -14,16 +14,20 @@ const RECOVERY_LABELS: Record<UploadFailure['recovery'], string> = {
 interface RecoveryButtonProps {
   job: UploadJob;
   failure: UploadFailure;
-  size: 'small' | 'pill';
+  isOnPostScreen?: boolean;
 }
 
-export function RecoveryButton({ job, failure, size }: RecoveryButtonProps): ReactElement {
+export function RecoveryButton({
+  job,
+  failure,
+  isOnPostScreen = false,
+}: RecoveryButtonProps): ReactElement {
   const { recoverJob } = useJobActions(job);
   return (
     <Button
       label={RECOVERY_LABELS[failure.recovery]}
-      size={size}
-      onPress={() => recoverJob(failure)}
+      size={isOnPostScreen ? 'pill' : 'small'}
+      onPress={() => recoverJob(failure, isOnPostScreen)}
     />
   );
 }

@@ -25,7 +25,7 @@ export function UnpublishedPostActions({ post }: { post: Post }): ReactElement |
       <Text variant="muted" className="text-center">
         {failure?.message ?? 'To finish, open Riffcue on the phone that has the clip.'}
       </Text>
-      {job && jobFailure && <RecoveryButton job={job} failure={jobFailure} size="pill" />}
+      {job && jobFailure && <RecoveryButton job={job} failure={jobFailure} isOnPostScreen />}
       {!job && failure?.recovery === 'retry' && (
         <Button
           label="Retry"

@@ -48,7 +48,7 @@ export function UploadJobCard({ job }: { job: UploadJob }): ReactElement {
               <Text role="alert" variant="caption" className="shrink">
                 {failure.message}
               </Text>
-              <RecoveryButton job={job} failure={failure} size="small" />
+              <RecoveryButton job={job} failure={failure} />
             </>
           )
         }

@@ -1,3 +1,5 @@
+import { StackActions } from '@react-navigation/native';
+
 import { confirmAction } from '@/components/ui';
 import { useAppNavigation } from '@/lib/navigation';
 
@@ -7,7 +9,8 @@ import { discardJob, restoreJobDraft, retryJob } from '../queue/upload-queue';
 
 interface JobActions {
   confirmDiscard: () => Promise<void>;
-  recoverJob: (failure: UploadFailure) => Promise<void>;
+  /** isOnPostScreen closes the current screen when the job's post turns back into a draft. */
+  recoverJob: (failure: UploadFailure, isOnPostScreen: boolean) => Promise<void>;
 }
 
 export function useJobActions(job: UploadJob): JobActions {
@@ -22,11 +25,13 @@ export function useJobActions(job: UploadJob): JobActions {
       if (isConfirmed) await discardJob(job);
     },
 
-    async recoverJob({ recovery }) {
+    async recoverJob({ recovery }, isOnPostScreen) {
       if (recovery === 'retry') return retryJob(job);
       if (!(await confirmDraftReplacement())) return;
       await restoreJobDraft(job);
-      navigation.navigate('Trim', { shouldPickVideo: recovery === 'replace_video' }, { pop: true });
+      const params = { shouldPickVideo: recovery === 'replace_video' };
+      if (isOnPostScreen) navigation.dispatch(StackActions.popTo('Trim', params));
+      else navigation.navigate('Trim', params, { pop: true });
     },
   };
 }

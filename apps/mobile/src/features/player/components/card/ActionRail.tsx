@@ -28,6 +28,7 @@ export function ActionRail({
   onOpenPanel,
 }: ActionRailProps): ReactElement {
   const isCompact = useIsCompactLayout();
+  const tabTextLabel = getTabTextLabel(post.instrument);
   const hasTextOnly = post.tabText !== null && post.chordMarks.length === 0;
   return (
     <View className={isCompact ? 'gap-0.5' : 'gap-[18px]'}>
@@ -36,8 +37,8 @@ export function ActionRail({
       <SaveButton post={post} />
       <RailButton
         icon={Music}
-        label="Chords and tab"
-        caption={hasTextOnly ? getTabTextLabel(post.instrument) : 'Chords'}
+        label={`Chords and ${tabTextLabel.toLowerCase()}`}
+        caption={hasTextOnly ? tabTextLabel : 'Chords'}
         onPress={onOpenPanel}
       />
       <RailButton
