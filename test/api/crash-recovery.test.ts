@@ -101,6 +101,7 @@ describe('after SIGKILL during an upload, processing and an account deletion', (
     await killedChild.stop('SIGKILL');
     await lockHolder.end();
 
+    const deadlineMs = Date.now() + RECOVERY_TIMEOUT_MS;
     restartedChild = await startChild();
     await waitUntil(
       'the interrupted jobs have finished',
@@ -111,7 +112,7 @@ describe('after SIGKILL during an upload, processing and an account deletion', (
         );
         return rows.length === 0;
       },
-      RECOVERY_TIMEOUT_MS,
+      deadlineMs - Date.now(),
     );
     await server.waitForJobs();
   }, 240_000);

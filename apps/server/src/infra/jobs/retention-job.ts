@@ -1,11 +1,10 @@
 import { addMilliseconds, MINUTE_MS } from '../clock';
 import type { ServerContext } from '../context';
 import type { RecurringJob } from './job';
+import { processBatches } from './process-batches';
 import { deleteOldRows, type RetentionTarget } from './retention.queries';
 
 const DEFAULT_BATCH_SIZE = 1000;
-/** Spreads a backlog over several runs, because other jobs and shutdown wait for a run to end. */
-const MAX_RUN_DURATION_MS = 5000;
 
 interface RetentionRule extends Omit<RetentionTarget, 'batchSize'> {
   retentionMs: number;
@@ -24,10 +23,9 @@ export function createRetentionJob(
     intervalMs: MINUTE_MS,
     async run() {
       const cutoff = addMilliseconds(clock.now(), -retentionMs);
-      const deadlineMs = performance.now() + MAX_RUN_DURATION_MS;
-      while (performance.now() < deadlineMs) {
-        if ((await deleteOldRows(database.write, target, cutoff)) < target.batchSize) return;
-      }
+      await processBatches(
+        async () => (await deleteOldRows(database.write, target, cutoff)) === target.batchSize,
+      );
     },
   };
 }

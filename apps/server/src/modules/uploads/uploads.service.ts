@@ -13,6 +13,7 @@ import { addMilliseconds, DAY_MS } from '../../infra/clock';
 import type { ServerContext } from '../../infra/context';
 import type { Queryable } from '../../infra/database/database';
 import { acquireTransactionLock } from '../../infra/database/database.queries';
+import { processBatches } from '../../infra/jobs/process-batches';
 import { enqueueStorageDeletion, getUploadPrefix } from '../../infra/storage';
 
 export const UPLOADS_PATH = '/uploads';
@@ -119,6 +120,5 @@ export async function expireUploads(
     return true;
   }
 
-  let hasExpiredUpload = true;
-  while (hasExpiredUpload) hasExpiredUpload = await database.runTransaction(expireNextUpload);
+  await processBatches(() => database.runTransaction(expireNextUpload));
 }

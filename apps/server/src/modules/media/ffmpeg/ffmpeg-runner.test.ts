@@ -51,6 +51,11 @@ it('starts a command before its input exists', async () => {
   expect(stdout.toString()).toBe('started');
 }, 60_000);
 
+it('rejects when readInput rejects, although the command succeeds on empty input', async () => {
+  const readInput = () => Promise.reject(new Error('Decoding failed'));
+  await expect(runProgram('cat', { readInput })).rejects.toThrow('Decoding failed');
+});
+
 it('ends a command that waits for input when callback fails', async () => {
   const error = new Error('Decoding failed');
   const result = withFfmpegRunner(

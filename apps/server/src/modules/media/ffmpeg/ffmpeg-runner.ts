@@ -135,7 +135,7 @@ export async function withFfmpegRunner<Result>(
     subprocesses.push(subprocess);
     if (subprocess.pid) lowerPriority(subprocess.pid);
     const result = await subprocess;
-    if (result.failed && (result.exitCode === undefined || result.isMaxBuffer)) {
+    if (result.failed && (!result.exitCode || result.isMaxBuffer)) {
       throw new Error(result.shortMessage);
     }
     const stderr = Buffer.from(result.stderr).toString();
