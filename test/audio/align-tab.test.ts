@@ -1,5 +1,5 @@
 import { alignTab, analyzeAudio, type TabSyncPoint } from '@riffcue/audio-analysis';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { renderNotes, type Voice } from '../../dev/demo/synthesis';
 import { arrangeRiff } from '../support/audio/riffs';
@@ -27,7 +27,7 @@ function expectAlignment(points: TabSyncPoint[], eventIndexes: number[], timesMs
 }
 
 describe('alignTab', () => {
-  test.each<[Voice, number, number]>([
+  it.each<[Voice, number, number]>([
     ['acousticGuitar', 0, 0],
     ['acousticGuitar', 12, 40],
     ['electricGuitar', 0, -40],
@@ -42,7 +42,7 @@ describe('alignTab', () => {
     },
   );
 
-  test('times both events when two that are written apart share an onset', () => {
+  it('times both events when two that are written apart share an onset', () => {
     const { samples, eventTimesMs } = renderRiff(RIFF);
     const points = alignTab(samples, SAMPLE_RATE_HZ, RIFF.toSpliced(4, 1, [52], [57]));
     expect(
@@ -50,7 +50,7 @@ describe('alignTab', () => {
     ).toBeLessThan(70);
   });
 
-  test('times a run of ten notes a second', () => {
+  it('times a run of ten notes a second', () => {
     const { samples, eventTimesMs } = renderRiff(OTHER_RIFF, { rhythmMs: [100] });
     expectAlignment(
       alignTab(samples, SAMPLE_RATE_HZ, OTHER_RIFF),
@@ -59,7 +59,7 @@ describe('alignTab', () => {
     );
   });
 
-  test.each([
+  it.each([
     ['a riff played twice', [...RIFF_INDEXES, ...RIFF_INDEXES]],
     ['a false start', [...RIFF_INDEXES.slice(0, 7), ...RIFF_INDEXES]],
     ['the second half alone', RIFF_INDEXES.slice(5)],
@@ -69,7 +69,7 @@ describe('alignTab', () => {
     expectAlignment(alignTab(samples, SAMPLE_RATE_HZ, RIFF), eventIndexes, eventTimesMs);
   });
 
-  test('skips speech before the riff, and inserts a null point for speech between two passes', () => {
+  it('skips speech before the riff, and inserts a null point for speech between two passes', () => {
     const speechMs = 5000;
     const speech = renderSpeech(speechMs, SAMPLE_RATE_HZ);
     const { samples, eventTimesMs, durationMs } = renderRiff(RIFF);
@@ -89,7 +89,7 @@ describe('alignTab', () => {
     expectAlignment(points, [...RIFF_INDEXES, ...RIFF_INDEXES], expectedTimesMs);
   });
 
-  test('keeps the correct events in place around two wrong notes and a mute', () => {
+  it('keeps the correct events in place around two wrong notes and a mute', () => {
     const { samples, eventTimesMs } = renderRiff(RIFF);
     const points = alignTab(samples, SAMPLE_RATE_HZ, RIFF.with(1, [49]).with(5, []).with(8, [46]));
     expect(points.length).toBeGreaterThanOrEqual(RIFF.length - 2);
@@ -97,7 +97,7 @@ describe('alignTab', () => {
     expect(findMaxTimingErrorMs(points, expectedTimesMs)).toBeLessThan(40);
   });
 
-  test('leaves playing that the tab does not hold without points', () => {
+  it('leaves playing that the tab does not hold without points', () => {
     const { samples, eventTimesMs } = renderRiff([...OTHER_RIFF, ...RIFF]);
     expectAlignment(
       alignTab(samples, SAMPLE_RATE_HZ, RIFF),
@@ -106,7 +106,7 @@ describe('alignTab', () => {
     );
   });
 
-  test.each<[string, () => Float32Array]>([
+  it.each<[string, () => Float32Array]>([
     ['another riff', () => renderRiff([...OTHER_RIFF, ...OTHER_RIFF]).samples],
     ['the riff with a capo on fret 1', () => renderRiff(transposeEvents(RIFF, 1)).samples],
     ['the riff with a capo on fret 2', () => renderRiff(transposeEvents(RIFF, 2)).samples],
@@ -117,28 +117,25 @@ describe('alignTab', () => {
     expect(alignTab(renderSamples(), SAMPLE_RATE_HZ, RIFF)).toEqual([]);
   });
 
-  test.each([2, 5, 7])(
-    'returns no points for strummed chords with a capo on fret %i',
-    (capoFret) => {
-      const chords = [
-        [43, 47, 50, 55, 59, 67],
-        [48, 52, 55, 60, 64],
-        [50, 57, 62, 66],
-      ];
-      const strums = chords.flatMap((chord) => [chord, chord, chord, chord]);
-      expect(
-        alignTab(renderRiff(transposeEvents(strums, capoFret)).samples, SAMPLE_RATE_HZ, strums),
-      ).toEqual([]);
-    },
-  );
+  it.each([2, 5, 7])('returns no points for strummed chords with a capo on fret %i', (capoFret) => {
+    const chords = [
+      [43, 47, 50, 55, 59, 67],
+      [48, 52, 55, 60, 64],
+      [50, 57, 62, 66],
+    ];
+    const strums = chords.flatMap((chord) => [chord, chord, chord, chord]);
+    expect(
+      alignTab(renderRiff(transposeEvents(strums, capoFret)).samples, SAMPLE_RATE_HZ, strums),
+    ).toEqual([]);
+  });
 
-  test('returns no points when no event has a pitch', () => {
+  it('returns no points when no event has a pitch', () => {
     expect(alignTab(renderRiff(RIFF).samples, SAMPLE_RATE_HZ, [[], [], []])).toEqual([]);
   });
 });
 
 describe('analyzeAudio', () => {
-  test('reports one onset for each attack, the one at 0 ms included', () => {
+  it('reports one onset for each attack, the one at 0 ms included', () => {
     const { samples, eventTimesMs } = renderRiff(RIFF, { startMs: 0 });
     const { onsetTimesMs } = analyzeAudio({ samples, sampleRateHz: SAMPLE_RATE_HZ });
     expect(findMaxTimingErrorMs(onsetTimesMs, eventTimesMs)).toBeLessThan(25);

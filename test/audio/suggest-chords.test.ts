@@ -1,5 +1,5 @@
 import { selectConfidentChords, suggestChords } from '@riffcue/audio-analysis';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createLowPassFilter, renderNotes, type Voice } from '../../dev/demo/synthesis';
 import { createRandom } from '../support/audio/random';
@@ -21,6 +21,13 @@ function renderSong(
 function renderSolo(voice: Voice, rootMidiNote: number, rhythmMs?: number[]) {
   const events = SOLO_INTERVALS.map((interval) => [rootMidiNote + interval]);
   return renderSong(arrangeRiff(events, { voice, rhythmMs }));
+}
+
+function renderSoloWithDoubleStops() {
+  const singleNotes = SOLO_INTERVALS.map((interval) => [57 + interval]);
+  const doubleStops = singleNotes.slice(0, 8).map(([midiNote]) => [midiNote, midiNote + 5]);
+  const events = [...singleNotes, ...doubleStops, ...singleNotes];
+  return renderSong(arrangeRiff(events, { voice: 'acousticGuitar' }));
 }
 
 function renderNoise(cutoffHz: number) {
@@ -56,7 +63,7 @@ function expectSongChords(
 }
 
 describe('suggestChords', () => {
-  test.each<[Arrangement, string]>([
+  it.each<[Arrangement, string]>([
     ['strummed', 'G D Em C'],
     ['piano', 'Am Dm E Am'],
     ['band', 'D Bm G A'],
@@ -71,34 +78,34 @@ describe('suggestChords', () => {
     expectSongChords(listConfidentChords(renderSong(song)), song);
   });
 
-  test('starts each fingerpicked chord within one note of its bar line', () => {
+  it('starts each fingerpicked chord within one note of its bar line', () => {
     const song = arrangeSong(['C', 'Am', 'F', 'Gsus4'], 'fingerpicked');
     expectSongChords(listConfidentChords(renderSong(song)), song, { toleranceMs: 280 });
   });
 
-  test.each(['Db Bbm Gb Ab', 'B G#m C#m F#'])('spells %s for its key', (progression) => {
+  it.each(['Db Bbm Gb Ab', 'B G#m C#m F#'])('spells %s for its key', (progression) => {
     const song = arrangeSong(progression.split(' '), 'strummed');
     expectSongChords(listConfidentChords(renderSong(song)), song);
   });
 
-  test.each([-40, 40])('follows an instrument that is %i cents off', (detuneCents) => {
+  it.each([-40, 40])('follows an instrument that is %i cents off', (detuneCents) => {
     const song = arrangeSong(['A', 'F#m', 'D', 'E7'], 'strummed', { detuneCents });
     expectSongChords(listConfidentChords(renderSong(song)), song);
   });
 
-  test('follows a change every 900 ms, and chords outside the key', () => {
+  it('follows a change every 900 ms, and chords outside the key', () => {
     const song = arrangeSong('C E Am F Fm C D G'.split(' '), 'strummed', { barMs: 900 });
     expect(listConfidentChords(renderSong(song)).map(({ chord }) => chord)).toEqual(
       song.spans.map(({ chord }) => chord),
     );
   });
 
-  test('follows bars of uneven length', () => {
+  it('follows bars of uneven length', () => {
     const song = arrangeSong('G Em C D Bm Am'.split(' '), 'strummed', { barVariation: 0.4 });
     expectSongChords(listConfidentChords(renderSong(song)), song);
   });
 
-  test('finds the bar lines again after a pause', () => {
+  it('finds the bar lines again after a pause', () => {
     const song = arrangeSong(['C', 'Am', 'F', 'G'], 'strummed');
     const samples = renderSong(song);
     const suggestions = listConfidentChords(concatenateAudio(samples, samples));
@@ -106,25 +113,26 @@ describe('suggestChords', () => {
     expectSongChords(suggestions.slice(song.spans.length), song, { offsetMs: song.durationMs });
   });
 
-  test('names power chords that are picked one note at a time', () => {
+  it('names power chords that are picked one note at a time', () => {
     const song = arrangeSong(['B5', 'D5', 'A5', 'F#5'], 'fingerpicked');
     expectSongChords(listConfidentChords(renderSong(song)), song);
   });
 
-  test.each([8000, 44_100, 48_000])('accepts quiet audio at sampleRateHz %i', (sampleRateHz) => {
+  it.each([8000, 44_100, 48_000])('accepts quiet audio at sampleRateHz %i', (sampleRateHz) => {
     const song = arrangeSong(['Em', 'C'], 'strummed');
     const samples = renderSong(song, sampleRateHz).map((sample) => sample / 100);
     expectSongChords(listConfidentChords(samples, sampleRateHz), song);
   });
 
-  test.each([3000, 8000, 40_000])('starts at the first strum after %i ms of speech', (offsetMs) => {
+  it.each([3000, 8000, 40_000])('starts at the first strum after %i ms of speech', (offsetMs) => {
     const song = arrangeSong(['C', 'G', 'Am'], 'strummed');
     const samples = concatenateAudio(renderSpeech(offsetMs, SAMPLE_RATE_HZ), renderSong(song));
     expectSongChords(listConfidentChords(samples), song, { offsetMs });
   });
 
-  test.each<[string, () => Float32Array]>([
+  it.each<[string, () => Float32Array]>([
     ['a guitar solo', () => renderSolo('acousticGuitar', 57)],
+    ['a solo with a bar of double stops', renderSoloWithDoubleStops],
     ['an overdriven solo', () => renderSolo('electricGuitar', 64)],
     ['a slow piano melody', () => renderSolo('piano', 60, [900, 450])],
     ['a bass line', () => renderSolo('bass', 33)],

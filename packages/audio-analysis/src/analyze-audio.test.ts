@@ -1,6 +1,6 @@
 import { parseChordSymbol } from '@riffcue/music';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { alignTab, selectConfidentChords, suggestChords } from './analyze-audio';
 
@@ -28,7 +28,7 @@ function expectAscendingWithin(items: { atMs: number }[], durationMs: number) {
 }
 
 describe('suggestChords', () => {
-  test.each([1, 6])('names sustained triads with %i partials and no bass note', (partialCount) => {
+  it.each([1, 6])('names sustained triads with %i partials and no bass note', (partialCount) => {
     const samples = renderWaves(
       [
         [60, 64, 67],
@@ -43,13 +43,13 @@ describe('suggestChords', () => {
     expect(suggestions.map(({ chord }) => chord)).toEqual(['C', 'Am', 'F', 'G']);
   });
 
-  test.each([0, -1, NaN, Infinity])('rejects sampleRateHz %d', (sampleRateHz) => {
+  it.each([0, -1, NaN, Infinity])('rejects sampleRateHz %d', (sampleRateHz) => {
     expect(() => suggestChords(new Float32Array(10), sampleRateHz)).toThrow(
       `sampleRateHz (${sampleRateHz})`,
     );
   });
 
-  test('rejects samples that are not finite', () => {
+  it('rejects samples that are not finite', () => {
     expect(() => suggestChords(new Float32Array(100).fill(NaN), SAMPLE_RATE_HZ)).toThrow(
       'not finite',
     );
@@ -57,7 +57,7 @@ describe('suggestChords', () => {
 });
 
 describe('selectConfidentChords', () => {
-  test('merges equal chords around a doubtful one', () => {
+  it('merges equal chords around a doubtful one', () => {
     const first = { atMs: 0, chord: 'C', confidence: 0.9 };
     expect(
       selectConfidentChords([
@@ -69,7 +69,7 @@ describe('selectConfidentChords', () => {
   });
 });
 
-test('returns valid marks and points for any notes, down to empty audio', () => {
+it('returns valid marks and points for any notes, down to empty audio', () => {
   const eventsArbitrary = fc.array(fc.array(fc.integer({ min: 10, max: 120 }), { maxLength: 4 }), {
     maxLength: 8,
   });

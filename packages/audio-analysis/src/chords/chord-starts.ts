@@ -6,7 +6,7 @@ import type { ChordSegment } from '../naming/qualities';
 import { findMaximumIndex } from '../signal/vector';
 
 /** A frame counts as part of the chord when its evidence exceeds this share of minLevel. */
-const SOUNDING_LEVEL_SHARE = 0.5;
+const ACTIVE_LEVEL_SHARE = 0.5;
 const PITCHED_WEIGHT = 0.3;
 /** About 2 s. A shorter gap after a chord change is a rest within the bar. */
 const MIN_PAUSE_FRAMES = 45;
@@ -17,14 +17,14 @@ const MAX_SNAP_DISTANCE_MS = 250;
  * Returns the frame on which the chord begins to sound, after any silence or speech in its segment.
  * minLevel is the harmony level from which a segment counts as a chord.
  */
-export function findSoundingStartFrame(
+export function findFirstActiveFrame(
   { startFrame, endFrame }: ChordSegment,
   previousSegment: ChordSegment | undefined,
   curves: HarmonyCurves,
   minLevel: number,
 ): number {
   const { pitched, dyads, triads } = curves;
-  let soundingFrame = startFrame;
+  let activeFrame = startFrame;
   let sum = 0;
   let maxSum = 0;
   for (let frame = endFrame - 1; frame >= startFrame; frame--) {
@@ -32,13 +32,13 @@ export function findSoundingStartFrame(
       (dyads[frame] ?? 0) +
       (triads[frame] ?? 0) +
       PITCHED_WEIGHT * (pitched[frame] ?? 0) ** 2 -
-      SOUNDING_LEVEL_SHARE * minLevel;
-    if (sum > maxSum) [maxSum, soundingFrame] = [sum, frame];
+      ACTIVE_LEVEL_SHARE * minLevel;
+    if (sum > maxSum) [maxSum, activeFrame] = [sum, frame];
   }
   const followsHarmony =
     computeHarmonyLevel(curves, previousSegment?.startFrame, startFrame) >= minLevel;
-  const isRest = followsHarmony && soundingFrame - startFrame < MIN_PAUSE_FRAMES;
-  return isRest ? startFrame : soundingFrame;
+  const isRest = followsHarmony && activeFrame - startFrame < MIN_PAUSE_FRAMES;
+  return isRest ? startFrame : activeFrame;
 }
 
 /** Returns the time of the strongest onset near frame, or the frame's own time when there is none. */

@@ -1,10 +1,10 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { applyKeyPrior } from './key-prior';
 import { formatTriad, getTriadIndex, TRIAD_COUNT } from './triads';
 import { findMaximumIndex } from '../signal/vector';
 
-test('gives chords without a third the modes of the key that their roots imply', () => {
+it('gives chords without a third the modes of the key that their roots imply', () => {
   const roots = [0, 7, 9, 4, 5, 2];
   const frameScores = roots.map((root) => {
     const scores = new Float32Array(TRIAD_COUNT);

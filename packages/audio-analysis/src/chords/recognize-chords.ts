@@ -2,7 +2,7 @@ import { respellChords } from '@riffcue/music';
 
 import { computeChordEvidence } from './chord-evidence';
 import type { ChordFeatures } from './chord-features';
-import { findSoundingStartFrame, snapToOnset } from './chord-starts';
+import { findFirstActiveFrame, snapToOnset } from './chord-starts';
 import { decodeTriads } from './decode-triads';
 import { assessHarmony } from '../harmony/assess-harmony';
 import { computeHarmonyCurves } from '../harmony/harmony-curves';
@@ -53,7 +53,7 @@ export function recognizeChords(
 
   return segments
     .map((segment, index) => {
-      const startFrame = findSoundingStartFrame(
+      const startFrame = findFirstActiveFrame(
         segment,
         segments[index - 1],
         curves,

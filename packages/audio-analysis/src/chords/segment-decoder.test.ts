@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { decodeSegments } from './segment-decoder';
 
@@ -21,20 +21,20 @@ function decodePattern(
 }
 
 describe('decodeSegments', () => {
-  test('changes state only where the gain exceeds the penalty', () => {
+  it('changes state only where the gain exceeds the penalty', () => {
     expect(decodePattern('0001002222', () => 0.4)).toBe('0001002222');
     expect(decodePattern('0001002222', () => 1)).toBe('0000002222');
   });
 
-  test('breaks a tie between states with transitionPenalties', () => {
+  it('breaks a tie between states with transitionPenalties', () => {
     expect(decodePattern('0000212121', () => 2, [[0, 0.5, 0]])).toBe('0000222222');
   });
 
-  test('enters a state from the runner-up when the transition from the best state is forbidden', () => {
+  it('enters a state from the runner-up when the transition from the best state is forbidden', () => {
     expect(decodePattern('0100101222222', () => 2.5, [[0, 0, Infinity]])).toBe('1111111222222');
   });
 
-  test('places an uncertain boundary on the frame with the lowest change penalty', () => {
+  it('places an uncertain boundary on the frame with the lowest change penalty', () => {
     expect(decodePattern('000----111', (frame) => (frame === 5 ? 1 : 2))).toBe('0000011111');
   });
 });

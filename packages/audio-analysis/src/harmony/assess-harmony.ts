@@ -6,7 +6,7 @@ import { computeSigmoid } from '../signal/vector';
 interface HarmonyAssessment {
   /** That the audio holds harmony, rather than only a solo line, drums, speech or noise. */
   probability: number;
-  /** The harmony level of the range that was judged. */
+  /** The harmony level of the range that was classified. */
   level: number;
 }
 
@@ -16,7 +16,7 @@ const PASSAGE_STEP_FRAMES = 22;
 /** A passage needs odds of about 50 to 1, because a solo may have a few bars of double stops. */
 const PASSAGE_LOG_ODDS_PENALTY = 4;
 
-/** Judges the whole audio, or its clearest passage where much talk surrounds a little playing. */
+/** Classifies the whole audio, or its clearest passage when speech surrounds short playing. */
 export function assessHarmony(
   curves: HarmonyCurves,
   harmonyModel: LogisticModel,

@@ -8,8 +8,8 @@ const IMPURITY_WEIGHTS = [0, 0, 0.7, 1, 0.5, 1, 0, 0, 0, 1, 0.7, 0];
 /** In a riff, a chord is a full one if another note is this probable, relative to root and fifth. */
 const MAX_RIFF_NOTE_SHARE = 0.7;
 const MIN_ISOLATED_PURITY = 0.92;
-/** Talk and silence around a riff do not lower its mean purity. */
-const MIN_SOUNDING_PROBABILITY = 0.5;
+/** Speech and silence around a riff do not lower its mean purity. */
+const MIN_ACTIVE_PROBABILITY = 0.5;
 /** The frames at each end of a segment still hold the neighbouring chord. */
 const OVERLAP_FRAME_COUNT = 2;
 
@@ -30,19 +30,19 @@ function measureFit(triad: Segment, pitchClassFrames: Frames): PowerChordFit {
     ),
     triadIndex,
   );
-  const fifthProbability = Math.min(mean[0] ?? 0, mean[7] ?? 0);
+  const dyadProbability = Math.min(mean[0] ?? 0, mean[7] ?? 0);
   const impurities = mean.map(
     (probability, interval) => probability * (IMPURITY_WEIGHTS[interval] ?? 0),
   );
   return {
     triad,
-    purity: fifthProbability - findMaximum(impurities),
-    hasOtherNote: findNthLargest(mean, 3) >= MAX_RIFF_NOTE_SHARE * fifthProbability,
+    purity: dyadProbability - findMaximum(impurities),
+    hasOtherNote: findNthLargest(mean, 3) >= MAX_RIFF_NOTE_SHARE * dyadProbability,
   };
 }
 
 /**
- * Judges whole segments, because an arpeggio often starts with root and fifth alone. Power chords
+ * Classifies whole segments, because an arpeggio often starts with root and fifth alone. Power chords
  * come in riffs: among full chords, a missing third is more often one that was not heard.
  */
 export function selectPowerChords(
@@ -55,10 +55,10 @@ export function selectPowerChords(
     (sum, { triad, purity }) => sum + (triad.endFrame - triad.startFrame) * purity,
     0,
   );
-  const soundingFrameCount = pitchClassFrames.filter(
-    (frame) => findMaximum(frame) > MIN_SOUNDING_PROBABILITY,
+  const activeFrameCount = pitchClassFrames.filter(
+    (frame) => findMaximum(frame) > MIN_ACTIVE_PROBABILITY,
   ).length;
-  const isRiff = puritySum > minRiffPurity * soundingFrameCount;
+  const isRiff = puritySum > minRiffPurity * activeFrameCount;
   return fits
     .filter(({ purity, hasOtherNote }) => (isRiff ? !hasOtherNote : purity >= MIN_ISOLATED_PURITY))
     .map(({ triad }) => triad);

@@ -9,13 +9,13 @@ export interface BarPeriod {
 
 const STEPS_PER_FRAME = 4;
 /** From 0.8 s to 4.2 s. */
-const PERIODS = Float32Array.from(
+const PERIODS_FRAMES = Float32Array.from(
   { length: 73 * STEPS_PER_FRAME },
   (_, step) => 17 + step / STEPS_PER_FRAME,
 );
 const REPEAT_BAR_COUNTS = [1, 2, 4];
 /** About 2 s: four beats at 120 BPM. */
-const TYPICAL_PERIOD = 42;
+const TYPICAL_PERIOD_FRAMES = 42;
 const PENALTY_PER_SQUARED_OCTAVE = 0.12;
 const PEAK_RADIUS_STEPS = 6;
 const CANDIDATE_COUNT = 4;
@@ -41,19 +41,22 @@ function createAutocorrelation(
 export function listBarPeriods(attackCurves: readonly Float32Array[]): BarPeriod[] {
   const getCorrelation = createAutocorrelation(
     attackCurves,
-    Math.max(...REPEAT_BAR_COUNTS) * findMaximum(PERIODS),
+    Math.max(...REPEAT_BAR_COUNTS) * findMaximum(PERIODS_FRAMES),
   );
-  const saliences = PERIODS.map((period) => {
+  const saliences = PERIODS_FRAMES.map((periodFrames) => {
     const correlationSum = REPEAT_BAR_COUNTS.reduce(
-      (sum, barCount) => sum + getCorrelation(barCount * period),
+      (sum, barCount) => sum + getCorrelation(barCount * periodFrames),
       0,
     );
     return (
       correlationSum / REPEAT_BAR_COUNTS.length -
-      PENALTY_PER_SQUARED_OCTAVE * Math.log2(period / TYPICAL_PERIOD) ** 2
+      PENALTY_PER_SQUARED_OCTAVE * Math.log2(periodFrames / TYPICAL_PERIOD_FRAMES) ** 2
     );
   });
-  return Array.from(PERIODS, (frameCount, step) => ({ frameCount, salience: saliences[step] ?? 0 }))
+  return Array.from(PERIODS_FRAMES, (frameCount, step) => ({
+    frameCount,
+    salience: saliences[step] ?? 0,
+  }))
     .filter(
       ({ salience }, step) =>
         salience ===

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { listBarPeriods } from './bar-periods';
 import { trackBars } from './track-bars';
@@ -17,13 +17,13 @@ function trackAccents(accentFrames: number[]) {
   );
 }
 
-test('keeps a bar line that has no accent, and skips an accent within a bar', () => {
+it('keeps a bar line that has no accent, and skips an accent within a bar', () => {
   expect(trackAccents([10, 50, 90, 105, 170, 210, 250, 290])).toEqual([
     10, 50, 90, 130, 170, 210, 250, 290,
   ]);
 });
 
-test.each([
+it.each([
   ['a drifting tempo', [10, 49, 88, 128, 168, 208, 249, 290]],
   ['a bar with an extra beat', [5, 45, 85, 125, 175, 215, 255, 295]],
 ])('follows %s', (_name, accentFrames) => {

@@ -37,17 +37,17 @@ function findBestLine(lines: readonly BarLine[]): BarLine {
   return lines.reduce((best, line) => (line.score > best.score ? line : best));
 }
 
-/** Returns the end of the best sequence of bars of about period frames. The first and last are partial. */
+/** Returns the end of the best sequence of bars of about periodFrames. The first and last are partial. */
 function trackPeriod(
-  period: number,
+  periodFrames: number,
   changeLogOdds: Float32Array,
   scoreRange: RangeScorer,
 ): BarLine {
   const lines: BarLine[] = [];
   changeLogOdds.forEach((logOdds, frame) => {
-    const line: BarLine = { frame, score: frame < period ? scoreRange(0, frame) : -Infinity };
-    for (const previous of lines.slice(-1.5 * period, -0.5 * period)) {
-      const deviation = frame - previous.frame - period;
+    const line: BarLine = { frame, score: frame < periodFrames ? scoreRange(0, frame) : -Infinity };
+    for (const previous of lines.slice(-1.5 * periodFrames, -0.5 * periodFrames)) {
+      const deviation = frame - previous.frame - periodFrames;
       const penalty = Math.min(MAX_DEVIATION_PENALTY, DEVIATION_PENALTY * deviation ** 2);
       const score = previous.score + scoreRange(previous.frame, frame) - penalty;
       if (score > line.score) [line.score, line.previous] = [score, previous];
@@ -57,7 +57,7 @@ function trackPeriod(
   });
   return findBestLine(
     lines
-      .slice(-period)
+      .slice(-periodFrames)
       .map((line) => ({ ...line, score: line.score + scoreRange(line.frame, lines.length) })),
   );
 }

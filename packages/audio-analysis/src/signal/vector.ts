@@ -108,7 +108,7 @@ export function computeQuantile(vector: Float32Array, quantile: number): number 
 }
 
 /** Returns the mean of the values within radius of each index; the window shrinks at both ends. */
-export function computeMovingAverage(vector: Float32Array, radius: number): Float32Array {
+function computeMovingAverage(vector: Float32Array, radius: number): Float32Array {
   let sum = computeSum(vector.subarray(0, radius));
   return createVector(vector.length, (index) => {
     sum += (vector[index + radius] ?? 0) - (index > radius ? (vector[index - radius - 1] ?? 0) : 0);
