@@ -9,6 +9,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { clamp } from '@/lib/clamp';
+import { COMPOSITED_STYLE } from '@/lib/motion';
 import { useLayoutSize } from '@/lib/useLayoutSize';
 import { useTransitionState } from '@/lib/useTransitionState';
 
@@ -98,7 +99,7 @@ export const TabStrip = memo(function TabStrip({
       >
         <Animated.View
           pointerEvents="none"
-          style={[{ width, height: metrics.height }, scrollStyle]}
+          style={[{ width, height: metrics.height }, COMPOSITED_STYLE, scrollStyle]}
         >
           {tiles.map((tile, index) => {
             const left = tileXs[index] ?? 0;

@@ -9,9 +9,15 @@ import Animated, {
 
 import { clamp } from '@/lib/clamp';
 import { cn } from '@/lib/class-names';
+import { COMPOSITED_STYLE } from '@/lib/motion';
 import { colors } from '@/lib/theme';
 
-const FILL_STYLE = { flex: 1, backgroundColor: colors.primary, transformOrigin: 'left' };
+const FILL_STYLE = {
+  flex: 1,
+  borderRadius: 2,
+  backgroundColor: colors.primary,
+  transformOrigin: 'left',
+};
 /** About a pixel of a full-width bar, so that a slow bar is not redrawn at every frame. */
 const STEP_COUNT = 1000;
 
@@ -31,8 +37,8 @@ const ProgressTrack = memo(function ProgressTrack({
 }): ReactElement {
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
   return (
-    <View className={cn('h-[3px] overflow-hidden rounded-full bg-white/20', className)}>
-      <Animated.View style={[FILL_STYLE, fillStyle]} />
+    <View className={cn('h-[3px] rounded-full bg-white/20', className)}>
+      <Animated.View style={[FILL_STYLE, COMPOSITED_STYLE, fillStyle]} />
     </View>
   );
 });
