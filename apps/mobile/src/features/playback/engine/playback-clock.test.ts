@@ -46,12 +46,13 @@ it('does not run ahead of a player that starts 180 ms late', () => {
   expect(fixture.onAdvance).toHaveBeenCalledOnce();
 });
 
-it('does not run ahead of a player that waits after its first audio buffer', () => {
+it('leads a player that waits after its first audio buffer by at most 24 ms', () => {
   const fixture = createClockFixture((elapsedMs) =>
-    Math.max(Math.min(elapsedMs, 21), elapsedMs - 70),
+    Math.max(Math.min(elapsedMs, 21), elapsedMs - 200),
   );
   fixture.clock.start(1, 90_000);
-  expect(fixture.measureMaximumErrorMs(1000)).toBeLessThanOrEqual(16);
+  expect(fixture.measureMaximumErrorMs(300)).toBe(24);
+  expect(fixture.measureMaximumErrorMs(1000)).toBeLessThan(1);
 });
 
 it('does not read the player during steady playback', () => {

@@ -15,6 +15,12 @@ const FAST_POLL_COUNT = 30;
 const VERIFICATION_DELAYS_MS = [40, 60, 100, 150];
 /** A starting player can advance by one audio buffer and wait, so this much is not extrapolated. */
 const START_CONFIRMATION_MS = 25;
+/**
+ * Frames are displayed while the position waits, so the clock crosses that interval in steps, one
+ * for each poll, and may lead the position.
+ */
+const START_STEP_MS = 9;
+const MAX_START_LEAD_MS = 24;
 const DRIFT_TOLERANCE_MS = 6;
 /** A reported position further than this from the clock is a discontinuity, not drift. */
 const DISCONTINUITY_THRESHOLD_MS = 400;
@@ -105,10 +111,10 @@ export function createPlaybackClock(options: PlaybackClockOptions): PlaybackCloc
       () => pollUntilAdvancing(positionMs, pollCount + 1, startMs),
       isStalled ? SLOW_POLL_INTERVAL_MS : FAST_POLL_INTERVAL_MS,
     );
-    // The first buffer is counted at once, and the clock follows it no faster than it plays.
     if (isStarting && stepMs >= 0) {
-      const reachableMs = getPositionMs() + FAST_POLL_INTERVAL_MS * run.rate;
-      anchorStore.setState(createStoppedAnchor(Math.min(positionMs, reachableMs)));
+      const steppedMs = getPositionMs() + START_STEP_MS * run.rate;
+      const limitMs = positionMs + MAX_START_LEAD_MS * run.rate;
+      anchorStore.setState(createStoppedAnchor(Math.min(steppedMs, limitMs)));
     }
     if (isStalled) onStall();
   }
