@@ -3,7 +3,6 @@ import { parseProgression } from '@riffcue/music';
 import { z } from 'zod';
 
 import { selectMatchingPosts } from './post-search.queries';
-import { searchRows, type SearchStrategy } from './search-strategy';
 import { MATCH_TYPES, selectMatchingUsers, type UserMatch } from './user-search.queries';
 import type { ServerContext } from '../../infra/context';
 import {
@@ -13,6 +12,7 @@ import {
   decodeTimeCursor,
   PAGE_QUERY_LIMIT,
 } from '../../infra/paging';
+import { searchRows, type SearchStrategy } from '../../infra/search-strategy';
 import { loadPostPage } from '../posts';
 import { loadUserPage } from '../users';
 

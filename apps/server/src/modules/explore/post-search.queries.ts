@@ -1,8 +1,8 @@
 import type { ExploreFilters } from '@riffcue/contracts';
 
-import type { SearchStrategy } from './search-strategy';
 import type { Queryable } from '../../infra/database/database';
 import { PAGE_QUERY_LIMIT, type TimeCursor } from '../../infra/paging';
+import type { SearchStrategy } from '../../infra/search-strategy';
 
 interface PostSearch extends ExploreFilters {
   /** The chord symbols that `q` spells, or none when `q` is not a progression. */

@@ -1,6 +1,6 @@
-import type { SearchStrategy } from './search-strategy';
 import type { Queryable } from '../../infra/database/database';
 import { PAGE_QUERY_LIMIT } from '../../infra/paging';
+import type { SearchStrategy } from '../../infra/search-strategy';
 
 /** In result order. A user has only the first type that applies. */
 export const MATCH_TYPES = ['exactHandle', 'name', 'gear'] as const;

@@ -9,7 +9,8 @@ import {
 } from './feed.queries';
 import { createNotFoundError } from '../../infra/api-error';
 import type { ServerContext } from '../../infra/context';
-import { buildIdPage, decodeTimeCursor, PAGE_QUERY_LIMIT } from '../../infra/paging';
+import { buildIdPage, decodeTimeCursor } from '../../infra/paging';
+import { searchRows } from '../../infra/search-strategy';
 import { loadPostPage } from '../posts';
 import { assertUserVisible } from '../users';
 
@@ -20,11 +21,10 @@ export async function listFollowingFeed(
 ): Promise<Page<Post>> {
   const { read } = context.database;
   const timeCursor = decodeTimeCursor(cursor);
-  const recentRows = await scanFollowedPosts(read, viewerId, timeCursor);
-  const rows =
-    recentRows.length === PAGE_QUERY_LIMIT
-      ? recentRows
-      : await mergeFollowedPosts(read, viewerId, timeCursor);
+  const queryByStrategy = { scan: scanFollowedPosts, exhaustive: mergeFollowedPosts };
+  const rows = await searchRows((strategy) =>
+    queryByStrategy[strategy](read, viewerId, timeCursor),
+  );
   return loadPostPage(context, viewerId, buildIdPage(rows));
 }
 

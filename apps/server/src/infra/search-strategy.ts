@@ -1,8 +1,8 @@
-import { PAGE_QUERY_LIMIT } from '../../infra/paging';
+import { PAGE_QUERY_LIMIT } from './paging';
 
 /**
  * `scan` filters a bounded number of rows in result order, which fills a page quickly when matches
- * are frequent. `exhaustive` reads every match from the search index and sorts them.
+ * are frequent. `exhaustive` finds the page wherever its rows are.
  */
 export type SearchStrategy = 'scan' | 'exhaustive';
 
