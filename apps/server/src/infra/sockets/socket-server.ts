@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { on } from 'node:events';
 
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
@@ -25,6 +25,21 @@ function releaseDroppedClients(pool: pg.Pool): void {
   });
 }
 
+/** Closing the adapter before its LISTEN returns would never release the listening client. */
+async function waitForListeningClient(pool: pg.Pool): Promise<void> {
+  const acquisitions = on(pool, 'acquire');
+  // Either client may connect first, but only the publishing one is available to this call.
+  const publishingClient = await pool.connect();
+  publishingClient.release();
+  for await (const [client] of acquisitions) {
+    if (client === publishingClient) continue;
+    // A client runs its queries in order, so the second ping returns after the adapter's LISTEN.
+    await pingDatabase(pool);
+    await pingDatabase(client);
+    return;
+  }
+}
+
 /** Returns a socket.io server that exchanges events with other processes but has no clients yet. */
 export async function createSocketServer(
   database: Database,
@@ -41,10 +56,7 @@ export async function createSocketServer(
     }),
   });
 
-  // A client runs its queries in order, so the second ping returns after the adapter's LISTEN.
-  const [listeningClient] = await once(pool, 'acquire');
-  await pingDatabase(pool);
-  await pingDatabase(listeningClient);
+  await waitForListeningClient(pool);
 
   /** The pool is first in, first out, so a ping waits for the events that are being published. */
   async function flushEvents(): Promise<void> {
