@@ -9,6 +9,8 @@ import { useTestServer } from '../support/test-server';
 
 const server = useTestServer({ environment: { SERVER_ROLES: 'api' } });
 
+afterEach(() => vi.restoreAllMocks());
+
 const getMissingDatabaseUrl = () =>
   replaceDatabaseName(server.context.config.databaseUrl, 'riffcue_test_missing');
 
@@ -37,6 +39,27 @@ it('names a port that is in use', async () => {
   );
 });
 
+it("stops after a failed start when the socket adapter's listening client connects last", async () => {
+  const { port } = new URL(server.url);
+  const connectPool = pg.Pool.prototype.connect;
+  const connectPoolClient = pg.Client.prototype.connect;
+  const clientConnectSpy = vi.spyOn(pg.Client.prototype, 'connect');
+  const delayConnection = vi.fn(function (this: pg.Client, callback) {
+    setTimeout(() => connectPoolClient.call(this, callback), 500);
+  });
+  vi.spyOn(pg.Pool.prototype, 'connect').mockImplementation(function (callback) {
+    const isListeningClient = this.options.max === 2 && this.totalCount === 0;
+    if (isListeningClient) clientConnectSpy.mockImplementationOnce(delayConnection);
+    return connectPool.call(this, callback);
+  });
+
+  await expectStartupError(
+    startSecondServer(server, { environment: { PORT: port } }),
+    `Port ${port} is in use.`,
+  );
+  expect(delayConnection).toHaveBeenCalled();
+});
+
 it('names a missing ffmpeg, which only the worker role needs', async () => {
   const environment = { FFMPEG_PATH: `${server.storageDirectory}/ffmpeg` };
 
@@ -63,8 +86,6 @@ it('names a missing database', async () => {
 
 // The tests run without the right to create roles or servers, so these replay PostgreSQL's answers.
 describe('a PostgreSQL server that is not set up', () => {
-  afterEach(() => vi.restoreAllMocks());
-
   function createDatabaseError(code: string, routine?: string) {
     return Object.assign(new pg.DatabaseError('reason', 0, 'error'), { code, routine });
   }
