@@ -7,8 +7,14 @@ module.exports = {
   content: [path.join(__dirname, 'src/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Each weight is a font family of its own, so `font-semibold` selects a family.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each weight is a font family of its own, so `font-semibold` selects a family.
+    fontWeight: false,
+    // Off on phones too. Their inherited CSS variables make a colour change restyle a whole subtree.
+    backgroundOpacity: false,
+    borderOpacity: false,
+    textOpacity: false,
+  },
   theme: {
     colors,
     extend: {

@@ -1,7 +1,7 @@
 import { parseTab, resolveDiagramSetup } from '@riffcue/music';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { getAnimatedStyle, makeMutable } from 'react-native-reanimated';
 import { Path, Text as SvgText } from 'react-native-svg';
 
@@ -42,6 +42,10 @@ function listCursorOpacities() {
   return screen
     .queryAllByTestId('tab-cursor', { includeHiddenElements: true })
     .map((cursor) => getAnimatedStyle(cursor).opacity);
+}
+
+function findAncestorStyle({ props, parent }, name: string) {
+  return StyleSheet.flatten(props.style)?.[name] ?? findAncestorStyle(parent, name);
 }
 
 describe('ChordDiagram', () => {
@@ -132,6 +136,29 @@ describe('TabPanel', () => {
     });
     expect(screen.getByRole('button', { name: 'Bar 51' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Bar 2' })).toBeNull();
+  });
+
+  it('draws the remaining lines when the tab is shortened below the scroll offset', () => {
+    const props = { syncPoints: [], positionMs: makeMutable(0) };
+    render(<TabPanel {...props} tabText={LONG_TAB_TEXT} />);
+    reportLayout('Tab staff', 358, 140);
+    fireEvent.scroll(screen.getByLabelText('Tab staff'), {
+      nativeEvent: { contentOffset: { y: 4000 } },
+    });
+
+    screen.rerender(<TabPanel {...props} tabText={STAFF} />);
+    fireEvent(screen.getByLabelText('Tab staff'), 'contentSizeChange');
+    expect(screen.getByLabelText('Bar 1')).toBeOnTheScreen();
+  });
+
+  it('places a staff below the measured text above it', () => {
+    render(<TabPanel tabText={`Slowly\n\n${STAFF}`} syncPoints={[]} positionMs={makeMutable(0)} />);
+    reportLayout('Tab staff', 358, 140);
+    expect(screen.getByText('Slowly')).not.toBeVisible();
+
+    fireEvent(screen.getByText('Slowly'), 'layout', { nativeEvent: { layout: { height: 34 } } });
+    expect(screen.getByText('Slowly')).toBeVisible();
+    expect(findAncestorStyle(screen.getByLabelText('Bar 1'), 'top')).toBe(34);
   });
 
   it('keeps chord names, lyrics and other text, and has no cursor without sync points', () => {

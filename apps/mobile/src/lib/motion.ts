@@ -1,11 +1,4 @@
-import { Platform } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 
 /** The `withTiming` configuration of every transition. Reanimated skips it under Reduce Motion. */
 export const TIMING_CONFIG = { duration: 200, easing: Easing.bezier(0.16, 1, 0.3, 1) };
-
-/** For a view that is transformed at every frame: a browser then moves it without repainting it. */
-export const COMPOSITED_STYLE: object = Platform.select({
-  web: { willChange: 'transform' },
-  default: {},
-});

@@ -12,6 +12,8 @@ export const colors = {
   'muted-foreground': '#a3a3a3',
   primary: '#fcd34d',
   'primary-foreground': '#0a0a0a',
+  /** A tenth of primary over background. It is opaque like card, so a swap only repaints. */
+  'primary-card': '#221e11',
   live: '#e11d48',
   like: '#fb7185',
   destructive: '#f87171',

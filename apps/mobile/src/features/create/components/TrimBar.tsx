@@ -1,8 +1,9 @@
 import type { TrimRange } from '@riffcue/contracts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
+import { TranslatedView } from '@/components/ui';
 import { colors } from '@/lib/theme';
 import { useLayoutSize } from '@/lib/useLayoutSize';
 import type { VideoFrame } from '@/services/local-media-store';
@@ -38,9 +39,9 @@ export function TrimBar({
 }: TrimBarProps): ReactElement {
   const [{ width }, onLayout] = useLayoutSize();
   const pixelsPerMs = width / videoDurationMs;
-  const playheadStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.min(trimStartMs + positionMs.get(), trimEndMs) * pixelsPerMs }],
-  }));
+  const playheadX = useDerivedValue(
+    () => Math.min(trimStartMs + positionMs.get(), trimEndMs) * pixelsPerMs,
+  );
 
   return (
     // The margin keeps the handles out of the edge area of Android's back gesture.
@@ -51,7 +52,7 @@ export function TrimBar({
         <View className="border-y-[3px] border-primary" style={{ flex: trimEndMs - trimStartMs }} />
         <View className="bg-black/70" style={{ flex: videoDurationMs - trimEndMs }} />
       </View>
-      <Animated.View style={[PLAYHEAD_STYLE, playheadStyle]} />
+      <TranslatedView translateX={playheadX} style={PLAYHEAD_STYLE} />
       <TrimHandle
         side="start"
         positionMs={trimStartMs}

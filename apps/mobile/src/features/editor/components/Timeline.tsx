@@ -3,10 +3,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { IconButton, MAX_TOOLBAR_FONT_SCALE, Text } from '@/components/ui';
+import { IconButton, MAX_TOOLBAR_FONT_SCALE, Text, TranslatedView } from '@/components/ui';
 import { useQuantizedPosition } from '@/features/playback';
 import { sizes } from '@/lib/theme';
 import { useIsCompactLayout } from '@/lib/useIsCompactLayout';
@@ -87,9 +87,7 @@ export function Timeline({ editor, pixelsPerMs, onZoom, ...media }: TimelineProp
     { playheadX, laneBottom, pixelsPerMs },
     onZoom,
   );
-  const scrollStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: playheadX - positionMs.get() * pixelsPerMs }],
-  }));
+  const contentX = useDerivedValue(() => playheadX - positionMs.get() * pixelsPerMs);
 
   const windowCenterMs = useQuantizedPosition(positionMs, WINDOW_STEP_PX / pixelsPerMs);
   const windowRadiusMs = (playheadX + 2 * WINDOW_STEP_PX) / pixelsPerMs;
@@ -109,11 +107,9 @@ export function Timeline({ editor, pixelsPerMs, onZoom, ...media }: TimelineProp
           className="overflow-hidden bg-card"
           style={{ height: laneBottom + backgroundHeight + RULER_HEIGHT_PX }}
         >
-          <Animated.View
-            style={[
-              { flex: 1, width: contentWidth, paddingTop: PADDING_PX, gap: PADDING_PX },
-              scrollStyle,
-            ]}
+          <TranslatedView
+            translateX={contentX}
+            style={{ flex: 1, width: contentWidth, paddingTop: PADDING_PX, gap: PADDING_PX }}
           >
             <TimelineLane editor={editor} drag={drag} onItemPress={pressItem} {...windowProps} />
             <TimelineBackground
@@ -122,7 +118,7 @@ export function Timeline({ editor, pixelsPerMs, onZoom, ...media }: TimelineProp
               {...windowProps}
               {...media}
             />
-          </Animated.View>
+          </TranslatedView>
         </View>
       </GestureDetector>
       {emptyTrack && (

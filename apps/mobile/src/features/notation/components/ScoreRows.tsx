@@ -15,14 +15,13 @@ const TEXT_FONT_SIZE_PX = 13;
 
 interface StaffLineProps extends Pick<StaffDrawingProps, 'activeEventIndex'> {
   row: StaffLineRow;
-  /** A line outside the window only reserves its height. */
-  isInWindow: boolean;
+  top: number;
   onEventPress?: (eventIndex: number) => void;
 }
 
 export const StaffLine = memo(function StaffLine({
   row: { segment, metrics, label },
-  isInWindow,
+  top,
   activeEventIndex,
   onEventPress,
 }: StaffLineProps): ReactElement {
@@ -31,15 +30,11 @@ export const StaffLine = memo(function StaffLine({
     if (eventIndex !== undefined) onEventPress?.(eventIndex);
   };
   return (
-    <View style={{ flexDirection: 'row', height: metrics.height }}>
-      {isInWindow && (
-        <>
-          <StaffLabels staff={segment.staff} metrics={metrics} />
-          <StaffPressable aria-label={label} onPressAt={onEventPress && pressNearestEvent}>
-            <StaffDrawing segment={segment} metrics={metrics} activeEventIndex={activeEventIndex} />
-          </StaffPressable>
-        </>
-      )}
+    <View style={{ position: 'absolute', top, flexDirection: 'row', height: metrics.height }}>
+      <StaffLabels staff={segment.staff} metrics={metrics} />
+      <StaffPressable aria-label={label} onPressAt={onEventPress && pressNearestEvent}>
+        <StaffDrawing segment={segment} metrics={metrics} activeEventIndex={activeEventIndex} />
+      </StaffPressable>
     </View>
   );
 });

@@ -4,18 +4,20 @@ import { ScrollView, View } from 'react-native';
 import { type DerivedValue, useAnimatedReaction, useReducedMotion } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { LayoutBoundary } from '@/components/ui';
+import { clamp } from '@/lib/clamp';
 import { cn } from '@/lib/class-names';
 import { useLatestCallback } from '@/lib/useLatestCallback';
 import { useLayoutSize } from '@/lib/useLayoutSize';
 import { useTransitionState } from '@/lib/useTransitionState';
 
 import { ScoreText, StaffLine } from './ScoreRows';
+import { createWindowPredicate, findFloorIndex } from '../model/item-window';
 import { createScoreRows, listEventRowIndexes } from '../model/score-layout';
 
 const HORIZONTAL_PADDING_PX = 12;
-/** The window of mounted lines moves by less than a line's height, so a step mounts one line. */
-const WINDOW_STEP_PX = 80;
-const OVERSCAN_HEIGHT_PX = 160;
+/** A scroll offset is rounded to a physical pixel, and can stop just short of a row's top. */
+const SCROLL_TOLERANCE_PX = 1;
 /** After the user scrolls, the score does not follow the cursor for this long. */
 const FOLLOW_SUSPENSION_MS = 3000;
 
@@ -38,12 +40,13 @@ export const TabScore = memo(function TabScore({
   className,
 }: TabScoreProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
+  const scrollOffsetY = useRef(0);
   const lastDragTimeMs = useRef(0);
   const isMotionReduced = useReducedMotion();
   const [viewport, onLayout] = useLayoutSize();
-  const [windowIndex, setWindowIndex] = useTransitionState(0);
+  const [firstRowIndex, setFirstRowIndex] = useTransitionState(0);
   const [textHeights, setTextHeights] = useState<Record<number, number>>({});
-  const contentWidth = Math.floor(viewport.width) - 2 * HORIZONTAL_PADDING_PX;
+  const contentWidth = Math.max(0, Math.floor(viewport.width) - 2 * HORIZONTAL_PADDING_PX);
   const rows = useMemo(() => createScoreRows(tab, contentWidth), [tab, contentWidth]);
   const eventRowIndexes = useMemo(() => listEventRowIndexes(rows), [rows]);
 
@@ -66,8 +69,14 @@ export const TabScore = memo(function TabScore({
     },
   );
 
-  const windowTop = windowIndex * WINDOW_STEP_PX - OVERSCAN_HEIGHT_PX;
-  const windowBottom = (windowIndex + 1) * WINDOW_STEP_PX + viewport.height + OVERSCAN_HEIGHT_PX;
+  const contentHeight = rowTops.at(-1) ?? 0;
+  function moveWindow(offsetY: number): void {
+    scrollOffsetY.current = offsetY;
+    const viewportTop = clamp(offsetY, 0, Math.max(0, contentHeight - viewport.height));
+    setFirstRowIndex(findFloorIndex(rowTops, viewportTop + SCROLL_TOLERANCE_PX));
+  }
+
+  const isInWindow = createWindowPredicate(rowTops, firstRowIndex, viewport.height);
   return (
     <View className={cn('overflow-hidden rounded-card border border-border bg-card', className)}>
       <ScrollView
@@ -80,35 +89,39 @@ export const TabScore = memo(function TabScore({
         scrollEventThrottle={50}
         contentContainerStyle={{ paddingHorizontal: HORIZONTAL_PADDING_PX, paddingVertical: 4 }}
         onLayout={onLayout}
-        onScroll={({ nativeEvent }) =>
-          setWindowIndex(Math.floor(nativeEvent.contentOffset.y / WINDOW_STEP_PX))
-        }
+        onScroll={({ nativeEvent }) => moveWindow(nativeEvent.contentOffset.y)}
+        onContentSizeChange={() => moveWindow(scrollOffsetY.current)}
         onScrollBeginDrag={() => {
           lastDragTimeMs.current = Date.now();
         }}
       >
-        {rows.map((row, index) =>
-          row.type === 'staff' ? (
-            <StaffLine
-              key={index}
-              row={row}
-              isInWindow={
-                (rowTops[index + 1] ?? 0) > windowTop && (rowTops[index] ?? 0) < windowBottom
-              }
-              activeEventIndex={activeEventIndex}
-              onEventPress={onEventPress}
-            />
-          ) : (
-            <View
-              key={index}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setTextHeights((heights) => ({ ...heights, [index]: layout.height }))
-              }
-            >
-              <ScoreText lines={row.lines} width={contentWidth} />
-            </View>
-          ),
-        )}
+        <LayoutBoundary width={contentWidth} height={contentHeight}>
+          {rows.map((row, index) =>
+            row.type === 'staff' ? (
+              isInWindow(index) && (
+                <StaffLine
+                  key={index}
+                  row={row}
+                  top={rowTops[index] ?? 0}
+                  activeEventIndex={activeEventIndex}
+                  onEventPress={onEventPress}
+                />
+              )
+            ) : (
+              <View
+                key={index}
+                className="absolute inset-x-0"
+                // Until its height is known, the text would overlap the next row.
+                style={{ top: rowTops[index], opacity: index in textHeights ? 1 : 0 }}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setTextHeights((heights) => ({ ...heights, [index]: layout.height }))
+                }
+              >
+                <ScoreText lines={row.lines} width={contentWidth} />
+              </View>
+            ),
+          )}
+        </LayoutBoundary>
       </ScrollView>
     </View>
   );

@@ -1,15 +1,11 @@
 import { findTabCursor, type Tab } from '@riffcue/music';
 import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedReaction,
-  useAnimatedStyle,
-  useDerivedValue,
-} from 'react-native-reanimated';
+import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { TranslatedView } from '@/components/ui';
 import { clamp } from '@/lib/clamp';
-import { COMPOSITED_STYLE } from '@/lib/motion';
 import { useLayoutSize } from '@/lib/useLayoutSize';
 import { useTransitionState } from '@/lib/useTransitionState';
 
@@ -17,15 +13,13 @@ import { StaffDrawing } from './StaffDrawing';
 import { StaffLabels } from './StaffLabels';
 import { StaffPressable } from './StaffPressable';
 import { type TabPlaybackProps, useTabCursor } from '../hooks/useTabCursor';
+import { createWindowPredicate, findFloorIndex } from '../model/item-window';
 import { computeStaffMetrics, STAFF_SIZES } from '../model/staff-metrics';
 import { findNearestEventIndex } from '../model/staff-segments';
-import { createStripLayout, findFloorIndex } from '../model/strip-layout';
+import { createStripLayout } from '../model/strip-layout';
 
 /** The cursor's position as a share of the viewport; the rest shows what comes next. */
 const CURSOR_X_FRACTION = 0.3;
-/** Tiles kept behind the viewport, so that a short loop returns to a drawn tile. */
-const RETAINED_TILE_COUNT = 1;
-const OVERSCAN_WIDTH_PX = 80;
 
 interface TabStripProps extends TabPlaybackProps {
   tab: Tab;
@@ -52,19 +46,18 @@ export const TabStrip = memo(function TabStrip({
     () => cues.map((cue) => ({ ...cue, column: columnXs[cue.column] ?? 0 })),
     [cues, columnXs],
   );
-  const scrollX = useDerivedValue(() => {
+  const translateX = useDerivedValue(() => {
     const cursorX = findTabCursor(pixelCues, positionMs.get()).column;
-    return clamp(
+    return -clamp(
       cursorX - CURSOR_X_FRACTION * viewportWidth,
       0,
       Math.max(0, width - viewportWidth),
     );
   });
-  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
 
   const [firstTileIndex, setFirstTileIndex] = useTransitionState(0);
   useAnimatedReaction(
-    () => findFloorIndex(tileXs, scrollX.get()),
+    () => findFloorIndex(tileXs, -translateX.get()),
     (tileIndex, previousTileIndex) => {
       if (tileIndex !== previousTileIndex) scheduleOnRN(setFirstTileIndex, tileIndex);
     },
@@ -72,10 +65,10 @@ export const TabStrip = memo(function TabStrip({
 
   const firstTile = tiles[firstTileIndex] ?? tiles[0];
   if (!firstTile || tab.events.length === 0) return null;
-  const windowEndX = (tileXs[firstTileIndex + 1] ?? width) + viewportWidth + OVERSCAN_WIDTH_PX;
+  const isInWindow = createWindowPredicate(tileXs, firstTileIndex, viewportWidth);
 
   const seekToTouch = (touchX: number): void => {
-    const x = touchX + scrollX.get();
+    const x = touchX - translateX.get();
     const tileIndex = findFloorIndex(tileXs, x);
     const eventIndex = findNearestEventIndex(
       tiles[tileIndex] ?? firstTile,
@@ -97,26 +90,24 @@ export const TabStrip = memo(function TabStrip({
         onLayout={onLayout}
         onPressAt={seekToEvent && seekToTouch}
       >
-        <Animated.View
+        <TranslatedView
+          translateX={translateX}
           pointerEvents="none"
-          style={[{ width, height: metrics.height }, COMPOSITED_STYLE, scrollStyle]}
+          style={{ width, height: metrics.height }}
         >
-          {tiles.map((tile, index) => {
-            const left = tileXs[index] ?? 0;
-            return (
-              index >= firstTileIndex - RETAINED_TILE_COUNT &&
-              left < windowEndX && (
-                <View key={tile.startColumn} style={{ position: 'absolute', left }}>
+          {tiles.map(
+            (tile, index) =>
+              isInWindow(index) && (
+                <View key={tile.startColumn} style={{ position: 'absolute', left: tileXs[index] }}>
                   <StaffDrawing
                     segment={tile}
                     metrics={metrics}
                     activeEventIndex={activeEventIndex}
                   />
                 </View>
-              )
-            );
-          })}
-        </Animated.View>
+              ),
+          )}
+        </TranslatedView>
       </StaffPressable>
     </View>
   );

@@ -26,11 +26,3 @@ export function createStripLayout(tab: Tab): StripLayout {
   }
   return layout;
 }
-
-/** Returns the index of the last of ascendingValues that is at most value, or -1. */
-export function findFloorIndex(ascendingValues: readonly number[], value: number): number {
-  'worklet';
-  let index = ascendingValues.length - 1;
-  while ((ascendingValues[index] ?? -Infinity) > value) index -= 1;
-  return index;
-}

@@ -1,25 +1,12 @@
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, {
-  type DerivedValue,
-  type SharedValue,
-  useAnimatedStyle,
-  useDerivedValue,
-} from 'react-native-reanimated';
+import type { ReactElement } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
+import { TranslatedView } from '@/components/ui';
 import { clamp } from '@/lib/clamp';
 import { cn } from '@/lib/class-names';
-import { COMPOSITED_STYLE } from '@/lib/motion';
 import { colors } from '@/lib/theme';
-
-const FILL_STYLE = {
-  flex: 1,
-  borderRadius: 2,
-  backgroundColor: colors.primary,
-  transformOrigin: 'left',
-};
-/** About a pixel of a full-width bar, so that a slow bar is not redrawn at every frame. */
-const STEP_COUNT = 1000;
+import { useLayoutSize } from '@/lib/useLayoutSize';
 
 interface RangeProgressProps {
   positionMs: SharedValue<number>;
@@ -28,21 +15,6 @@ interface RangeProgressProps {
   className?: string;
 }
 
-const ProgressTrack = memo(function ProgressTrack({
-  progress,
-  className,
-}: {
-  progress: DerivedValue<number>;
-  className?: string;
-}): ReactElement {
-  const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
-  return (
-    <View className={cn('h-[3px] rounded-full bg-white/20', className)}>
-      <Animated.View style={[FILL_STYLE, COMPOSITED_STYLE, fillStyle]} />
-    </View>
-  );
-});
-
 /** A decorative bar that fills as positionMs moves from startMs to endMs. */
 export function RangeProgress({
   positionMs,
@@ -50,9 +22,23 @@ export function RangeProgress({
   endMs,
   className,
 }: RangeProgressProps): ReactElement {
-  const progress = useDerivedValue(() => {
+  const [{ width }, onLayout] = useLayoutSize();
+  const pixelRatio = PixelRatio.get();
+  // Rounded to physical pixels, so that a slow bar is not redrawn at every frame.
+  const filledWidth = useDerivedValue(() => {
     const fraction = clamp((positionMs.get() - startMs) / Math.max(1, endMs - startMs), 0, 1);
-    return Math.round(fraction * STEP_COUNT) / STEP_COUNT;
+    return Math.round(fraction * width * pixelRatio) / pixelRatio;
   });
-  return <ProgressTrack progress={progress} className={className} />;
+  return (
+    <View
+      className={cn('h-[3px] overflow-hidden rounded-full bg-white/20', className)}
+      onLayout={onLayout}
+    >
+      <TranslatedView translateX={filledWidth} style={styles.fill} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, left: '-100%', borderRadius: 4, backgroundColor: colors.primary },
+});

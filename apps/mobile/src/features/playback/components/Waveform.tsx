@@ -1,12 +1,9 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-  useDerivedValue,
-} from 'react-native-reanimated';
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import { TranslatedView } from '@/components/ui';
 import { clamp } from '@/lib/clamp';
 import { colors } from '@/lib/theme';
 
@@ -42,8 +39,7 @@ export const Waveform = memo(function Waveform({
     Math.round((1 - clamp((positionMs.get() - startMs) / durationMs, 0, 1)) * widthPx),
   );
   // Opposite translations slide a clipping window over the bright copy without a layout pass.
-  const windowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -remainingPx.get() }] }));
-  const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: remainingPx.get() }] }));
+  const windowX = useDerivedValue(() => -remainingPx.get());
 
   const renderBars = (opacity: number): ReactElement => (
     <Svg width={widthPx} height={heightPx}>
@@ -60,9 +56,12 @@ export const Waveform = memo(function Waveform({
   return (
     <View aria-hidden pointerEvents="none" style={{ width: widthPx, height: heightPx }}>
       {renderBars(0.28)}
-      <Animated.View style={[StyleSheet.absoluteFill, { overflow: 'hidden' }, windowStyle]}>
-        <Animated.View style={contentStyle}>{renderBars(0.9)}</Animated.View>
-      </Animated.View>
+      <TranslatedView
+        translateX={windowX}
+        style={[StyleSheet.absoluteFill, { overflow: 'hidden' }]}
+      >
+        <TranslatedView translateX={remainingPx}>{renderBars(0.9)}</TranslatedView>
+      </TranslatedView>
     </View>
   );
 });

@@ -12,9 +12,9 @@ import { playHaptic } from '@/lib/haptics';
 
 export const CHORD_CARD_GAP_PX = 8;
 export const CHORD_CARD_SIZES = {
-  small: { width: 112, nameWidth: 54, fontSize: 18, diagramWidth: 38 },
-  regular: { width: 102, nameWidth: 56, fontSize: 19, diagramWidth: 72 },
-  large: { width: 148, nameWidth: 98, fontSize: 26, diagramWidth: 108 },
+  small: { width: 112, minHeight: 54, nameWidth: 54, fontSize: 18, diagramWidth: 38 },
+  regular: { width: 102, minHeight: 129, nameWidth: 56, fontSize: 19, diagramWidth: 72 },
+  large: { width: 148, minHeight: 55, nameWidth: 98, fontSize: 26, diagramWidth: 108 },
 };
 export type ChordCardSize = keyof typeof CHORD_CARD_SIZES;
 
@@ -85,12 +85,11 @@ export const ChordCard = memo(function ChordCard({
       aria-pressed={isActive}
       accessibilityState={{ selected: isActive }}
       className={cn(
-        'items-center rounded-card border px-2.5 active:opacity-80',
+        'absolute inset-y-0 items-center rounded-card border px-2.5 active:opacity-80',
         size === 'small' ? 'flex-row justify-between py-1 pr-1.5' : 'py-2',
-        isActive ? 'border-primary bg-primary/10' : 'border-border bg-card',
+        isActive ? 'border-primary bg-primary-card' : 'border-border bg-card',
       )}
-      // The card sets the row's height but takes no width, so mounting it moves no other card.
-      style={{ width, marginRight: -width, left: index * (width + CHORD_CARD_GAP_PX) }}
+      style={{ width, left: index * (width + CHORD_CARD_GAP_PX) }}
       onPress={() => {
         playHaptic('selection');
         onSeek(mark.atMs);

@@ -3,10 +3,12 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { LayoutBoundary } from '@/components/ui';
 import { useVoicingPrefetch } from '@/features/notation';
 import { type Playback, useActiveMarkIndex, usePlaybackState } from '@/features/playback';
 import { sizes } from '@/lib/theme';
 import { useLatestCallback } from '@/lib/useLatestCallback';
+import { useLayoutSize } from '@/lib/useLayoutSize';
 import { useTransitionState } from '@/lib/useTransitionState';
 
 import { CHORD_CARD_GAP_PX, CHORD_CARD_SIZES, ChordCard, type ChordCardSize } from './ChordCard';
@@ -16,7 +18,8 @@ import type { PracticeChords } from '../../model/practice-chords';
 const FOLLOW_DELAY_MS = 3000;
 /** A scroll animation takes about 300 ms, so a shorter chord would be moving for most of its time. */
 const MIN_ANIMATED_CHORD_MS = 600;
-const OVERSCAN_COUNT = 4;
+/** Cards mounted on each side of the viewport. A swipe moves the row faster than playback does. */
+const OVERSCAN_COUNTS = { playback: 1, swipe: 5 };
 /** Keeps the mounting of one offscreen card out of the frames that draw a chord change. */
 const OVERSCAN_DELAY_MS = 100;
 
@@ -26,9 +29,14 @@ interface ChordCardListProps {
   size: ChordCardSize;
 }
 
-interface MountedCardsProps extends ChordCardListProps {
+interface CardWindow {
   /** The index of the first card in the viewport. */
-  windowIndex: number;
+  firstIndex: number;
+  overscanCount: number;
+}
+
+interface MountedCardsProps extends ChordCardListProps {
+  cardWindow: CardWindow;
   visibleCount: number;
   onActiveIndexChange: (activeIndex: number) => void;
 }
@@ -41,7 +49,7 @@ function MountedCards({
   playback,
   chords: { marks, setup },
   size,
-  windowIndex,
+  cardWindow,
   visibleCount,
   onActiveIndexChange,
 }: MountedCardsProps): ReactElement[] {
@@ -51,12 +59,12 @@ function MountedCards({
   );
   useEffect(() => onActiveIndexChange(activeIndex), [activeIndex, onActiveIndexChange]);
 
-  const isInWindow = (index: number, firstIndex: number, overscanCount = 0): boolean =>
+  const isInWindow = (index: number, { firstIndex, overscanCount }: CardWindow): boolean =>
     index >= firstIndex - overscanCount && index < firstIndex + visibleCount + overscanCount;
   const isMounted = (index: number): boolean =>
     index === activeIndex ||
-    isInWindow(index, windowIndex, OVERSCAN_COUNT) ||
-    isInWindow(index, restartIndex);
+    isInWindow(index, cardWindow) ||
+    isInWindow(index, { firstIndex: restartIndex, overscanCount: 0 });
 
   return marks
     .map((mark, index) =>
@@ -82,17 +90,21 @@ export function ChordCardList(props: ChordCardListProps): ReactElement {
   const dragTimestampMs = useRef(0);
   const followedIndex = useRef(0);
   const scrolledIndex = useRef(0);
-  const [windowIndex, setWindowIndex] = useTransitionState(() =>
-    findActiveMarkIndex(chords.marks, playback.getPositionMs()),
-  );
+  const [cardWindow, setCardWindow] = useTransitionState<CardWindow>(() => ({
+    firstIndex: findActiveMarkIndex(chords.marks, playback.getPositionMs()),
+    overscanCount: OVERSCAN_COUNTS.playback,
+  }));
+  const [viewport, onLayout] = useLayoutSize();
   const isMotionReduced = useReducedMotion();
-  const itemWidth = CHORD_CARD_SIZES[size].width + CHORD_CARD_GAP_PX;
+  const { width, minHeight } = CHORD_CARD_SIZES[size];
+  const itemWidth = width + CHORD_CARD_GAP_PX;
   const visibleCount = Math.ceil(useWindowDimensions().width / itemWidth);
   useVoicingPrefetch(chords.marks, chords.setup);
 
+  const isFollowing = (): boolean => Date.now() - dragTimestampMs.current >= FOLLOW_DELAY_MS;
   const followCard = useLatestCallback((index: number, canAnimate: boolean = true) => {
     followedIndex.current = index;
-    if (Date.now() - dragTimestampMs.current < FOLLOW_DELAY_MS) return;
+    if (!isFollowing()) return;
     const isNearby = Math.abs(index - scrolledIndex.current) <= visibleCount;
     const { playbackRate } = playback.stateStore.getState();
     const remainingMs = (chords.marks[index + 1]?.atMs ?? Infinity) - playback.getPositionMs();
@@ -107,11 +119,17 @@ export function ChordCardList(props: ChordCardListProps): ReactElement {
     const index = Math.round(offsetX / itemWidth);
     if (index === scrolledIndex.current) return;
     scrolledIndex.current = index;
-    setWindowIndex(index, Math.abs(index - windowIndex) === 1 ? OVERSCAN_DELAY_MS : 0);
+    const cause = isFollowing() && index === followedIndex.current ? 'playback' : 'swipe';
+    const isPlaybackStep = cause === 'playback' && index === cardWindow.firstIndex + 1;
+    setCardWindow(
+      { firstIndex: index, overscanCount: OVERSCAN_COUNTS[cause] },
+      isPlaybackStep ? OVERSCAN_DELAY_MS : 0,
+    );
   }
 
   function recordDrag(): void {
     dragTimestampMs.current = Date.now();
+    setCardWindow({ firstIndex: scrolledIndex.current, overscanCount: OVERSCAN_COUNTS.swipe });
   }
 
   return (
@@ -119,23 +137,26 @@ export function ChordCardList(props: ChordCardListProps): ReactElement {
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={{ flexGrow: size === 'large' ? 1 : 0, flexShrink: 0 }}
-      contentContainerStyle={{
-        paddingLeft: sizes.gutter,
-        width: chords.marks.length * itemWidth + 2 * sizes.gutter - CHORD_CARD_GAP_PX,
-      }}
+      style={{ flexGrow: size === 'large' ? 1 : 0, flexShrink: 0, height: minHeight }}
+      contentContainerStyle={{ paddingHorizontal: sizes.gutter }}
       scrollEventThrottle={50}
+      onLayout={onLayout}
       onScroll={({ nativeEvent }) => moveWindow(nativeEvent.contentOffset.x)}
       onContentSizeChange={() => followCard(followedIndex.current, false)}
       onScrollBeginDrag={recordDrag}
       onScrollEndDrag={recordDrag}
     >
-      <MountedCards
-        {...props}
-        windowIndex={windowIndex}
-        visibleCount={visibleCount}
-        onActiveIndexChange={followCard}
-      />
+      <LayoutBoundary
+        width={chords.marks.length * itemWidth - CHORD_CARD_GAP_PX}
+        height={size === 'large' ? Math.max(minHeight, viewport.height) : minHeight}
+      >
+        <MountedCards
+          {...props}
+          cardWindow={cardWindow}
+          visibleCount={visibleCount}
+          onActiveIndexChange={followCard}
+        />
+      </LayoutBoundary>
     </ScrollView>
   );
 }

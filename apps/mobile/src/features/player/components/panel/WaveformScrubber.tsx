@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
 
-import { Text } from '@/components/ui';
+import { Text, TranslatedView } from '@/components/ui';
 import {
   type LoopRange,
   type Playback,
@@ -42,9 +42,7 @@ export function WaveformScrubber({ peaks, playback, grid }: WaveformScrubberProp
   const loopRange = usePlaybackState(playback, (state) => state.loopRange);
   const [draggedRange, setDraggedRange] = useState<LoopRange | null>(null);
   const shownRange = loopRange && (draggedRange ?? loopRange);
-  const playheadStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.round((positionMs.get() / durationMs) * width) }],
-  }));
+  const playheadX = useDerivedValue(() => Math.round((positionMs.get() / durationMs) * width));
 
   function commitRange(range: LoopRange): void {
     setDraggedRange(null);
@@ -62,7 +60,7 @@ export function WaveformScrubber({ peaks, playback, grid }: WaveformScrubberProp
             positionMs={positionMs}
             durationMs={durationMs}
           />
-          <Animated.View pointerEvents="none" style={[PLAYHEAD_STYLE, playheadStyle]} />
+          <TranslatedView translateX={playheadX} pointerEvents="none" style={PLAYHEAD_STYLE} />
         </ScrubArea>
         {shownRange && (
           <LoopRegion

@@ -1,0 +1,63 @@
+import type { Locator } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import { getButton } from './support/page-helpers';
+import { publishTestPost } from '../support/test-posts';
+import { createTestUser } from '../support/test-users';
+
+const BAR_COUNT = 25;
+const BAR_DURATION_MS = 200;
+const STAFF = 'G|-1--2--3--4-|\nD|------------|\nA|------------|\nE|------------|';
+const LONG_LESSON = {
+  trimEndMs: BAR_COUNT * BAR_DURATION_MS,
+  chordMarks: Array.from({ length: BAR_COUNT }, (_, index) => ({
+    atMs: index * BAR_DURATION_MS,
+    chord: 'CDEFG'[index % 5] + ['', 'm', '7', 'm7', '6'][Math.floor(index / 5)],
+  })),
+  tabText: ['Let it ring', ...Array(BAR_COUNT).fill(STAFF)].join('\n\n'),
+  tabSyncPoints: Array.from({ length: BAR_COUNT }, (_, index) => ({
+    atMs: index * BAR_DURATION_MS,
+    eventIndex: index * 4,
+  })),
+};
+
+function getCursor(container: Locator) {
+  return container.locator('[data-testid="tab-cursor"][style*="opacity: 1"]');
+}
+
+test('the strip, the chord row and the score bring each position into view', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const user = await createTestUser(server);
+  const post = await publishTestPost(user, LONG_LESSON);
+  await openApp(user, `/posts/${post.id}`);
+  await getButton(page, 'Pause video').click();
+  const slider = page.getByRole('slider', { name: 'Video position' });
+  async function seekToBar(barNumber: number) {
+    const { width } = (await slider.boundingBox())!;
+    await slider.click({ position: { x: (width * (barNumber - 0.5)) / BAR_COUNT, y: 14 } });
+  }
+
+  for (const [barNumber, chord] of [
+    [20, 'Gm7'],
+    [8, 'Em'],
+  ] as const) {
+    await seekToBar(barNumber);
+    await expect(page.getByRole('img', { name: `Current chord ${chord}` })).toBeVisible();
+    await expect(getCursor(getButton(page, 'Tab strip'))).toBeInViewport({ ratio: 0.9 });
+  }
+
+  await getButton(page, 'Chords and tab').click();
+  for (const [barNumber, cardName] of [
+    [20, 'Gm7 at 0:03'],
+    [25, 'G6 at 0:04'],
+    [2, 'D at 0:00'],
+  ] as const) {
+    await seekToBar(barNumber);
+    await expect(getButton(page, cardName)).toHaveAttribute('aria-pressed', 'true');
+    await expect(getButton(page, cardName)).toBeInViewport({ ratio: 0.9 });
+    await expect(getCursor(getButton(page, `Bar ${barNumber}`))).toBeInViewport({ ratio: 0.9 });
+  }
+});
