@@ -246,7 +246,7 @@ describe('analysis life cycle', () => {
       await startAnalysis(user, { postId: post.id });
       const remaining = await startAnalysis(user, await uploadSource(user));
 
-      await server.runRecurringJob('expire_analyses');
+      await server.runRecurringJob('prune_analyses');
       await user.api.deleteUpload({ params: { id: source.uploadId } });
       await user.api.deletePost({ params: { id: post.id } });
       expect(await listAnalysisIds(user)).toEqual([remaining.params.id]);

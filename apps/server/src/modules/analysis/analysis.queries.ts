@@ -62,7 +62,3 @@ export async function deleteAnalysisRow(
   );
   return rowCount === 1;
 }
-
-export async function deleteExpiredAnalyses(queryable: Queryable, now: Date): Promise<void> {
-  await queryable.query('DELETE FROM analyses WHERE expires_at <= $1', [now]);
-}
