@@ -41,7 +41,12 @@ it.each([
   [30_000, false],
 ])('sets the loop toggle of a %d ms post to %s', async (durationMs, isLooping) => {
   const { player } = await renderPlayer(buildPost({ durationMs }));
-  expect(player).toMatchObject({ loop: isLooping, playing: true, preservesPitch: true });
+  expect(player).toMatchObject({
+    loop: isLooping,
+    playing: true,
+    preservesPitch: true,
+    keepScreenOnWhilePlaying: true,
+  });
   await pressButton('Loop');
   expect(player.loop).toBe(!isLooping);
 });
@@ -114,6 +119,7 @@ it('shows only the active chord in the overlay, with the next one prerendered', 
       .getAllByLabelText(/ frets /, { includeHiddenElements })
       .map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel).split(' ')[0]);
   expect([listDiagramChords(false), listDiagramChords(true)]).toEqual([['Am'], ['Am', 'C']]);
+  expect(screen.getByText('C G')).toBeVisible();
 
   for (let stepCount = 0; stepCount < 3; stepCount += 1) {
     fireEvent(screen.getByLabelText('Video position'), 'accessibilityAction', {

@@ -7,6 +7,11 @@ import { swipeUp } from '../support/browser/swipe-up';
 import { publishTestPost } from '../support/test-posts';
 import { createTestUser } from '../support/test-users';
 
+const NOTATION = {
+  chordMarks: [{ atMs: 0, chord: 'Am' }],
+  tabText: 'G|--2--|\nD|--2--|\nA|--0--|\nE|-----|',
+};
+
 async function expectPlayingPost(page: Page, post: { caption: string; videoUrl: string | null }) {
   await expect(page.getByRole('article').getByText(post.caption)).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('article')).toBeInViewport({ ratio: 1 });
@@ -26,7 +31,7 @@ test('pages the feed by touch, wheel and keyboard with one audible video', async
   const author = await createTestUser(server, { handle: 'teacher' });
   const posts = [];
   for (const caption of ['Fourth take', 'Third take', 'Second take', 'First take']) {
-    posts.unshift(await publishTestPost(author, { caption }));
+    posts.unshift(await publishTestPost(author, { caption, ...NOTATION }));
   }
   await openApp(await createTestUser(server));
 
@@ -34,6 +39,8 @@ test('pages the feed by touch, wheel and keyboard with one audible video', async
   await expect(page.getByRole('button', { name: 'Post your first jam' })).toBeVisible();
   await page.getByRole('button', { name: 'Go to Discover' }).click();
   await expectPlayingPost(page, posts[0]);
+  await expect(page.getByRole('img', { name: 'Current chord Am' })).toBeInViewport();
+  await expect(page.getByRole('img', { name: 'Tab strip' })).toBeInViewport();
   await expectAccessible(page);
 
   await swipeUp(await page.context().newCDPSession(page));

@@ -93,9 +93,11 @@ test('a learner slows down, loops two bars, sets a capo and plays left-handed', 
     await expect(page.getByText('Shapes for capo 3')).toBeVisible();
     await expect(page.getByRole('img', { name: /^Current chord (G|C|D|Em)$/ })).toBeVisible();
     await expectVideo({ isMirrored: true, playbackRate: 1 });
+    await expect(getButton(page, 'Tab strip')).toBeVisible();
     await getButton(page, 'Post options').click();
     await getButton(page, 'Hide overlays').click();
     await expect(page.getByRole('img', { name: /^Current chord/ })).toBeHidden();
+    await expect(getButton(page, 'Tab strip')).toBeHidden();
     await getButton(page, 'Chords and tab').click();
     await expectVideo({ playbackRate: 0.7 });
   });

@@ -96,6 +96,7 @@ export function TabControls({
         tab={tab}
         activeEventIndex={activeEventIndex}
         onEventPress={actions.chooseEvent}
+        hasFixedHeight
         className={isCompact ? 'h-[116px]' : 'h-[150px]'}
       />
       <View className="flex-row items-center gap-3">

@@ -6,11 +6,13 @@ import { type TabPlaybackProps, useTabCursor } from '../hooks/useTabCursor';
 
 interface TabPanelProps extends TabPlaybackProps {
   tabText: string;
+  hasFixedHeight?: boolean;
 }
 
 /** A TabScore that fills its parent and follows playback. */
 export const TabPanel = memo(function TabPanel({
   tabText,
+  hasFixedHeight,
   ...playbackProps
 }: TabPanelProps): ReactElement {
   const tab = useParsedTab(tabText);
@@ -21,6 +23,7 @@ export const TabPanel = memo(function TabPanel({
       activeEventIndex={activeEventIndex}
       onEventPress={seekToEvent}
       isNestedScrollEnabled={false}
+      hasFixedHeight={hasFixedHeight}
       className="shrink grow"
     />
   );

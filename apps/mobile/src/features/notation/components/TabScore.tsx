@@ -1,25 +1,24 @@
 import type { Tab } from '@riffcue/music';
-import { memo, type ReactElement, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { type DerivedValue, useAnimatedReaction, useReducedMotion } from 'react-native-reanimated';
+import { type DerivedValue, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { LayoutBoundary } from '@/components/ui';
 import { clamp } from '@/lib/clamp';
 import { cn } from '@/lib/class-names';
-import { useLatestCallback } from '@/lib/useLatestCallback';
-import { useLayoutSize } from '@/lib/useLayoutSize';
+import { useFollowingScroll } from '@/lib/useFollowingScroll';
+import { isCoveredLayout, useLayoutSize } from '@/lib/useLayoutSize';
 import { useTransitionState } from '@/lib/useTransitionState';
 
 import { ScoreText, StaffLine } from './ScoreRows';
 import { createWindowPredicate, findFloorIndex } from '../model/item-window';
-import { createScoreRows, listEventRowIndexes } from '../model/score-layout';
+import { createScoreRows, listEventRowIndexes, measureStringOverflow } from '../model/score-layout';
 
 const HORIZONTAL_PADDING_PX = 12;
+const VERTICAL_PADDING_PX = 4;
 /** A scroll offset is rounded to a physical pixel, and can stop just short of a row's top. */
 const SCROLL_TOLERANCE_PX = 1;
-/** After the user scrolls, the score does not follow the cursor for this long. */
-const FOLLOW_SUSPENSION_MS = 3000;
 
 interface TabScoreProps {
   tab: Tab;
@@ -28,6 +27,8 @@ interface TabScoreProps {
   onEventPress?: (eventIndex: number) => void;
   /** On Android this also hands leftover scrolling to the parent, even a disabled pager. */
   isNestedScrollEnabled?: boolean;
+  /** The card's height does not depend on its content, so a line is tightened to fit it. */
+  hasFixedHeight?: boolean;
   className?: string;
 }
 
@@ -37,17 +38,19 @@ export const TabScore = memo(function TabScore({
   activeEventIndex,
   onEventPress,
   isNestedScrollEnabled = true,
+  hasFixedHeight = false,
   className,
 }: TabScoreProps): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
-  const scrollOffsetY = useRef(0);
-  const lastDragTimeMs = useRef(0);
-  const isMotionReduced = useReducedMotion();
   const [viewport, onLayout] = useLayoutSize();
   const [firstRowIndex, setFirstRowIndex] = useTransitionState(0);
   const [textHeights, setTextHeights] = useState<Record<number, number>>({});
   const contentWidth = Math.max(0, Math.floor(viewport.width) - 2 * HORIZONTAL_PADDING_PX);
-  const rows = useMemo(() => createScoreRows(tab, contentWidth), [tab, contentWidth]);
+  const visibleHeight = viewport.height - VERTICAL_PADDING_PX;
+  const maxLineHeight = hasFixedHeight ? visibleHeight : Infinity;
+  const rows = useMemo(
+    () => createScoreRows(tab, contentWidth, maxLineHeight),
+    [tab, contentWidth, maxLineHeight],
+  );
   const eventRowIndexes = useMemo(() => listEventRowIndexes(rows), [rows]);
 
   const rowTops = [0];
@@ -56,44 +59,41 @@ export const TabScore = memo(function TabScore({
     rowTops.push((rowTops[index] ?? 0) + height);
   });
 
-  const scrollToRow = useLatestCallback((rowIndex: number, isAdjacent: boolean) => {
-    if (Date.now() - lastDragTimeMs.current < FOLLOW_SUSPENSION_MS) return;
-    scrollRef.current?.scrollTo({ y: rowTops[rowIndex], animated: isAdjacent && !isMotionReduced });
+  const contentHeight = rowTops.at(-1) ?? 0;
+
+  const { scrollProps, followItem } = useFollowingScroll({
+    axis: 'y',
+    getItemOffset: (index) =>
+      (rowTops[index] ?? 0) + measureStringOverflow(rows[index], visibleHeight),
+    onOffsetChange(offsetPx) {
+      const viewportTop = clamp(offsetPx, 0, Math.max(0, contentHeight - viewport.height));
+      setFirstRowIndex(findFloorIndex(rowTops, viewportTop + SCROLL_TOLERANCE_PX));
+    },
   });
   const isMeasured = rows.every((row, index) => row.type === 'staff' || index in textHeights);
   useAnimatedReaction(
     () => (isMeasured ? (eventRowIndexes[activeEventIndex?.get() ?? -1] ?? null) : null),
     (rowIndex, previousRowIndex) => {
       if (rowIndex === null || rowIndex === previousRowIndex) return;
-      scheduleOnRN(scrollToRow, rowIndex, rowIndex - 1 === previousRowIndex);
+      scheduleOnRN(followItem, rowIndex, rowIndex - 1 === previousRowIndex);
     },
   );
-
-  const contentHeight = rowTops.at(-1) ?? 0;
-  function moveWindow(offsetY: number): void {
-    scrollOffsetY.current = offsetY;
-    const viewportTop = clamp(offsetY, 0, Math.max(0, contentHeight - viewport.height));
-    setFirstRowIndex(findFloorIndex(rowTops, viewportTop + SCROLL_TOLERANCE_PX));
-  }
 
   const isInWindow = createWindowPredicate(rowTops, firstRowIndex, viewport.height);
   return (
     <View className={cn('overflow-hidden rounded-card border border-border bg-card', className)}>
       <ScrollView
-        ref={scrollRef}
+        {...scrollProps}
         role="group"
         aria-label="Tab staff"
         tabIndex={0}
         nestedScrollEnabled={isNestedScrollEnabled}
         showsVerticalScrollIndicator={false}
-        scrollEventThrottle={50}
-        contentContainerStyle={{ paddingHorizontal: HORIZONTAL_PADDING_PX, paddingVertical: 4 }}
-        onLayout={onLayout}
-        onScroll={({ nativeEvent }) => moveWindow(nativeEvent.contentOffset.y)}
-        onContentSizeChange={() => moveWindow(scrollOffsetY.current)}
-        onScrollBeginDrag={() => {
-          lastDragTimeMs.current = Date.now();
+        contentContainerStyle={{
+          paddingHorizontal: HORIZONTAL_PADDING_PX,
+          paddingVertical: VERTICAL_PADDING_PX,
         }}
+        onLayout={onLayout}
       >
         <LayoutBoundary width={contentWidth} height={contentHeight}>
           {rows.map((row, index) =>
@@ -113,9 +113,10 @@ export const TabScore = memo(function TabScore({
                 className="absolute inset-x-0"
                 // Until its height is known, the text would overlap the next row.
                 style={{ top: rowTops[index], opacity: index in textHeights ? 1 : 0 }}
-                onLayout={({ nativeEvent: { layout } }) =>
-                  setTextHeights((heights) => ({ ...heights, [index]: layout.height }))
-                }
+                onLayout={({ nativeEvent: { layout } }) => {
+                  if (isCoveredLayout(layout)) return;
+                  setTextHeights((heights) => ({ ...heights, [index]: layout.height }));
+                }}
               >
                 <ScoreText lines={row.lines} width={contentWidth} />
               </View>

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { NOTE_WIDTH_PX } from './column-widths';
-import { createScoreRows } from './score-layout';
+import { createScoreRows, measureStringOverflow } from './score-layout';
 import { createStaffShapes } from './staff-shapes';
 import { createStripLayout } from './strip-layout';
 import { wrapTextLines } from './text-wrap';
@@ -19,6 +19,20 @@ describe('createScoreRows', () => {
     const rows = createScoreRows(parseBars(Array(5).fill('-1--2--3--4--')), 330);
     expect(rows.map((row) => row.label)).toEqual(['Bars 1 to 2', 'Bars 3 to 4', 'Bar 5']);
   });
+
+  it.each([
+    [Infinity, 17, 0],
+    [130, 14, 0],
+    [90, 11, 9],
+  ])(
+    'fits 8 strings into %d px with a gap of %d px, and %d px to scroll',
+    (maxHeight, expectedGap, expectedOverflow) => {
+      const tab = parseTab([...'eBGDAEBF'].map((label) => `${label}|--0--2--|`).join('\n'));
+      const [row] = createScoreRows(tab, 330, maxHeight);
+      expect(row.metrics.rowGap).toBe(expectedGap);
+      expect(measureStringOverflow(row, maxHeight)).toBe(expectedOverflow);
+    },
+  );
 
   it('keeps each lyric on the line of its bar', () => {
     const rows = createScoreRows(

@@ -1,11 +1,6 @@
 import type { Tab } from '@riffcue/music';
 
-import {
-  computeStaffMetrics,
-  measureRowLabels,
-  STAFF_SIZES,
-  type StaffMetrics,
-} from './staff-metrics';
+import { fitStaffMetrics, getRowY, measureRowLabels, type StaffMetrics } from './staff-metrics';
 import { splitStaff, type StaffSegment } from './staff-segments';
 
 export interface StaffLineRow {
@@ -26,17 +21,24 @@ function describeBars(tab: Tab, { bars }: StaffSegment): string {
 }
 
 /** Wraps the staves of tab to width and keeps the text between them. */
-export function createScoreRows(tab: Tab, width: number): ScoreRow[] {
+export function createScoreRows(tab: Tab, width: number, maxLineHeight = Infinity): ScoreRow[] {
   if (width <= 0) return [];
   return tab.blocks.flatMap((block): ScoreRow[] => {
     if (block.type === 'text') return [block];
     return splitStaff(tab, block, width - measureRowLabels(block), 'lines').map((segment) => ({
       type: 'staff',
       segment,
-      metrics: computeStaffMetrics([segment], STAFF_SIZES.panel),
+      metrics: fitStaffMetrics(segment, maxLineHeight),
       label: describeBars(tab, segment),
     }));
   });
+}
+
+/** Returns how far the lowest string of row reaches below a viewport that starts at its top. */
+export function measureStringOverflow(row: ScoreRow | undefined, viewportHeight: number): number {
+  if (row?.type !== 'staff') return 0;
+  const lowestY = getRowY(row.metrics, row.segment.staff.rowLabels.length - 1);
+  return Math.max(0, lowestY + row.metrics.padding - viewportHeight);
 }
 
 /** Returns, for each event of the tab, the index of the row that draws it. */

@@ -4,6 +4,7 @@ import type { StaffSegment } from './staff-segments';
 
 export const ANNOTATION_HEIGHT_PX = 16;
 const TECHNIQUE_LABEL_HEIGHT_PX = 10;
+const MIN_PANEL_ROW_GAP_PX = 11;
 const LABELLED_TECHNIQUES: TabNote['techniques'] = ['hammerOn', 'pullOff', 'tap', 'bend'];
 
 export const STAFF_SIZES = {
@@ -57,6 +58,22 @@ export function computeStaffMetrics(
     height: top + staffHeight + size.padding + measureAnnotations('below'),
     labelWidth: findMaximum(({ staff }) => measureRowLabels(staff)),
   };
+}
+
+/** Returns the panel's metrics, with the strings as close as it takes to fit maxHeight legibly. */
+export function fitStaffMetrics(
+  segment: StaffSegment,
+  maxHeight: number,
+  rowGap = STAFF_SIZES.panel.rowGap,
+): StaffMetrics {
+  const metrics = computeStaffMetrics([segment], {
+    rowGap,
+    fontSize: Math.min(STAFF_SIZES.panel.fontSize, rowGap + 1),
+    padding: Math.min(STAFF_SIZES.panel.padding, rowGap),
+  });
+  return metrics.height > maxHeight && rowGap > MIN_PANEL_ROW_GAP_PX
+    ? fitStaffMetrics(segment, maxHeight, rowGap - 1)
+    : metrics;
 }
 
 export function getRowY({ top, rowGap }: StaffMetrics, stringIndex: number): number {

@@ -31,6 +31,7 @@ export function RangeProgress({
   });
   return (
     <View
+      testID="range-progress"
       className={cn('h-[3px] overflow-hidden rounded-full bg-white/20', className)}
       onLayout={onLayout}
     >

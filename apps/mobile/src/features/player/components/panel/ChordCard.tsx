@@ -10,6 +10,8 @@ import { cn } from '@/lib/class-names';
 import { formatClockTime } from '@/lib/format';
 import { playHaptic } from '@/lib/haptics';
 
+import { insertLineBreakOpportunities } from '../../model/chord-card-name';
+
 export const CHORD_CARD_GAP_PX = 8;
 export const CHORD_CARD_SIZES = {
   small: { width: 112, minHeight: 54, nameWidth: 54, fontSize: 18, diagramWidth: 38 },
@@ -18,7 +20,7 @@ export const CHORD_CARD_SIZES = {
 };
 export type ChordCardSize = keyof typeof CHORD_CARD_SIZES;
 
-const MIN_FONT_SIZE_PX = 12;
+const MIN_FONT_SIZE_PX = 11;
 
 interface ChordCardProps {
   mark: ChordMark;
@@ -51,10 +53,14 @@ const CardContent = memo(function CardContent({
             className={cn(isActive && 'text-primary')}
             style={{ fontSize: nameFontSize, lineHeight: Math.round(nameFontSize * 1.2) }}
           >
-            {name}
+            {insertLineBreakOpportunities(name)}
           </Text>
         </View>
-        <Text variant="micro" allowFontScaling={false} className="font-sans text-muted-foreground">
+        <Text
+          variant="micro"
+          allowFontScaling={false}
+          className="shrink-0 font-sans text-muted-foreground"
+        >
           {time}
         </Text>
       </View>

@@ -1,12 +1,14 @@
 import { findActiveMarkIndex } from '@riffcue/music';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { shallow } from 'zustand/shallow';
 
 import { LayoutBoundary } from '@/components/ui';
 import { useVoicingPrefetch } from '@/features/notation';
 import { type Playback, useActiveMarkIndex, usePlaybackState } from '@/features/playback';
+import { clamp } from '@/lib/clamp';
 import { sizes } from '@/lib/theme';
+import { useFollowingScroll } from '@/lib/useFollowingScroll';
 import { useLatestCallback } from '@/lib/useLatestCallback';
 import { useLayoutSize } from '@/lib/useLayoutSize';
 import { useTransitionState } from '@/lib/useTransitionState';
@@ -14,8 +16,6 @@ import { useTransitionState } from '@/lib/useTransitionState';
 import { CHORD_CARD_GAP_PX, CHORD_CARD_SIZES, ChordCard, type ChordCardSize } from './ChordCard';
 import type { PracticeChords } from '../../model/practice-chords';
 
-/** After a drag, the list stays where the viewer left it for this long. */
-const FOLLOW_DELAY_MS = 3000;
 /** A scroll animation takes about 300 ms, so a shorter chord would be moving for most of its time. */
 const MIN_ANIMATED_CHORD_MS = 600;
 /** Cards mounted on each side of the viewport. A swipe moves the row faster than playback does. */
@@ -86,65 +86,52 @@ function MountedCards({
 /** Every chord of a post in a row that follows playback. */
 export function ChordCardList(props: ChordCardListProps): ReactElement {
   const { playback, chords, size } = props;
-  const scrollRef = useRef<ScrollView>(null);
-  const dragTimestampMs = useRef(0);
-  const followedIndex = useRef(0);
-  const scrolledIndex = useRef(0);
-  const [cardWindow, setCardWindow] = useTransitionState<CardWindow>(() => ({
-    firstIndex: findActiveMarkIndex(chords.marks, playback.getPositionMs()),
-    overscanCount: OVERSCAN_COUNTS.playback,
-  }));
   const [viewport, onLayout] = useLayoutSize();
-  const isMotionReduced = useReducedMotion();
   const { width, minHeight } = CHORD_CARD_SIZES[size];
   const itemWidth = width + CHORD_CARD_GAP_PX;
   const visibleCount = Math.ceil(useWindowDimensions().width / itemWidth);
+  const [cardWindow, setCardWindow] = useTransitionState<CardWindow>(() => ({
+    firstIndex: Math.max(0, findActiveMarkIndex(chords.marks, playback.getPositionMs())),
+    overscanCount: OVERSCAN_COUNTS.playback,
+  }));
+  const requestedWindow = useRef(cardWindow);
   useVoicingPrefetch(chords.marks, chords.setup);
 
-  const isFollowing = (): boolean => Date.now() - dragTimestampMs.current >= FOLLOW_DELAY_MS;
-  const followCard = useLatestCallback((index: number, canAnimate: boolean = true) => {
-    followedIndex.current = index;
-    if (!isFollowing()) return;
-    const isNearby = Math.abs(index - scrolledIndex.current) <= visibleCount;
-    const { playbackRate } = playback.stateStore.getState();
-    const remainingMs = (chords.marks[index + 1]?.atMs ?? Infinity) - playback.getPositionMs();
-    const hasTimeToAnimate = remainingMs / playbackRate >= MIN_ANIMATED_CHORD_MS;
-    scrollRef.current?.scrollTo({
-      x: Math.max(0, index) * itemWidth,
-      animated: canAnimate && isNearby && hasTimeToAnimate && !isMotionReduced,
-    });
+  const { scrollProps, followItem } = useFollowingScroll({
+    axis: 'x',
+    getItemOffset: (index) => index * itemWidth,
+    onOffsetChange(offsetPx, followedIndex) {
+      const firstIndex = Math.round(offsetPx / itemWidth);
+      const isFollowing = firstIndex === followedIndex;
+      const overscanCount = OVERSCAN_COUNTS[isFollowing ? 'playback' : 'swipe'];
+      if (shallow(requestedWindow.current, { firstIndex, overscanCount })) return;
+      requestedWindow.current = { firstIndex, overscanCount };
+      const isNextChord = isFollowing && firstIndex === cardWindow.firstIndex + 1;
+      setCardWindow(requestedWindow.current, isNextChord ? OVERSCAN_DELAY_MS : 0);
+    },
   });
 
-  function moveWindow(offsetX: number): void {
-    const index = Math.round(offsetX / itemWidth);
-    if (index === scrolledIndex.current) return;
-    scrolledIndex.current = index;
-    const cause = isFollowing() && index === followedIndex.current ? 'playback' : 'swipe';
-    const isPlaybackStep = cause === 'playback' && index === cardWindow.firstIndex + 1;
-    setCardWindow(
-      { firstIndex: index, overscanCount: OVERSCAN_COUNTS[cause] },
-      isPlaybackStep ? OVERSCAN_DELAY_MS : 0,
-    );
-  }
+  const followCard = useLatestCallback((index: number) => {
+    const isNearby = Math.abs(index - requestedWindow.current.firstIndex) <= visibleCount;
+    const { playbackRate } = playback.stateStore.getState();
+    const remainingMs = (chords.marks[index + 1]?.atMs ?? Infinity) - playback.getPositionMs();
+    followItem(Math.max(0, index), isNearby && remainingMs / playbackRate >= MIN_ANIMATED_CHORD_MS);
+  });
 
-  function recordDrag(): void {
-    dragTimestampMs.current = Date.now();
-    setCardWindow({ firstIndex: scrolledIndex.current, overscanCount: OVERSCAN_COUNTS.swipe });
-  }
-
+  // The row cannot scroll its last cards to the left edge.
+  const firstIndex = clamp(
+    cardWindow.firstIndex,
+    0,
+    Math.max(0, chords.marks.length - visibleCount),
+  );
   return (
     <ScrollView
-      ref={scrollRef}
+      {...scrollProps}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: size === 'large' ? 1 : 0, flexShrink: 0, height: minHeight }}
       contentContainerStyle={{ paddingHorizontal: sizes.gutter }}
-      scrollEventThrottle={50}
       onLayout={onLayout}
-      onScroll={({ nativeEvent }) => moveWindow(nativeEvent.contentOffset.x)}
-      onContentSizeChange={() => followCard(followedIndex.current, false)}
-      onScrollBeginDrag={recordDrag}
-      onScrollEndDrag={recordDrag}
     >
       <LayoutBoundary
         width={chords.marks.length * itemWidth - CHORD_CARD_GAP_PX}
@@ -152,7 +139,7 @@ export function ChordCardList(props: ChordCardListProps): ReactElement {
       >
         <MountedCards
           {...props}
-          cardWindow={cardWindow}
+          cardWindow={{ ...cardWindow, firstIndex }}
           visibleCount={visibleCount}
           onActiveIndexChange={followCard}
         />

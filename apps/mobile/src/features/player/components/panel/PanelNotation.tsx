@@ -145,6 +145,7 @@ export const PanelNotation = memo(function PanelNotation({
               syncPoints={tabSyncPoints}
               positionMs={playback.positionMs}
               onSeek={playback.seekTo}
+              hasFixedHeight={hasChords}
             />
           </View>
         ) : null}
