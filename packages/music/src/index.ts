@@ -1,3 +1,4 @@
+export { parseChordLine } from './chords/chord-line';
 export {
   type Chord,
   formatChordSymbol,
@@ -5,7 +6,7 @@ export {
   parseChordSymbol,
 } from './chords/chord-symbol';
 export { detectKey, formatKey, type Key } from './chords/key';
-export { parseChordLine, parseProgression } from './chords/progression';
+export { parseProgression } from './chords/progression';
 export { respellChords, transposeChords } from './chords/transposition';
 export { findMinimumBy } from './collections';
 export { suggestCapoFret } from './instruments/capo';

@@ -1,5 +1,5 @@
 import type { TabAnnotation } from './tab-types';
-import { parseChordLine } from '../chords/progression';
+import { parseChordLine } from '../chords/chord-line';
 
 const MAX_LINES_ABOVE = 3;
 const MAX_LINES_BELOW = 6;

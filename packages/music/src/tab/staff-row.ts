@@ -1,6 +1,6 @@
 import { countCharacters } from './count-characters';
 import { normalizeRowSymbols } from './row-symbols';
-import { parseChordLine } from '../chords/progression';
+import { parseChordLine } from '../chords/chord-line';
 
 /** A note name with an optional octave, a drum abbreviation, or a string number before a bar. */
 const LABEL_PATTERN =

@@ -1,12 +1,13 @@
 import type { Tab } from './tab-types';
+import { parseChordLine } from '../chords/chord-line';
 import { parseChordSymbol } from '../chords/chord-symbol';
-import { parseChordLine, parseProgression } from '../chords/progression';
+import { parseProgression } from '../chords/progression';
 
 /** Lists the chord names over staves and over lyrics, in written order, repeats included. */
 export function listTabChords(tab: Tab): string[] {
   return tab.blocks.flatMap((block) =>
     block.type === 'text'
-      ? block.lines.filter(parseChordLine).flatMap((line) => parseProgression(line).chords)
+      ? parseProgression(block.lines.filter(parseChordLine).join('\n')).chords
       : block.annotations
           .filter(({ kind }) => kind === 'chords')
           .flatMap(({ words }) =>

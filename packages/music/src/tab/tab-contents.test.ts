@@ -37,6 +37,10 @@ it('listTabChords lists the names over lyrics and staves in order', () => {
   expect(listTabChords(tab)).toEqual(['C', 'Bb', 'G', 'Em', 'G']);
 });
 
+it('listTabChords skips rehearsal marks and lyrics that spell chords', () => {
+  expect(listTabChords(parseTab('[A]\nC   G\nDo do do\n[B]\nF'))).toEqual(['C', 'G', 'F']);
+});
+
 it.each([
   ['guitar', 'Drop D', 'E B G D A D'],
   ['guitar', 'Half-step down', 'eb Bb Gb Db Ab Eb'],
