@@ -70,12 +70,25 @@ function splitNotes(text: string): string[] | undefined {
   );
 }
 
+/** Returns notes from the bass side, without digits that number the strings, as in `E1 B2 G3`. */
+function orderFromBassSide(notes: readonly string[], instrument: string): string[] {
+  const names = notes.map(removeOctave);
+  const reversedNames = [...names].reverse();
+  if (notes.every((note, index) => note.endsWith(String(index + 1)))) return reversedNames;
+  if (notes.every((note, index) => note.endsWith(String(notes.length - index)))) return names;
+  // Mandolins and other instruments really ascend in fifths.
+  const isReversed =
+    instrument === 'other'
+      ? listAscendingIntervals(reversedNames).join().endsWith(UKULELE_INTERVALS)
+      : isTrebleFirst(names);
+  return isReversed ? [...notes].reverse() : [...notes];
+}
+
 /** Parses a list of open strings such as `DADGAD`, `Eb Ab Db Gb` or `G4 C4 E4 A4`. */
 export function parseStringNotes(text: string, instrument: string): StringNotes | null {
-  const notes = splitNotes(text);
-  if (!notes) return null;
-  // Mandolins and other instruments really ascend in fifths.
-  if (instrument !== 'other' && isTrebleFirst(notes.map(removeOctave))) notes.reverse();
+  const typedNotes = splitNotes(text);
+  if (!typedNotes) return null;
+  const notes = orderFromBassSide(typedNotes, instrument);
   const stringNames = notes.map(removeOctave);
   const typedMidiNotes = notes.flatMap((note) => midi(note) ?? []);
   return {

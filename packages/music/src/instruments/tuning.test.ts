@@ -31,12 +31,46 @@ describe('parseTuning', () => {
     expect(parseTuning(text, instrument)).toMatchObject({ openStringMidiNotes, offsetSemitones });
   });
 
-  it.each(['', 'my own', 'EAD', 'EADGBEADG', 'E A D G H E', 'Standard-ish'])(
-    'rejects %j',
-    (text) => {
-      expect(parseTuning(text, 'guitar')).toBeNull();
-    },
-  );
+  it.each([
+    ['E1 B2 G3 D4 A5 E6', 'guitar', 'EADGBE'],
+    ['D6 A5 D4 G3 A2 D1', 'guitar', 'DADGAD'],
+    ['AECG', 'other', 'GCEA'],
+    ['e B G D A E', 'other', 'EADGBE'],
+    ['Mi La Ré Sol Si Mi', 'guitar', 'EADGBE'],
+    ['re-la-re-fa♯-la-re', 'guitar', 'D A D F# A D'],
+    ['Mib Lab Reb Solb', 'bass', 'Eb Ab Db Gb'],
+    ['Drop D - DADGBE', 'guitar', 'DADGBE'],
+    ['Standard EADGBE', 'guitar', 'EADGBE'],
+    ['Standard, capo on 3rd fret', 'guitar', 'EADGBE'],
+    ['Standard D', 'guitar', 'DGCFAD'],
+    ['Open D minor', 'guitar', 'DADFAD'],
+    ['Half-step down', 'guitar', 'Eb Ab Db Gb Bb Eb'],
+    ['Half a step down tuning', 'guitar', 'Eb Ab Db Gb Bb Eb'],
+    ['1 semitone down', 'guitar', 'Eb Ab Db Gb Bb Eb'],
+    ['Down 1 step', 'guitar', 'DGCFAD'],
+    ['EADGBE (half step down)', 'guitar', 'Eb Ab Db Gb Bb Eb'],
+    ['Drop D, 1/2 step down', 'guitar', 'Db Ab Db Gb Bb Eb'],
+    ['BEADG half step down', 'bass', 'Bb Eb Ab Db Gb'],
+    ['Eb standard (half step down)', 'guitar', 'Eb Ab Db Gb Bb Eb'],
+    ['Whole step down (DGCFAD)', 'guitar', 'DGCFAD'],
+    ['Drop C (whole step down)', 'guitar', 'CGCFAD'],
+  ])('reads %s on %s like the notes %s', (text, instrument, notes) => {
+    expect(parseTuning(text, instrument)).not.toBeNull();
+    expect(parseTuning(text, instrument)).toEqual(parseTuning(notes, instrument));
+  });
+
+  it.each([
+    '',
+    '1 1/2 step down',
+    'Down 1.5 steps',
+    'my own',
+    'EAD',
+    'EADGBEADG',
+    'E A D G H E',
+    'Standard-ish',
+  ])('rejects %j', (text) => {
+    expect(parseTuning(text, 'guitar')).toBeNull();
+  });
 
   it.each(['guitar', 'bass', 'other'])('reads every preset of %s', (instrument) => {
     const tunings = listTuningPresets(instrument).map((name) => parseTuning(name, instrument));

@@ -1,4 +1,8 @@
+import { fromMidi, pitchClass } from '@tonaljs/note';
+
+import { replaceSolfege } from '../solfege';
 import { normalizeNotation } from '../typed-text';
+import { parseNamedTuning } from './named-tunings';
 import { parseStringNotes, type StringNotes } from './string-notes';
 
 export interface Tuning extends StringNotes {
@@ -18,7 +22,14 @@ const STANDARD_TUNINGS = [
 ];
 const MAX_LOWERING_SEMITONES = 7;
 /** A capo position or a closing full stop. */
-const REMARK_PATTERN = /,? ?capo ?\d+|\.$/gi;
+const REMARK_PATTERN =
+  /(?:[,+]|with)? ?(?:no capo|capo:?(?: on| at)?(?: fret)? ?\d+(?:st|nd|rd|th)?(?: fret)?)|\.$/gi;
+const INTERVAL_SOURCE = String.raw`(?:\ba )?(?:(?:half|1/2|½|whole|full|one|1)[ -]*(?:a[ -])?(?:step|(?:semi)?tone)|half|1/2|½)`;
+/** `half step down`, `down a whole step` and the like. */
+const LOWERING_PATTERN = new RegExp(
+  String.raw`,? ?(?:tuned )?(?:${INTERVAL_SOURCE}[ -]*down|down[ -]*${INTERVAL_SOURCE})(?![\w.])`,
+  'i',
+);
 
 const GUITAR_PRESET_NAMES = ['Standard', 'Drop D', 'Half-step down', 'DADGAD', 'Open G'];
 const PRESET_NAMES_BY_INSTRUMENT: Record<string, readonly string[]> = {
@@ -26,45 +37,6 @@ const PRESET_NAMES_BY_INSTRUMENT: Record<string, readonly string[]> = {
   bass: ['Bass standard', 'Drop D', 'Half-step down'],
   other: [...GUITAR_PRESET_NAMES, 'Bass standard'],
 };
-
-/** Each pattern matches a whole name in lowercase, without spaces, hyphens and "tuning". */
-const NAMED_TUNINGS: { pattern: RegExp; notes: string; instrument?: string }[] = [
-  { pattern: /^(?:e?standard|standarde|std)$/, notes: 'E A D G B E' },
-  {
-    pattern:
-      /^(?:a?(?:half|1\/2|½)(?:a?step)?down|downa?(?:half|1\/2|½)a?step|(?:eb|d#)(?:standard)?)$/,
-    notes: 'Eb Ab Db Gb Bb Eb',
-  },
-  {
-    pattern: /^(?:a?(?:whole|full|one|1)stepdown|downa?(?:whole|full|one|1)step|dstandard)$/,
-    notes: 'D G C F A D',
-  },
-  { pattern: /^(?:c#|db)standard$/, notes: 'C# F# B E G# C#' },
-  { pattern: /^cstandard$/, notes: 'C F Bb Eb G C' },
-  { pattern: /^(?:bstandard|baritone)$/, notes: 'B E A D F# B' },
-  { pattern: /^drop(?:ped)?d$/, notes: 'D A D G B E' },
-  { pattern: /^doubledropd$/, notes: 'D A D G B D' },
-  { pattern: /^drop(?:c#|db)$/, notes: 'C# G# C# F# A# D#' },
-  { pattern: /^dropc$/, notes: 'C G C F A D' },
-  { pattern: /^dropb$/, notes: 'B F# B E G# C#' },
-  { pattern: /^dropa$/, notes: 'A E A D F# B' },
-  { pattern: /^opena$/, notes: 'E A E A C# E' },
-  { pattern: /^openc$/, notes: 'C G C G C E' },
-  { pattern: /^opend$/, notes: 'D A D F# A D' },
-  { pattern: /^opene$/, notes: 'E B E G# B E' },
-  { pattern: /^openg$/, notes: 'D G D G B D' },
-  { pattern: /^bassstandard$/, notes: 'E A D G', instrument: 'bass' },
-  { pattern: /^(?:standard)?(?:ukulele|uke)(?:standard)?$/, notes: 'G C E A', instrument: 'other' },
-  { pattern: /^mandolin$/, notes: 'G D A E', instrument: 'other' },
-];
-
-function parseNamedTuning(text: string, instrument: string): StringNotes | null {
-  const name = text.toLowerCase().replace(/tuning|[\s–—-]/g, '');
-  const tuning = NAMED_TUNINGS.find(({ pattern }) => pattern.test(name));
-  if (!tuning) return null;
-  const notes = instrument === 'bass' ? tuning.notes.split(' ', 4).join(' ') : tuning.notes;
-  return parseStringNotes(notes, tuning.instrument ?? instrument);
-}
 
 function findUniformOffset(midiNotes: readonly number[]): number {
   for (const standardNotes of STANDARD_TUNINGS) {
@@ -80,16 +52,61 @@ export function listTuningPresets(instrument: string): readonly string[] {
   return PRESET_NAMES_BY_INSTRUMENT[instrument] ?? [];
 }
 
+/** Returns the notes that follow a well-known name, as in `Drop D - DADGBE`. */
+function parseNotesAfterName(text: string, instrument: string): StringNotes | null {
+  for (const { index } of text.matchAll(/[ ,=]+/g)) {
+    const strings =
+      parseNamedTuning(text.slice(0, index), instrument) &&
+      parseStringNotes(text.slice(index).replace('=', ''), instrument);
+    if (strings) return strings;
+  }
+  return null;
+}
+
+function parseStrings(text: string, instrument: string): StringNotes | null {
+  const parts = text.replace(/tuning/i, '').split(/[():]/);
+  return (
+    parts.map((part) => parseStringNotes(replaceSolfege(part), instrument)).find(Boolean) ??
+    parseNamedTuning(parts.join(''), instrument) ??
+    parseNotesAfterName(text, instrument)
+  );
+}
+
+/** Applies a remark such as `half step down` to the tuning in baseText, or to standard tuning. */
+function parseLoweredStrings(
+  baseText: string,
+  remark: string,
+  instrument: string,
+): StringNotes | null {
+  const hasBase = /[a-z\d]/i.test(baseText.replace(/tuning/i, ''));
+  const strings = parseStrings(hasBase ? baseText : 'Standard', instrument);
+  if (!strings) return null;
+  const semitones = /half|2|½|semi/i.test(remark) ? 1 : 2;
+  // In `Eb standard (half step down)` the remark describes strings that are already lowered.
+  const isLowered =
+    findUniformOffset(strings.openStringMidiNotes) < 0 ||
+    (semitones === 1 ? /^[A-E][#b]$/ : /^C$/).test(strings.stringNames[0] ?? '');
+  if (isLowered) return strings;
+  const openStringMidiNotes = strings.openStringMidiNotes.map((note) => note - semitones);
+  return {
+    openStringMidiNotes,
+    stringNames: openStringMidiNotes.map((note) => pitchClass(fromMidi(note))),
+  };
+}
+
 /**
- * Parses a preset, a well-known name or a list of 4 to 8 notes. In text with both, such as
- * `Drop A (AEADGBE)`, the notes win. Returns null for any other text.
+ * Parses a preset, a well-known name or a list of 4 to 8 notes, each optionally lowered by a half
+ * or whole step. In text with both, such as `Drop A (AEADGBE)`, the notes win. Returns null for any
+ * other text.
  */
 export function parseTuning(text: string, instrument: string): Tuning | null {
-  const parts = normalizeNotation(text).replace(REMARK_PATTERN, '').split(/[():]/);
-  const strings = [
-    ...parts.map((part) => parseStringNotes(part.replace(/tuning/i, ''), instrument)),
-    parseNamedTuning(parts.join(''), instrument),
-  ].find(Boolean);
+  const tuningText = normalizeNotation(text)
+    .replace(/[\s–—]+/g, ' ')
+    .replace(REMARK_PATTERN, '');
+  const remark = LOWERING_PATTERN.exec(tuningText)?.[0];
+  const strings = remark
+    ? parseLoweredStrings(tuningText.replace(remark, ''), remark, instrument)
+    : parseStrings(tuningText, instrument);
   return strings
     ? { ...strings, offsetSemitones: findUniformOffset(strings.openStringMidiNotes) }
     : null;
