@@ -1,10 +1,12 @@
 import { computeSum } from '../collections';
 import { splitSourceLines } from '../source-lines';
+import { parseLenientRow } from './lenient-row';
 import { readDrumNotes, readStringNotes } from './row-notes';
 import { countLinesAbove, countLinesBelow, parseAnnotation } from './staff-annotations';
 import { findGridBars, type GridBar, groupSimultaneousNotes } from './staff-bars';
 import { createStaffGrid } from './staff-grid';
 import { findStaffGroups, type StaffGroup } from './staff-groups';
+import { parseStaffRow, type RowParser } from './staff-row';
 import type { Tab, TabBar } from './tab-types';
 
 const REPEAT_COMMENT_PATTERN =
@@ -71,10 +73,8 @@ function toStaffColumn(gridBars: readonly GridBar[], gridColumn: number): number
   );
 }
 
-/** Parses text tab. It accepts any text: whatever is not a staff becomes a text block. */
-export function parseTab(text: string): Tab {
-  const lines = splitSourceLines(text);
-  const groups = findStaffGroups(lines);
+function parseLines(lines: readonly string[], parseRow: RowParser): Tab {
+  const groups = findStaffGroups(lines, parseRow);
   const tab: Tab = { blocks: [], bars: [], events: [] };
   let nextLineIndex = 0;
 
@@ -120,4 +120,16 @@ export function parseTab(text: string): Tab {
 
   appendText(tab, lines.slice(nextLineIndex));
   return tab;
+}
+
+/**
+ * Parses text tab. It accepts any text: whatever is not a staff becomes a text block. Stored sync
+ * points count the events that parseStaffRow yields, so parseLenientRow reads only text with none.
+ */
+export function parseTab(text: string): Tab {
+  const lines = splitSourceLines(text);
+  const tab = parseLines(lines, parseStaffRow);
+  if (tab.events.length > 0) return tab;
+  const lenientTab = parseLines(lines, parseLenientRow);
+  return lenientTab.events.length > 0 ? lenientTab : tab;
 }

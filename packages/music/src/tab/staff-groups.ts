@@ -1,5 +1,5 @@
 import { countCharacters } from './count-characters';
-import { isNoteLabel, parseStaffRow, type StaffRow } from './staff-row';
+import { isNoteLabel, type RowParser, type StaffRow } from './staff-row';
 import type { TabStaff } from './tab-types';
 import { isTrebleFirst, MAX_STRING_COUNT, MIN_STRING_COUNT } from '../instruments/string-notes';
 
@@ -17,8 +17,8 @@ export interface StaffGroup {
 }
 
 /** Groups rows on consecutive lines, and single rows that one blank line separates. */
-function groupAdjacentRows(lines: readonly string[]): StaffRow[][] {
-  const rows = lines.map(parseStaffRow);
+function groupAdjacentRows(lines: readonly string[], parseRow: RowParser): StaffRow[][] {
+  const rows = lines.map(parseRow);
   const isSingleRow = (index: number): boolean =>
     Boolean(rows[index]) && !rows[index - 1] && !rows[index + 1];
   const groups: StaffRow[][] = [];
@@ -114,8 +114,8 @@ function orderStrings(writtenRows: StaffRow[]): StaffRow[] {
 }
 
 /** Finds the staves among lines, in written order. */
-export function findStaffGroups(lines: readonly string[]): StaffGroup[] {
-  return groupAdjacentRows(lines)
+export function findStaffGroups(lines: readonly string[], parseRow: RowParser): StaffGroup[] {
+  return groupAdjacentRows(lines, parseRow)
     .flatMap(splitAtForeignRows)
     .flatMap(splitStackedStaves)
     .flatMap((rows) => {

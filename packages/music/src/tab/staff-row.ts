@@ -24,6 +24,8 @@ export interface StaffRow {
   hasWords: boolean;
 }
 
+export type RowParser = (line: string, lineIndex: number) => StaffRow | null;
+
 export function isNoteLabel(label: string): boolean {
   return /^[A-Ga-g][#b]?$/.test(label);
 }
