@@ -57,6 +57,9 @@ describe('staff detection', () => {
     ['an HTML wrapper', `<div class="tab"><pre>${RIFF}</pre></div>`],
     ['an underlined heading', `Intro\n----------\n${RIFF}`],
     ['a palm mute line', `${RIFF}\nPM-------|`],
+    ['a let ring line above and a harmonic line below', `Let ring------\n${RIFF}\nAH-----|`],
+    ['a chord name with an extent line', `C-----------\n${RIFF}`],
+    ['a heading with a bar line', `Intro|------\n${RIFF}`],
     ['endings and fingering', `   1.-----  2.------\n${RIFF}\n    1  3    4  1`],
   ])('reads the same notes and bars from %s', (_, text) => {
     expect(formatEvents(text)).toBe(RIFF_EVENTS);

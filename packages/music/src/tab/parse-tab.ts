@@ -1,6 +1,7 @@
 import { computeSum } from '../collections';
 import { splitSourceLines } from '../source-lines';
 import { parseLenientRow } from './lenient-row';
+import { removeMarkingRows } from './marking-rows';
 import { readDrumNotes, readStringNotes } from './row-notes';
 import { countLinesAbove, countLinesBelow, parseAnnotation } from './staff-annotations';
 import { findGridBars, type GridBar, groupSimultaneousNotes } from './staff-bars';
@@ -78,8 +79,11 @@ function parseLines(lines: readonly string[], parseRow: RowParser): Tab {
   const tab: Tab = { blocks: [], bars: [], events: [] };
   let nextLineIndex = 0;
 
-  groups.forEach(({ kind, rows, firstLineIndex, lastLineIndex }, groupIndex) => {
-    const grid = createStaffGrid(rows);
+  groups.forEach((group, groupIndex) => {
+    const { kind, rows, firstLineIndex, lastLineIndex } = removeMarkingRows(group);
+    // Marking rows stay in the grid, since its alignment determines the event indexes.
+    const grid = createStaffGrid(group.rows);
+    const noteRows = rows.map((row) => grid.rows[group.rows.indexOf(row)] ?? '');
     const gridBars = findGridBars(grid.rows, kind === 'drums');
     if (gridBars.length === 0) return;
     const extent = {
@@ -99,7 +103,7 @@ function parseLines(lines: readonly string[], parseRow: RowParser): Tab {
     nextLineIndex = lastLineIndex + 1 + linesBelow.length;
 
     appendText(tab, precedingLines);
-    const bars = appendBars(tab, grid.rows, gridBars, kind);
+    const bars = appendBars(tab, noteRows, gridBars, kind);
     const mapColumn = (sourceColumn: number): number =>
       (bars[0]?.startColumn ?? 0) + toStaffColumn(gridBars, sourceColumn - grid.sourceColumn);
     const annotations = [

@@ -1,6 +1,6 @@
 import { findMinimumBy } from '../collections';
 import { countCharacters } from './count-characters';
-import type { StaffRow } from './staff-row';
+import { hasOpeningBar, type StaffRow } from './staff-row';
 
 /** The hyphens that one em dash and one en dash stand for. */
 interface DashWidths {
@@ -69,14 +69,14 @@ function alignBarLines(rows: string[]): string[] {
 
 /** Aligns rows on their opening bar lines or, without those, on their labels. */
 export function createStaffGrid(staffRows: readonly StaffRow[]): StaffGrid {
-  const hasOpeningBar = staffRows.every(({ body }) => /^ *[:–—-]?\|/.test(body));
+  const hasOpeningBars = staffRows.every(hasOpeningBar);
   const rows = staffRows.map(({ label, body }) =>
-    hasOpeningBar ? body.slice(body.indexOf('|')) : ' '.repeat(label.length) + body,
+    hasOpeningBars ? body.slice(body.indexOf('|')) : ' '.repeat(label.length) + body,
   );
   // The first row is the one that trimming or markup may have shifted.
   const { indent = 0, label = '', body = '' } = staffRows[1] ?? staffRows[0] ?? {};
   return {
     rows: padToLongest(alignBarLines(restoreHyphens(rows))),
-    sourceColumn: indent + (hasOpeningBar ? label.length + body.indexOf('|') : 0),
+    sourceColumn: indent + (hasOpeningBars ? label.length + body.indexOf('|') : 0),
   };
 }

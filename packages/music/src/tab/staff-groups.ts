@@ -87,7 +87,7 @@ function classifyRows(rows: readonly StaffRow[]): StaffGroup['kind'] | null {
   return hasStringCount ? 'strings' : null;
 }
 
-function hasStandardLabels(rows: readonly StaffRow[]): boolean {
+export function hasStandardLabels(rows: readonly StaffRow[]): boolean {
   const labels = rows.map((row) => row.label).join('');
   return STANDARD_LABELS.includes(labels.toUpperCase());
 }

@@ -30,6 +30,10 @@ export function isNoteLabel(label: string): boolean {
   return /^[A-Ga-g][#b]?$/.test(label);
 }
 
+export function hasOpeningBar({ body }: StaffRow): boolean {
+  return /^ *[:–—-]?\|/.test(body);
+}
+
 function splitComment(text: string): { body: string; comment: string } {
   const lastBarIndex = text.lastIndexOf('|');
   const tail = text.slice(lastBarIndex + 1);
