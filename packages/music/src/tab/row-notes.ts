@@ -7,6 +7,8 @@ const RELEASE_PATTERN = /^[~^-]{0,3}r(?:[~^]*\(?(?:1\d|2[0-4]|\d)\)?)?/i;
 /** The letter O typed for an open string. Beside a bar line, `o` is a repeat dot. */
 const LETTER_ZERO_PATTERN = /O(?![A-Za-gi-z])(?<![A-Za-oq-z]O)|o(?=[h-])(?<=[p-]o)/g;
 const SEMITONES_BY_BEND_NAME: Record<string, number> = { full: 2, '1/2': 1, '1/4': 0.5 };
+/** An artificial, natural or pinched harmonic, as in `AH12`. */
+const HARMONIC_PREFIX_PATTERN = /(?:[AN]|[-|]P)\.?H\.?[[(<]?$/i;
 
 export interface PositionedNote {
   /** A column of the staff's grid. */
@@ -29,8 +31,9 @@ function readFretText(row: string, column: number, hasHighFrets: boolean): strin
 /** Reads the techniques in gap, the text between the previous note of the string and this one. */
 function readLeadingTechniques(gap: string, isAscending: boolean): Technique[] {
   if (!/[^|-]/.test(gap)) return [];
+  if (HARMONIC_PREFIX_PATTERN.test(gap)) return ['harmonic'];
   const techniques: Technique[] = [];
-  const link = /([hp^/\\s])[-|]{0,2}[[(<]?$/i.exec(gap)?.[1] ?? /^[hp]/i.exec(gap)?.[0] ?? '';
+  const link = /([hp^/\\]|sl?)[-|]{0,2}[[(<]?$/i.exec(gap)?.[1] ?? /^[hp]/i.exec(gap)?.[0] ?? '';
   const techniqueByLink: Record<string, Technique> = {
     h: 'hammerOn',
     p: 'pullOff',
@@ -39,7 +42,7 @@ function readLeadingTechniques(gap: string, isAscending: boolean): Technique[] {
     s: isAscending ? 'slideUp' : 'slideDown',
     '\\': 'slideDown',
   };
-  const linkTechnique = techniqueByLink[link.toLowerCase()];
+  const linkTechnique = techniqueByLink[link.charAt(0).toLowerCase()];
   if (linkTechnique) techniques.push(linkTechnique);
   if (/t$/i.test(gap)) techniques.push('tap');
   if (gap.endsWith('g')) techniques.push('grace');
@@ -69,6 +72,8 @@ function readTrailingTechniques(gap: string, tail: string): Technique[] {
   const techniques: Technique[] = [];
   if (gap.endsWith('(') && tail.startsWith(')')) techniques.push('ghost');
   if (/^[)\]>]?-?[~v]/.test(tail)) techniques.push('vibrato');
+  // Between two frets `^` is a legato instead.
+  if (/^\^(?![-|]{0,2}[[(<]?\d)/.test(tail)) techniques.push('bend');
   const slideOut = /^[)~]*([/\\])(?![-|/\\]{0,2}[[(<]?\d)/.exec(tail)?.[1];
   if (slideOut) techniques.push(slideOut === '/' ? 'slideOutUp' : 'slideOutDown');
   return techniques;
