@@ -48,6 +48,7 @@ function markRepeatedGroups(line: string): string {
 function isSuffixOf(chordText: string, word: string): boolean {
   return (
     SUFFIX_WORD_PATTERN.test(word) ||
+    (/^[#b]?\d+\)$/.test(word) && /\w\([^)]*$/.test(chordText)) ||
     (/^\d+$/.test(word) && /(?:maj|min|or|sus|add|dim|aug|sharp|flat| m)$/i.test(chordText)) ||
     (FLAT_DEGREE_PATTERN.test(word) && /^[A-G].*(?:[679]|1[13])/.test(chordText))
   );

@@ -56,6 +56,8 @@ describe('parseProgression', () => {
     ['C maj 7', ['Cmaj7']],
     ['B flat E flat', ['Bb', 'Eb']],
     ['Am7 (b5) D7 b9', ['Am7b5', 'D7b9']],
+    ['E7(b9 13) A', ['E13b9', 'A']],
+    ['G|--2--|\nD|--0--|', []],
     ['e5 b5 a b', ['E5', 'B5', 'A', 'B']],
     ['G - D + A / B', ['G', 'D', 'A', 'B']],
     ['C Do Em', ['C', 'Ddim', 'Em']],

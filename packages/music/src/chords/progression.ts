@@ -11,6 +11,7 @@ import { isMistypedChord, tokenizeProgressionLine } from './progression-tokens';
 /** Words of lyrics that also spell a chord. */
 const AMBIGUOUS_WORD_PATTERN = /^(?:[ae]m?|[DdGg]o)\W*$/;
 const SUNG_SYLLABLE_PATTERN = /^[dg]o\W*$/i;
+const STAFF_ROW_PATTERN = /^\s*[A-Ga-g][#b]? *\|(?=.*[–—-]\d+[–—-])[^A-G]*$/;
 const REHEARSAL_MARK_PATTERN = /^\s*\[[A-G]\]$/;
 
 export interface Progression {
@@ -63,6 +64,7 @@ export function parseProgression(text: string): Progression {
   const isChordSheet = textLines.some((line) => !line.includes('[') && parseChordLine(line));
   const lines = textLines
     .filter((line) => !NOTE_LIST_PATTERN.test(line) || /key change/i.test(line))
+    .filter((line) => !STAFF_ROW_PATTERN.test(line))
     .filter((line) => !(isChordSheet && REHEARSAL_MARK_PATTERN.test(line)))
     .map(tokenizeProgressionLine);
   const chordLines = lines.filter((tokens) => !isLyricsLine(tokens, isChordSheet));
