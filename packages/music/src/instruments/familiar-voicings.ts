@@ -26,6 +26,8 @@ const MOVABLE_VOICINGS = [
   'x13331 x13321 x13131 x13121 x13231 x13341 x13311 x13141 x13221 x1212x x1232x x2122x',
   'x2123x x2121x x2132x x3133x x11111 x2313x x21122 x3211x x133xx',
   'xx3211 xx1343 xx1342 xx1323 xx1322 xx1333 xx1212 xx1222 xx1313 xx3213 xx3221',
+  // The power chord of drop tunings.
+  '111xxx',
 ].flatMap((group) => group.split(' '));
 
 const OPEN_RANK_BY_VOICING = new Map(OPEN_VOICINGS.map((voicing, index) => [voicing, index]));

@@ -25,7 +25,7 @@ describe('findChordVoicings', () => {
     ['Standard', 'C=x32010 G=320003 D=xx0232 Am=x02210 Em=022000 B7=x21202 Fmaj7=xx3210'],
     ['Standard', 'F=133211 Bm=x24432 F#m=244222 Bb=x13331 C#m=x46654 G5=355xxx'],
     ['Standard', 'G/B=x20033 D/F#=2x0232 Bm7b5=x2323x E7#9=x7678x Dsus4=xx0233'],
-    ['Drop D', 'D5=000xxx Em=222000 A=x02220'],
+    ['Drop D', 'D5=000xxx E5=222xxx G5=555xxx Em=222000 A=x02220'],
     ['DADGAD', 'Dsus4=000000'],
     ['Open G', 'G=x00000 C=x55555'],
     ['BEADGBE', 'C=xx32010'],
