@@ -20,9 +20,9 @@ function listMountedIndexes() {
     .map(({ props }) => Number(props.accessibilityLabel.slice(-2)));
 }
 
-function fireRowEvent(eventName: string, cardIndex: number) {
+function fireRowEvent(eventName: string, cardOffset: number) {
   fireEvent(screen.getAllByRole('button', { name: CARD_NAME_PATTERN })[0], eventName, {
-    nativeEvent: { contentOffset: { x: cardIndex * ITEM_WIDTH_PX } },
+    nativeEvent: { contentOffset: { x: cardOffset * ITEM_WIDTH_PX } },
   });
 }
 
@@ -46,8 +46,10 @@ it('mounts one card beyond the viewport during playback, and five during a swipe
   const lastIndex = listMountedIndexes().at(-1);
 
   await pressButton('Am at 0:01');
-  fireRowEvent('scroll', 1);
-  expect(listMountedIndexes().at(-1)).toBe(lastIndex);
+  for (const cardOffset of [0.2, 0.7, 1]) {
+    fireRowEvent('scroll', cardOffset);
+    expect(listMountedIndexes().at(-1)).toBe(lastIndex);
+  }
   await act(() => jest.advanceTimersByTimeAsync(100));
   expect(listMountedIndexes().at(-1)).toBe(lastIndex + 1);
 

@@ -102,7 +102,8 @@ export function ChordCardList(props: ChordCardListProps): ReactElement {
     getItemOffset: (index) => index * itemWidth,
     onOffsetChange(offsetPx, followedIndex) {
       const firstIndex = Math.round(offsetPx / itemWidth);
-      const isFollowing = firstIndex === followedIndex;
+      // An animated step starts one card before followedIndex.
+      const isFollowing = followedIndex !== null && Math.abs(firstIndex - followedIndex) <= 1;
       const overscanCount = OVERSCAN_COUNTS[isFollowing ? 'playback' : 'swipe'];
       if (shallow(requestedWindow.current, { firstIndex, overscanCount })) return;
       requestedWindow.current = { firstIndex, overscanCount };
