@@ -20,11 +20,11 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 it.each([0.25, 1, 1.25])(
-  'activates a mark 40 ms before its time, to offset rendering, at rate %d',
+  'activates a mark 32 ms before its time, to offset rendering, at rate %d',
   (rate) => {
     const { getIndex, runClock } = createTrackerFixture();
     runClock(0, rate);
-    vi.advanceTimersByTime(2000 / rate - 41);
+    vi.advanceTimersByTime(2000 / rate - 33);
     expect(getIndex()).toBe(0);
     vi.advanceTimersByTime(1);
     expect(getIndex()).toBe(1);

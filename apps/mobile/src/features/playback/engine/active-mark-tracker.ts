@@ -4,7 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { type ClockAnchor, computeArrivalTimestampMs, computePositionMs } from './clock-anchor';
 
 /** The measured mean delay from a timer, through a React render, to its pixels. */
-const RENDER_LATENCY_MS = 40;
+const RENDER_LATENCY_MS = 32;
 /** A running clock that is corrected by less than this keeps its active mark. */
 const HYSTERESIS_MS = 50;
 
