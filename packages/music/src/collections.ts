@@ -14,3 +14,17 @@ export function findMinimumBy<Item>(
   const costs = items.map(getCost);
   return items[costs.indexOf(Math.min(...costs))];
 }
+
+/** Splits items into runs in which isLinked holds for each item and the one before it. */
+export function groupConsecutive<Item>(
+  items: readonly Item[],
+  isLinked: (previous: Item, next: Item) => boolean,
+): Item[][] {
+  const runs: Item[][] = [];
+  items.forEach((item, index) => {
+    const previous = items[index - 1];
+    if (previous !== undefined && isLinked(previous, item)) runs[runs.length - 1]?.push(item);
+    else runs.push([item]);
+  });
+  return runs;
+}

@@ -35,3 +35,4 @@ export type { Tab, TabAnnotation, TabBar, TabEvent, TabNote, TabStaff } from './
 export { findActiveMarkIndex, findTabCursor } from './timeline/lookup';
 export { remapSyncPoints } from './timeline/remap-sync-points';
 export { findEventTime, listBarStartTimes, listTabCues, type TabCue } from './timeline/tab-cues';
+export { upgradeSyncPoints } from './timeline/upgrade-sync-points';

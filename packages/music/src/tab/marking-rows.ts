@@ -1,15 +1,12 @@
 import { hasStandardLabels, type StaffGroup } from './staff-groups';
-import { hasOpeningBar, type StaffRow } from './staff-row';
+import { hasOpeningBar, isStringLabel, type StaffRow } from './staff-row';
 import { MIN_STRING_COUNT } from '../instruments/string-notes';
-
-/** A label that names a note, such as `Eb`, the German `H` or `Low B`. */
-const STRING_LABEL_PATTERN = /(?:^| )(?:[A-H]|do|re|mi|fa|sol|la|si)[#b]?\d?$|^\d?$/i;
 
 /** Any one sign may be a typing mistake or an unusual tuning, so a marking needs two. */
 function isMarkingRow(row: StaffRow, otherRows: readonly StaffRow[]): boolean {
   if (otherRows.length < MIN_STRING_COUNT || /[\dxo]/i.test(row.body)) return false;
   const signs = [
-    !STRING_LABEL_PATTERN.test(row.label),
+    !isStringLabel(row.label),
     !hasOpeningBar(row) && otherRows.filter(hasOpeningBar).length >= MIN_STRING_COUNT,
     hasStandardLabels(otherRows),
   ];

@@ -1,18 +1,18 @@
+import { readBend } from './bends';
+import type { NumberingVersion } from './numbering-version';
 import type { TabNote, Technique } from './tab-types';
 
 const MAX_FRET = 24;
-/** A bend with its optional target, then an optional release: `b`, `b9`, `b(9)r7`, `b1/2`. */
-const BEND_PATTERN = /^p?b(?:\(?(full|1\/[24]|1\d|2[0-7]|\d)\)?)?/i;
-const RELEASE_PATTERN = /^[~^-]{0,3}r(?:[~^]*\(?(?:1\d|2[0-4]|\d)\)?)?/i;
 /** The letter O typed for an open string. Beside a bar line, `o` is a repeat dot. */
 const LETTER_ZERO_PATTERN = /O(?![A-Za-gi-z])(?<![A-Za-oq-z]O)|o(?=[h-])(?<=[p-]o)/g;
-const SEMITONES_BY_BEND_NAME: Record<string, number> = { full: 2, '1/2': 1, '1/4': 0.5 };
 /** An artificial, natural or pinched harmonic, as in `AH12`. */
 const HARMONIC_PREFIX_PATTERN = /(?:[AN]|[-|]P)\.?H\.?[[(<]?$/i;
 
 export interface PositionedNote {
   /** A column of the staff's grid. */
   column: number;
+  /** Exclusive, after the note's bend and release. */
+  endColumn: number;
   note: TabNote;
 }
 
@@ -51,26 +51,17 @@ function readLeadingTechniques(gap: string, isAscending: boolean): Technique[] {
 }
 
 /** Adds the bend and release at the start of tail to note; returns the characters consumed. */
-function readBend(tail: string, fret: number, note: TabNote): number {
-  const match = BEND_PATTERN.exec(tail);
-  if (!match) return 0;
-  const [bendText, target] = match;
-  const semitones =
-    target === undefined
-      ? 0
-      : (SEMITONES_BY_BEND_NAME[target.toLowerCase()] ?? Number(target) - fret);
+function applyBend(note: TabNote, tail: string, version: NumberingVersion): number {
+  const bend = readBend(tail, note.fret ?? 0, version);
+  if (!bend) return 0;
   note.techniques.push('bend');
-  if (semitones > 0) note.bendSemitones = semitones;
-  // A number that is not above the fret is the next note, not a target.
-  const bendLength = semitones > 0 ? bendText.length : bendText.search(/b/i) + 1;
-  const releaseText = RELEASE_PATTERN.exec(tail.slice(bendLength))?.[0] ?? '';
-  if (releaseText !== '') note.techniques.push('release');
-  return bendLength + releaseText.length;
+  if (bend.semitones > 0) note.bendSemitones = bend.semitones;
+  if (bend.hasRelease) note.techniques.push('release');
+  return bend.length;
 }
 
-function readTrailingTechniques(gap: string, tail: string): Technique[] {
+function readTrailingTechniques(tail: string): Technique[] {
   const techniques: Technique[] = [];
-  if (gap.endsWith('(') && tail.startsWith(')')) techniques.push('ghost');
   if (/^[)\]>]?-?[~v]/.test(tail)) techniques.push('vibrato');
   // Between two frets `^` is a legato instead.
   if (/^\^(?![-|]{0,2}[[(<]?\d)/.test(tail)) techniques.push('bend');
@@ -79,7 +70,12 @@ function readTrailingTechniques(gap: string, tail: string): Technique[] {
   return techniques;
 }
 
-function readStringRow(row: string, stringIndex: number, hasHighFrets: boolean): PositionedNote[] {
+function readStringRow(
+  row: string,
+  stringIndex: number,
+  hasHighFrets: boolean,
+  version: NumberingVersion,
+): PositionedNote[] {
   const notes: PositionedNote[] = [];
   const notePattern = /[\dx]/gi;
   let gapStart = 0;
@@ -87,8 +83,12 @@ function readStringRow(row: string, stringIndex: number, hasHighFrets: boolean):
     const column = match.index;
     const gap = row.slice(gapStart, column);
     if (/x/i.test(match[0])) {
-      notes.push({ column, note: { stringIndex, fret: null, text: 'x', techniques: ['mute'] } });
       gapStart = column + 1;
+      notes.push({
+        column,
+        endColumn: gapStart,
+        note: { stringIndex, fret: null, text: 'x', techniques: ['mute'] },
+      });
       continue;
     }
     const text = readFretText(row, column, hasHighFrets);
@@ -98,21 +98,28 @@ function readStringRow(row: string, stringIndex: number, hasHighFrets: boolean):
     const techniques = readLeadingTechniques(gap, fret >= (previousFret ?? 0));
     const note = { stringIndex, fret, text, techniques };
     gapStart = column + text.length;
-    if (!row.startsWith('--', gapStart)) {
-      gapStart += readBend(row.slice(gapStart), fret, note);
-      techniques.push(...readTrailingTechniques(gap, row.slice(gapStart)));
+    if (!row.startsWith('---', gapStart)) {
+      const tail = row.slice(gapStart);
+      gapStart += applyBend(note, tail, version);
+      if (gap.endsWith('(') && [tail[0], row[gapStart]].includes(')')) techniques.push('ghost');
+      techniques.push(...readTrailingTechniques(row.slice(gapStart)));
     }
     notePattern.lastIndex = gapStart;
-    notes.push({ column, note });
+    notes.push({ column, endColumn: gapStart, note });
   }
   return notes;
 }
 
-export function readStringNotes(rows: readonly string[]): PositionedNote[] {
+export function readStringNotes(
+  rows: readonly string[],
+  version: NumberingVersion,
+): PositionedNote[] {
   const hasHighFrets = rows.some((row) => /1[5-9]/.test(row));
   const notes: PositionedNote[] = [];
   rows.forEach((row, stringIndex) =>
-    notes.push(...readStringRow(row.replace(LETTER_ZERO_PATTERN, '0'), stringIndex, hasHighFrets)),
+    notes.push(
+      ...readStringRow(row.replace(LETTER_ZERO_PATTERN, '0'), stringIndex, hasHighFrets, version),
+    ),
   );
   return notes;
 }
@@ -121,6 +128,7 @@ export function readDrumNotes(rows: readonly string[]): PositionedNote[] {
   return rows.flatMap((row, stringIndex) =>
     [...row.matchAll(/[a-z#@]/gi)].map(({ 0: text, index }) => ({
       column: index,
+      endColumn: index + 1,
       note: { stringIndex, fret: null, text, techniques: [] },
     })),
   );

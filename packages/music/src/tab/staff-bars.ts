@@ -4,6 +4,12 @@ import type { TabBar, TabNote } from './tab-types';
 /** A bar in the columns of its staff's grid. */
 export type GridBar = Omit<TabBar, 'firstEventIndex' | 'eventCount'>;
 
+/** The notes that start together, at a column of their staff's grid. */
+export interface NoteGroup {
+  column: number;
+  notes: TabNote[];
+}
+
 function readColumn(rows: readonly string[], column: number): string {
   return rows.reduce((characters, row) => characters + row.charAt(column), '');
 }
@@ -62,13 +68,11 @@ function isRightAligned(note: TabNote | undefined, previousNotes: readonly TabNo
  * Groups positionedNotes, which are in string order, by column. A one-digit fret under either digit
  * of a two-digit fret joins it.
  */
-export function groupSimultaneousNotes(
-  positionedNotes: readonly PositionedNote[],
-): { column: number; notes: TabNote[] }[] {
+export function groupSimultaneousNotes(positionedNotes: readonly PositionedNote[]): NoteGroup[] {
   const notesByColumn: TabNote[][] = [];
   for (const { column, note } of positionedNotes) (notesByColumn[column] ??= []).push(note);
 
-  const groups: { column: number; notes: TabNote[] }[] = [];
+  const groups: NoteGroup[] = [];
   notesByColumn.forEach((notes, column) => {
     const previousGroup = groups[groups.length - 1];
     while (previousGroup?.column === column - 1 && isRightAligned(notes[0], previousGroup.notes)) {

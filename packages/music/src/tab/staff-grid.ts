@@ -12,7 +12,7 @@ const PHONE_DASHES = { em: 2, en: 1 };
 const BLOG_DASHES = { em: 3, en: 2 };
 const WORD_PROCESSOR_DASHES = { em: 2, en: 2 };
 
-interface StaffGrid {
+export interface StaffGrid {
   /** Rows of equal length in which simultaneous notes share a column. */
   rows: string[];
   /** The column of the source lines at which the grid starts. */

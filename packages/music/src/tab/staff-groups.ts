@@ -1,5 +1,5 @@
 import { countCharacters } from './count-characters';
-import { isNoteLabel, type RowParser, type StaffRow } from './staff-row';
+import { isNoteLabel, type StaffRow, UNKNOWN_LABEL } from './staff-row';
 import type { TabStaff } from './tab-types';
 import { isTrebleFirst, MAX_STRING_COUNT, MIN_STRING_COUNT } from '../instruments/string-notes';
 
@@ -17,8 +17,10 @@ export interface StaffGroup {
 }
 
 /** Groups rows on consecutive lines, and single rows that one blank line separates. */
-function groupAdjacentRows(lines: readonly string[], parseRow: RowParser): StaffRow[][] {
-  const rows = lines.map(parseRow);
+export function groupAdjacentRows(
+  lines: readonly string[],
+  rows: readonly (StaffRow | null)[],
+): StaffRow[][] {
   const isSingleRow = (index: number): boolean =>
     Boolean(rows[index]) && !rows[index - 1] && !rows[index + 1];
   const groups: StaffRow[][] = [];
@@ -78,7 +80,9 @@ function hasDrumContent(rows: readonly StaffRow[], hasDrumLabel: boolean): boole
 function classifyRows(rows: readonly StaffRow[]): StaffGroup['kind'] | null {
   if (rows.filter((row) => row.hasWords).length * 2 >= rows.length) return null;
   const hasStringCount = rows.length >= MIN_STRING_COUNT && rows.length <= MAX_STRING_COUNT;
-  const hasDrumLabel = rows.some(({ label }) => !/^(?:[A-Ha-h][#b]?)?\d?$/.test(label));
+  const hasDrumLabel = rows.some(
+    ({ label }) => label !== UNKNOWN_LABEL && !/^(?:[A-Ha-h][#b]?)?\d?$/.test(label),
+  );
   const isDrums =
     rows.every((row) => row.label !== '') &&
     (hasDrumLabel || !hasStringCount) &&
@@ -113,9 +117,9 @@ function orderStrings(writtenRows: StaffRow[]): StaffRow[] {
   return isBassOnTop ? [...rows].reverse() : rows;
 }
 
-/** Finds the staves among lines, in written order. */
-export function findStaffGroups(lines: readonly string[], parseRow: RowParser): StaffGroup[] {
-  return groupAdjacentRows(lines, parseRow)
+/** Finds the staves in rowGroups, the groups of adjacent rows, in written order. */
+export function findStaffGroups(rowGroups: readonly StaffRow[][]): StaffGroup[] {
+  return rowGroups
     .flatMap(splitAtForeignRows)
     .flatMap(splitStackedStaves)
     .flatMap((rows) => {

@@ -12,10 +12,13 @@ const DASHES = '-–—';
 const CHORD_FRETS_PATTERN = /^:? *(?:[x\d]{1,2}-){3,6}[x\d]{1,2}$/i;
 const WORD_PATTERN = /[a-z]{3,}/gi;
 
+/** Stands for a label that is missing from the text and cannot be inferred. */
+export const UNKNOWN_LABEL = '?';
+
 export interface StaffRow {
   lineIndex: number;
   label: string;
-  /** The column of the label, or of body when there is no label. */
+  /** The column of the label: body starts at column indent + label.length of its line. */
   indent: number;
   /** The row after its label, with words replaced by dashes. */
   body: string;
@@ -24,10 +27,13 @@ export interface StaffRow {
   hasWords: boolean;
 }
 
-export type RowParser = (line: string, lineIndex: number) => StaffRow | null;
-
 export function isNoteLabel(label: string): boolean {
   return /^[A-Ga-g][#b]?$/.test(label);
+}
+
+/** True for no label, a string number, or a note such as `Eb`, the German `H` or `Low B`. */
+export function isStringLabel(label: string): boolean {
+  return /(?:^| )(?:[A-H]|do|re|mi|fa|sol|la|si)[#b]?\d?$|^\d?$/i.test(label);
 }
 
 export function hasOpeningBar({ body }: StaffRow): boolean {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { parseTab } from './parse-tab';
+import { parseTab } from '../parse-tab';
 
 const STRING_BODIES = ['----|-9--|', '--7-|----|', '-5--|---7|', '-3--|--0-|'];
 const DRUM_BODIES = ['x-x-x-x-|', '--o---o-|', 'o---o---|'];
@@ -55,8 +55,8 @@ it.each([
   expect(parseTab(text).blocks).toEqual([{ type: 'text', lines: text.split('\n') }]);
 });
 
-it('keeps the event indexes of a text that has events without the lenient rules', () => {
-  expect(parseTab(`${SOLFEGE_STAFF}\n\n${STRING_STAFF}`).events).toEqual(
-    parseTab(STRING_STAFF).events,
+it('repairs a staff beside a clean one', () => {
+  expect(parseTab(`${SOLFEGE_STAFF}\n\n${STRING_STAFF}`)).toEqual(
+    parseTab(`${STRING_STAFF}\n\n${STRING_STAFF}`),
   );
 });

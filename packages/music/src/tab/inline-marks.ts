@@ -1,0 +1,98 @@
+import { parseRepeatCount, REPEAT_MARK_SOURCE, TIMESTAMP_SOURCE } from './repeat-marks';
+import type { GridBar } from './staff-bars';
+
+const TIMESTAMP_PATTERN = new RegExp(String.raw`[[(]?${TIMESTAMP_SOURCE}[\])]?`, 'g');
+const REPEAT_MARK_PATTERN = new RegExp(
+  String.raw`[[({]${REPEAT_MARK_SOURCE}[\])}]|(?<![^ -])${REPEAT_MARK_SOURCE}(?![^ |*:-])`,
+  'gi',
+);
+const MUTE_BESIDE_FRET_PATTERN = /x ?\d|\d ?x/i;
+/** A mute that touches a fret before the last note of its bar, and so is no repeat mark. */
+const INNER_MUTE_PATTERN = /(?:x\d{1,2}(?!\d)|\dx)[^\dx|]*[\dx]/i;
+const NOTE_PATTERN = /[\dxo]/i;
+/** Without brackets or a space, any other number after an `x` is more often a fret. */
+const COMMON_REPEAT_COUNTS = [2, 3, 4, 8];
+/** The widest bar that only frames a mark, as in `|--x2--|`. */
+const MAX_FRAME_WIDTH = 6;
+
+interface RepeatMark {
+  rowIndex: number;
+  /** Columns from the start of the bar. */
+  offset: number;
+  text: string;
+}
+
+interface MarkedGrid {
+  /** The grid with dashes in place of the marks. */
+  rows: string[];
+  bars: GridBar[];
+  timestamps: string[];
+}
+
+function toDashes(text: string): string {
+  return '-'.repeat(text.length);
+}
+
+/**
+ * Returns the repeat marks in segments, the rows of one bar. A bare `x2` may also be a mute and a
+ * fret, so it must follow the bar's last note, on one row or on all.
+ */
+function findRepeatMarks(segments: readonly string[], hasInnerMutes: boolean): RepeatMark[] {
+  const candidates = segments.flatMap((segment, rowIndex) =>
+    [...segment.matchAll(REPEAT_MARK_PATTERN)]
+      .slice(-1)
+      .map(({ 0: text, index: offset }) => ({ rowIndex, offset, text })),
+  );
+  return candidates.filter(({ rowIndex, offset, text }) => {
+    const count = parseRepeatCount(text) ?? 0;
+    if (count < 2) return false;
+    if (/^[[({]/.test(text)) return true;
+    const tails = segments.map((segment) => segment.slice(offset));
+    const markedRowCount = tails.filter((tail) => tail.startsWith(text)).length;
+    const isLast = tails.every(
+      (tail) => !NOTE_PATTERN.test(tail.startsWith(text) ? tail.slice(text.length) : tail),
+    );
+    const hasSpace = text.includes(' ') || segments[rowIndex]?.[offset - 1] === ' ';
+    return (
+      isLast &&
+      [1, segments.length].includes(markedRowCount) &&
+      (hasSpace || (COMMON_REPEAT_COUNTS.includes(count) && !hasInnerMutes))
+    );
+  });
+}
+
+/** Moves the repeat marks inside gridRows to their bars, and takes out the timestamps. */
+export function extractInlineMarks(
+  gridRows: readonly string[],
+  gridBars: readonly GridBar[],
+): MarkedGrid {
+  const timestamps = [...new Set(gridRows.join('\n').match(TIMESTAMP_PATTERN))];
+  const rows = gridRows.map((row) =>
+    timestamps.length > 0 ? row.replace(TIMESTAMP_PATTERN, toDashes) : row,
+  );
+  if (!rows.some((row) => MUTE_BESIDE_FRET_PATTERN.test(row)))
+    return { rows, bars: [...gridBars], timestamps };
+
+  const hasInnerMutes = rows.some((row) => INNER_MUTE_PATTERN.test(row));
+  const sliceRows = ({ startColumn, endColumn }: GridBar): string[] =>
+    rows.map((row) => row.slice(startColumn, endColumn));
+  const bars: GridBar[] = [];
+  for (const bar of gridBars) {
+    const marks = findRepeatMarks(sliceRows(bar), hasInnerMutes);
+    for (const { rowIndex, offset, text } of marks) {
+      const row = rows[rowIndex] ?? '';
+      const column = bar.startColumn + offset;
+      rows[rowIndex] = row.slice(0, column) + toDashes(text) + row.slice(column + text.length);
+    }
+    if (!marks[0]) {
+      bars.push(bar);
+      continue;
+    }
+    const isFrame =
+      bar.endColumn - bar.startColumn <= MAX_FRAME_WIDTH &&
+      !NOTE_PATTERN.test(sliceRows(bar).join(''));
+    const repeatedBar = isFrame ? (bars.pop() ?? bar) : bar;
+    bars.push({ ...repeatedBar, hasRepeatEnd: true, repeatCount: parseRepeatCount(marks[0].text) });
+  }
+  return { rows, bars, timestamps };
+}

@@ -1,0 +1,52 @@
+import { isDrumStaff } from './drum-rows';
+import { findLabelSequence, hasSameLayout } from './staff-layout';
+import { hasOpeningBar, isStringLabel, type StaffRow, UNKNOWN_LABEL } from '../staff-row';
+
+/** The labelled rows that are one short of a bass or a guitar. */
+const INCOMPLETE_STRING_COUNTS = [3, 5];
+
+/** Returns the label of row, or null when it is a rule, a bracket or a count beside rows. */
+function inferLabel(row: StaffRow, rows: readonly StaffRow[]): string | null {
+  if (isDrumStaff(rows)) {
+    return /[xo0*]/i.test(row.body) && !/[1-9]/.test(row.body) ? UNKNOWN_LABEL : null;
+  }
+  const stringRows = rows.filter(
+    (other) => other === row || (other.label !== '' && isStringLabel(other.label)),
+  );
+  const labelledRows = stringRows.filter((other) => other !== row);
+  const isBeatCount = /^(?:1234?)+$/.test(row.body.replace(/\D/g, ''));
+  if (findLabelSequence(labelledRows)) return null;
+  const labels = findLabelSequence(stringRows);
+  const index = stringRows.indexOf(row);
+  if (labels) {
+    if (isBeatCount && index > 0) return null;
+    const sameString = stringRows[index + labels.length] ?? stringRows[index - labels.length];
+    return sameString?.label ?? labels[index] ?? null;
+  }
+  const isIncomplete = INCOMPLETE_STRING_COUNTS.includes(labelledRows.length);
+  return isIncomplete && !isBeatCount ? UNKNOWN_LABEL : null;
+}
+
+/** Returns the start of neighbor's body, without its notes, that a paste has cut from row. */
+function restoreOpening(row: StaffRow, neighbor: StaffRow): string {
+  if (hasOpeningBar(row)) return '';
+  const opening = /^ *(?:[–—-]?\|)?/.exec(neighbor.body)?.[0] ?? '';
+  const missingWidth = /[–—]/.test(row.body) ? 0 : neighbor.body.length - row.body.length;
+  return row.body.includes('|') ? opening.padEnd(missingWidth, '-') : opening;
+}
+
+/** Labels the row that has lost its label among labelled rows, so that it stays in the staff. */
+export function restoreMissingLabel(rows: StaffRow[]): StaffRow[] {
+  const neighbor = rows.find(({ label }) => label !== '');
+  if (!neighbor) return rows;
+  const [row, ...otherCandidates] = rows.filter(
+    (other) => other.label === '' && !other.hasWords && hasSameLayout(other, neighbor),
+  );
+  const label = row && otherCandidates.length === 0 ? inferLabel(row, rows) : null;
+  if (!row || label === null) return rows;
+  const opening = restoreOpening(row, neighbor);
+  const indent = row.indent - label.length - opening.length;
+  return rows.map((other) =>
+    other === row ? { ...row, label, indent, body: opening + row.body } : other,
+  );
+}

@@ -1,0 +1,78 @@
+import { findMinimumBy, groupConsecutive } from '../collections';
+import { splitSourceLines } from '../source-lines';
+import type { SyncPoint } from './tab-cues';
+import { type EventSource, listEventSources, type NoteSource } from '../tab/event-sources';
+
+interface IndexedNote extends NoteSource {
+  eventIndex: number;
+}
+
+interface UpgradedIndex {
+  eventIndex: number | null;
+  /** True when the version 1 event is no longer an event. */
+  isMoved: boolean;
+}
+
+/** Returns the nearest of notes in the source's bar or, when that bar has none, in its staff. */
+function findNearestNote(
+  lines: readonly string[],
+  { staff, notes: [origin] }: EventSource,
+  notes: readonly IndexedNote[],
+): IndexedNote | undefined {
+  if (!origin) return undefined;
+  const line = lines[origin.lineIndex] ?? '';
+  const staffNotes = notes.filter(
+    ({ lineIndex }) => lineIndex >= staff.firstLineIndex && lineIndex <= staff.lastLineIndex,
+  );
+  const barStart = line.lastIndexOf('|', origin.column);
+  const barEnd = `${line}|`.indexOf('|', origin.column);
+  const barNotes = staffNotes.filter(({ column }) => column > barStart && column < barEnd);
+  return findMinimumBy(barNotes.length > 0 ? barNotes : staffNotes, ({ column }) =>
+    Math.abs(column - origin.column),
+  );
+}
+
+function upgradeEvent(
+  lines: readonly string[],
+  source: EventSource,
+  notes: readonly IndexedNote[],
+): UpgradedIndex | null {
+  const columnByLineIndex = new Map(source.notes.map((note) => [note.lineIndex, note.column]));
+  const coveringNotes = notes.filter(({ lineIndex, column, lastColumn }) => {
+    const sourceColumn = columnByLineIndex.get(lineIndex);
+    return sourceColumn !== undefined && sourceColumn >= column && sourceColumn <= lastColumn;
+  });
+  const sameNote = coveringNotes.find(
+    ({ lineIndex, column }) => columnByLineIndex.get(lineIndex) === column,
+  );
+  const note = sameNote ?? coveringNotes[0] ?? findNearestNote(lines, source, notes);
+  return note ? { eventIndex: note.eventIndex, isMoved: !sameNote } : null;
+}
+
+/**
+ * Converts points from event numbering version 1 to version 2. A point stays on the note at the
+ * same line and column of tabText. One whose event is gone moves to the bend that absorbed it or
+ * to the nearest note of its staff, unless an adjacent point is there already. Points without any
+ * such note are dropped, and a text without events keeps no pauses.
+ */
+export function upgradeSyncPoints(tabText: string, points: readonly SyncPoint[]): SyncPoint[] {
+  const lines = splitSourceLines(tabText);
+  const sources = listEventSources(lines, 1);
+  const notes = listEventSources(lines, 2).flatMap((source, eventIndex) =>
+    source.notes.map((note) => ({ ...note, eventIndex })),
+  );
+  if (notes.length === 0) return [];
+
+  const upgradedPoints = points.flatMap<SyncPoint & UpgradedIndex>(({ atMs, eventIndex }) => {
+    if (eventIndex === null) return { atMs, eventIndex, isMoved: false };
+    const source = sources[eventIndex];
+    const upgradedIndex = source && upgradeEvent(lines, source, notes);
+    return upgradedIndex ? { atMs, ...upgradedIndex } : [];
+  });
+  return groupConsecutive(upgradedPoints, (left, right) => left.eventIndex === right.eventIndex)
+    .flatMap((run) => {
+      const unmovedPoints = run.filter(({ isMoved }) => !isMoved);
+      return unmovedPoints.length > 0 ? unmovedPoints : run.slice(0, 1);
+    })
+    .map(({ atMs, eventIndex }) => ({ atMs, eventIndex }));
+}
