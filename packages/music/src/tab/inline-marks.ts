@@ -1,17 +1,17 @@
-import { parseRepeatCount, REPEAT_MARK_SOURCE, TIMESTAMP_SOURCE } from './repeat-marks';
+import { readMarkCount, REPEAT_MARK_SOURCE, TIMESTAMP_SOURCE } from './repeat-marks';
 import type { GridBar } from './staff-bars';
 
 const TIMESTAMP_PATTERN = new RegExp(String.raw`[[(]?${TIMESTAMP_SOURCE}[\])]?`, 'g');
+/** The words of `(repeat 2x)` and `(2 times)` are dashes in a grid. */
 const REPEAT_MARK_PATTERN = new RegExp(
-  String.raw`[[({]${REPEAT_MARK_SOURCE}[\])}]|(?<![^ -])${REPEAT_MARK_SOURCE}(?![^ |*:-])`,
+  String.raw`[[({][ -]{0,7}(?:${REPEAT_MARK_SOURCE}|\d{1,2} -{5})[\])}]|(?<![^ |-])${REPEAT_MARK_SOURCE}(?![^ |*:-])`,
   'gi',
 );
-const MUTE_BESIDE_FRET_PATTERN = /x ?\d|\d ?x/i;
 /** A mute that touches a fret before the last note of its bar, and so is no repeat mark. */
 const INNER_MUTE_PATTERN = /(?:x\d{1,2}(?!\d)|\dx)[^\dx|]*[\dx]/i;
 const NOTE_PATTERN = /[\dxo]/i;
 /** Without brackets or a space, any other number after an `x` is more often a fret. */
-const COMMON_REPEAT_COUNTS = [2, 3, 4, 8];
+const BARE_MARK_PATTERN = /^x[2348]$/i;
 /** The widest bar that only frames a mark, as in `|--x2--|`. */
 const MAX_FRAME_WIDTH = 6;
 
@@ -33,6 +33,13 @@ function toDashes(text: string): string {
   return '-'.repeat(text.length);
 }
 
+/** `3x` is more often a fret and a mute, and so is the end of a muted run such as `x-x3`. */
+function isBareMark(text: string, precedingText: string): boolean {
+  return (
+    BARE_MARK_PATTERN.test(text) && (precedingText.endsWith('--') || !/x/i.test(precedingText))
+  );
+}
+
 /**
  * Returns the repeat marks in segments, the rows of one bar. A bare `x2` may also be a mute and a
  * fret, so it must follow the bar's last note, on one row or on all.
@@ -44,19 +51,20 @@ function findRepeatMarks(segments: readonly string[], hasInnerMutes: boolean): R
       .map(({ 0: text, index: offset }) => ({ rowIndex, offset, text })),
   );
   return candidates.filter(({ rowIndex, offset, text }) => {
-    const count = parseRepeatCount(text) ?? 0;
-    if (count < 2) return false;
+    if (readMarkCount(text) < 2) return false;
     if (/^[[({]/.test(text)) return true;
     const tails = segments.map((segment) => segment.slice(offset));
     const markedRowCount = tails.filter((tail) => tail.startsWith(text)).length;
     const isLast = tails.every(
       (tail) => !NOTE_PATTERN.test(tail.startsWith(text) ? tail.slice(text.length) : tail),
     );
-    const hasSpace = text.includes(' ') || segments[rowIndex]?.[offset - 1] === ' ';
+    const precedingText = segments[rowIndex]?.slice(0, offset) ?? '';
     return (
       isLast &&
       [1, segments.length].includes(markedRowCount) &&
-      (hasSpace || (COMMON_REPEAT_COUNTS.includes(count) && !hasInnerMutes))
+      (text.includes(' ') ||
+        precedingText.endsWith(' ') ||
+        (!hasInnerMutes && isBareMark(text, precedingText)))
     );
   });
 }
@@ -70,7 +78,7 @@ export function extractInlineMarks(
   const rows = gridRows.map((row) =>
     timestamps.length > 0 ? row.replace(TIMESTAMP_PATTERN, toDashes) : row,
   );
-  if (!rows.some((row) => MUTE_BESIDE_FRET_PATTERN.test(row)))
+  if (rows.join('|').search(REPEAT_MARK_PATTERN) < 0)
     return { rows, bars: [...gridBars], timestamps };
 
   const hasInnerMutes = rows.some((row) => INNER_MUTE_PATTERN.test(row));
@@ -92,7 +100,7 @@ export function extractInlineMarks(
       bar.endColumn - bar.startColumn <= MAX_FRAME_WIDTH &&
       !NOTE_PATTERN.test(sliceRows(bar).join(''));
     const repeatedBar = isFrame ? (bars.pop() ?? bar) : bar;
-    bars.push({ ...repeatedBar, hasRepeatEnd: true, repeatCount: parseRepeatCount(marks[0].text) });
+    bars.push({ ...repeatedBar, hasRepeatEnd: true, repeatCount: readMarkCount(marks[0].text) });
   }
   return { rows, bars, timestamps };
 }

@@ -4,11 +4,15 @@ export const REPEAT_MARK_SOURCE = String.raw`(?:[x×] ?\d{1,2}|\d{1,2} ?(?:[x×]
 export const TIMESTAMP_SOURCE = String.raw`\d{1,2}:[0-5]\d`;
 
 const REPEAT_COMMENT_PATTERN = new RegExp(
-  String.raw`^[[({]?(?:repeat|play)? ?\(?${REPEAT_MARK_SOURCE} ?[\])}]?$`,
+  String.raw`^[[({]?(?:repeat|play)? ?\(?(?:${REPEAT_MARK_SOURCE}|\*\d) ?[\])}]?$`,
   'i',
 );
 
+export function readMarkCount(repeatMark: string): number {
+  return Number(repeatMark.replace(/\D/g, ''));
+}
+
 /** Returns the count of a text such as `x2`, `[2x]` or `play 4 times`, or null for other text. */
 export function parseRepeatCount(text: string): number | null {
-  return REPEAT_COMMENT_PATTERN.test(text) ? Number(text.replace(/\D/g, '')) : null;
+  return REPEAT_COMMENT_PATTERN.test(text) ? readMarkCount(text) : null;
 }

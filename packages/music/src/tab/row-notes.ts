@@ -101,7 +101,8 @@ function readStringRow(
     if (!row.startsWith('---', gapStart)) {
       const tail = row.slice(gapStart);
       gapStart += applyBend(note, tail, version);
-      if (gap.endsWith('(') && [tail[0], row[gapStart]].includes(')')) techniques.push('ghost');
+      if (gap.endsWith('(') && row.slice(column, gapStart + 1).includes(')'))
+        techniques.push('ghost');
       techniques.push(...readTrailingTechniques(row.slice(gapStart)));
     }
     notePattern.lastIndex = gapStart;

@@ -47,7 +47,7 @@ function splitComment(text: string): { body: string; comment: string } {
   const commentStart =
     isClosed && /^\(?(?:[x×]\d+|\d+[x×])\)?$/i.test(tail)
       ? 0
-      : tail.search(isClosed ? / (?! *[–—-]{2})/ : /(?<=[^\s:]) (?! *[–—-]{2})/);
+      : tail.search(isClosed ? /(?<! ) (?! *[–—-]{2})/ : /(?<=[^\s:]) (?! *[–—-]{2})/);
   if (commentStart < 0) return { body: text, comment: '' };
   const bodyLength = lastBarIndex + 1 + commentStart;
   return { body: text.slice(0, bodyLength), comment: text.slice(bodyLength).trim() };

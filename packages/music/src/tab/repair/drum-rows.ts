@@ -1,25 +1,35 @@
 import { isStringLabel, parseStaffRow, type StaffRow } from '../staff-row';
 
-/** A drum's name of up to four words, such as `Floor tom 2` or `Hi-hat (open)`, and what opens its row. */
+/** A drum's name of up to four words, such as `Floor tom 2` or `Hi-hat (open)`. */
 const DRUM_LABEL_PATTERN =
-  /^[\s>]*([A-Za-zÀ-ӿ][\wÀ-ӿ.]{0,15}(?:[ /-][\wÀ-ӿ.()"]{1,12}){0,3}) *(?:\||: *(?=.*(?:[xX]-|--|[–—])))/;
+  /^([\s>]*)([A-Za-zÀ-ӿ][\wÀ-ӿ.]{0,15}(?:(?:[ /]|-(?![xXoO\d]+\b))[\wÀ-ӿ.()"]{1,12}){0,3})/;
+/** A bar line. A colon or a dash opens a row only when more than a word or a rule follows. */
+const OPENING_PATTERN =
+  /^ *(?:(\||:(?=.*(?:[xX]-|--|[–—])) *)|(?=[–—-])(?=.*(?:--|[–—]))(?=.*[|xXoO0*]))/;
 const HITS_PATTERN = /^[xXoO0*gfdb#@|. –—-]{4,}$/;
+/** Between two bar lines, any hit letter or repeat mark may occur. */
+const CLOSED_HITS_PATTERN = /^[ -]*\|[a-zLORX\d*#@|:.() –—-]+\|$/;
 const DRUM_NAME_PATTERN =
-  /^(?:hh|hf|sd|sn|bd|cc|cr|rd|rc|[fhlm]t|[krst]\d?)$|hat|snare|kick|drum|tom|crash|ride/i;
+  /^(?:hh|hf|sd|sn|bd|cc|cr|rd|rc|[fhlm]t|[krst]\d?)$|\b(?:(?:hi)?hat|snare|kick|drum|tom|crash|ride)[s\d]?\b/i;
 const CYMBAL_NAME_PATTERN = /^(?:h[hf]?|c[cr\d]?|r[cd]?)$|hat|crash|ride|cymbal|splash|china/i;
 const FRET_PATTERN = /(?<![x ])[1-9](?![x ])/i;
 
 /** Reads line as a row of hits with a label of any length, and spaces or dashes for rests. */
 export function parseDrumRow(line: string, lineIndex: number): StaffRow | null {
-  const [opening = '', label] = DRUM_LABEL_PATTERN.exec(line) ?? [];
-  if (label === undefined || label.length < 2 || /-[xo\d]\b/i.test(label)) return null;
+  const [prefix = '', indent = '', label = ''] = DRUM_LABEL_PATTERN.exec(line) ?? [];
+  if (isStringLabel(label) || / [xo0]+$/i.test(label)) return null;
+  const [opening, bar] = OPENING_PATTERN.exec(line.slice(prefix.length)) ?? [];
+  if (opening === undefined) return null;
   const hits = line
-    .slice(opening.length)
-    .replace(/^.*\|/, (bars) => (bars.includes('-') ? bars : bars.replace(/ /g, '-')));
+    .slice(prefix.length + opening.length)
+    .replace(/^.*\|/, (bars) =>
+      bars.includes('--') || !HITS_PATTERN.test(bars) ? bars : bars.replace(/ /g, '-'),
+    );
   // parseStaffRow reads short labels only.
-  const row = parseStaffRow(`HH|${hits}`, lineIndex);
-  if (!row || !HITS_PATTERN.test(row.body.slice(1))) return null;
-  return { ...row, label, indent: opening.length - label.length - 1 };
+  const row = parseStaffRow(`HH${bar ? '|'.padStart(opening.length) : opening}${hits}`, lineIndex);
+  if (!row || row.hasWords) return null;
+  const hasHits = HITS_PATTERN.test(row.body) || CLOSED_HITS_PATTERN.test(row.body);
+  return hasHits ? { ...row, label, indent: indent.length } : null;
 }
 
 /** True when the labels of rows name drums and no labelled row holds a fret other than 0. */
@@ -30,7 +40,9 @@ export function isDrumStaff(rows: readonly StaffRow[]): boolean {
     .filter((label) => !isStringLabel(label));
   const hasDrumLabels =
     drumLabels.some((label) => DRUM_NAME_PATTERN.test(label)) ||
-    (drumLabels.length > 1 && drumLabels.length * 2 > rows.length);
+    (drumLabels.length > 1 &&
+      drumLabels.length * 2 > rows.length &&
+      rows.some(({ body }) => /x|\|$/i.test(body)));
   return (
     hasDrumLabels &&
     labelledRows.length * 2 >= rows.length &&
@@ -41,17 +53,19 @@ export function isDrumStaff(rows: readonly StaffRow[]): boolean {
 /** A `*` beside a bar line is a repeat dot, unless it shares its column with a hit. */
 function hasAsteriskHits(rows: readonly StaffRow[]): boolean {
   const bodies = rows.map(({ body }) => body.trimStart());
+  const hitColumns = new Set(
+    bodies.flatMap((body) => [...body.matchAll(/[xo0]/gi)].map(({ index }) => index)),
+  );
   return bodies.some((body) =>
     [...body.matchAll(/\*/g)].some(
-      ({ index }) =>
-        (body[index - 1] !== '|' && body[index + 1] !== '|') ||
-        bodies.some((otherBody) => /[xo0]/i.test(otherBody.charAt(index))),
+      ({ index }) => (body[index - 1] !== '|' && body[index + 1] !== '|') || hitColumns.has(index),
     ),
   );
 }
 
-/** Rewrites the hit `0` as `o`, and the hit `*` as `x` on a cymbal and `o` on a drum. */
-export function repairDrumHits(rows: readonly StaffRow[]): StaffRow[] {
+/** In a drum staff, rewrites `0` as `o`, and `*` as `x` on a cymbal and `o` on a drum. */
+export function repairDrumHits(rows: StaffRow[]): StaffRow[] {
+  if (!rows.some(({ body }) => /[0*]/.test(body)) || !isDrumStaff(rows)) return rows;
   const hitPattern = hasAsteriskHits(rows) ? /[0*]/g : /0/g;
   return rows.map((row) => ({
     ...row,

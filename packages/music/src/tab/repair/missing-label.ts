@@ -3,7 +3,7 @@ import { findLabelSequence, hasSameLayout } from './staff-layout';
 import { hasOpeningBar, isStringLabel, type StaffRow, UNKNOWN_LABEL } from '../staff-row';
 
 /** The labelled rows that are one short of a bass or a guitar. */
-const INCOMPLETE_STRING_COUNTS = [3, 5];
+const INCOMPLETE_STRING_COUNTS = [3, 5, 7];
 
 /** Returns the label of row, or null when it is a rule, a bracket or a count beside rows. */
 function inferLabel(row: StaffRow, rows: readonly StaffRow[]): string | null {
@@ -14,7 +14,7 @@ function inferLabel(row: StaffRow, rows: readonly StaffRow[]): string | null {
     (other) => other === row || (other.label !== '' && isStringLabel(other.label)),
   );
   const labelledRows = stringRows.filter((other) => other !== row);
-  const isBeatCount = /^(?:1234?)+$/.test(row.body.replace(/\D/g, ''));
+  const isBeatCount = /^(?:1234)+$/.test(row.body.replace(/\D/g, ''));
   if (findLabelSequence(labelledRows)) return null;
   const labels = findLabelSequence(stringRows);
   const index = stringRows.indexOf(row);
@@ -24,7 +24,8 @@ function inferLabel(row: StaffRow, rows: readonly StaffRow[]): string | null {
     return sameString?.label ?? labels[index] ?? null;
   }
   const isIncomplete = INCOMPLETE_STRING_COUNTS.includes(labelledRows.length);
-  return isIncomplete && !isBeatCount ? UNKNOWN_LABEL : null;
+  const isRule = !/[\d|]/.test(row.body);
+  return isIncomplete && index === 0 && !isBeatCount && !isRule ? UNKNOWN_LABEL : null;
 }
 
 /** Returns the start of neighbor's body, without its notes, that a paste has cut from row. */
@@ -32,7 +33,20 @@ function restoreOpening(row: StaffRow, neighbor: StaffRow): string {
   if (hasOpeningBar(row)) return '';
   const opening = /^ *(?:[–—-]?\|)?/.exec(neighbor.body)?.[0] ?? '';
   const missingWidth = /[–—]/.test(row.body) ? 0 : neighbor.body.length - row.body.length;
-  return row.body.includes('|') ? opening.padEnd(missingWidth, '-') : opening;
+  return row.body.includes('|') && missingWidth > opening.length
+    ? neighbor.body.slice(0, missingWidth).replace(/[^ |]/g, '-')
+    : opening;
+}
+
+/** True for the end of a row, at which a paste has started. */
+function isCutRow(row: StaffRow, neighbor: StaffRow): boolean {
+  return (
+    row.lineIndex === 0 &&
+    row.indent === 0 &&
+    !hasOpeningBar(row) &&
+    row.body.endsWith('|') &&
+    row.body.length < neighbor.body.length
+  );
 }
 
 /** Labels the row that has lost its label among labelled rows, so that it stays in the staff. */
@@ -40,7 +54,10 @@ export function restoreMissingLabel(rows: StaffRow[]): StaffRow[] {
   const neighbor = rows.find(({ label }) => label !== '');
   if (!neighbor) return rows;
   const [row, ...otherCandidates] = rows.filter(
-    (other) => other.label === '' && !other.hasWords && hasSameLayout(other, neighbor),
+    (other) =>
+      other.label === '' &&
+      !other.hasWords &&
+      (hasSameLayout(other, neighbor) || isCutRow(other, neighbor)),
   );
   const label = row && otherCandidates.length === 0 ? inferLabel(row, rows) : null;
   if (!row || label === null) return rows;

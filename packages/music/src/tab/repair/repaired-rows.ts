@@ -8,10 +8,16 @@ import { parseStaffRow, type StaffRow } from '../staff-row';
 
 /** Drum forms count only among drums, so that `Strum: x-x-` does not become a string. */
 function parseRows(lines: readonly string[]): (StaffRow | null)[] {
-  const rows = lines.map(parseStaffRow);
-  const candidates = lines.map((line, index) => parseDrumRow(line, index) ?? rows[index] ?? null);
-  for (const row of groupAdjacentRows(lines, candidates).filter(isDrumStaff).flat()) {
-    rows[row.lineIndex] = row;
+  const drumRows = lines.map(parseDrumRow);
+  const rows = lines.map(
+    (line, lineIndex) => drumRows[lineIndex] ?? parseStaffRow(line, lineIndex),
+  );
+  for (const group of groupAdjacentRows(lines, rows)) {
+    const groupDrumRows = group.filter(({ lineIndex }) => drumRows[lineIndex]);
+    if (groupDrumRows.length === 0 || isDrumStaff(group)) continue;
+    for (const { lineIndex } of groupDrumRows) {
+      rows[lineIndex] = parseStaffRow(lines[lineIndex] ?? '', lineIndex);
+    }
   }
   return rows;
 }
@@ -24,5 +30,5 @@ export function groupRepairedRows(sourceLines: readonly string[]): StaffRow[][] 
   const lines = repairStringNumbers(sourceLines.map(repairRowText));
   return joinSplitStaves(lines, groupAdjacentRows(lines, parseRows(lines)))
     .map(restoreMissingLabel)
-    .map((rows) => (isDrumStaff(rows) ? repairDrumHits(rows) : rows));
+    .map(repairDrumHits);
 }

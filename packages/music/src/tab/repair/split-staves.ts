@@ -1,5 +1,6 @@
 import { isDrumStaff } from './drum-rows';
 import { findLabelSequence, hasSameLayout } from './staff-layout';
+import { MIN_STRING_COUNT } from '../../instruments/string-notes';
 import { isStringLabel, type StaffRow } from '../staff-row';
 
 const MAX_PART_COUNT = 4;
@@ -9,12 +10,10 @@ const BASS_DRUM_PATTERN = /^(?:bd?|kd?)$|bass|kick/i;
 
 type Part = readonly StaffRow[];
 
-/** True when only blank lines separate two parts of the same layout, not both of a staff's size. */
+/** True when only blank lines separate two parts of the same layout, other than two equal staves. */
 function isContinuation(lines: readonly string[], upperPart: Part, lowerPart: Part): boolean {
   const [upperRow, lowerRow] = [upperPart[upperPart.length - 1], lowerPart[0]];
-  const areComplete = [upperPart, lowerPart].every(({ length }) =>
-    COMMON_STRING_COUNTS.includes(length),
-  );
+  const areComplete = upperPart.length === lowerPart.length && upperPart.length >= MIN_STRING_COUNT;
   if (!upperRow || !lowerRow || areComplete) return false;
   const gap = lines.slice(upperRow.lineIndex + 1, lowerRow.lineIndex);
   return (

@@ -31,13 +31,16 @@ function parseNumberedLine(line: string, lineIndex: number): NumberedLine | null
   };
 }
 
-/** True when run counts strings. One number may be missing; four bare digits may be a chord. */
+/**
+ * True when run counts strings. One number may be missing, four bare digits may be a chord, and
+ * unclosed rows that all start with a note are a list of licks.
+ */
 function isStringSequence(run: readonly NumberedLine[]): boolean {
   const stringCount = new Set(run.map(({ stringNumber }) => stringNumber)).size;
   const isBare = run.some((line) => line.isBare);
   return (
     (isBare ? stringCount > MIN_STRING_COUNT : stringCount >= MIN_STRING_COUNT - 1) &&
-    run.some(({ repairedLine }) => /--|[–—]|\|$/.test(repairedLine))
+    run.some(({ repairedLine }) => /\|(?:[–—-]|$)/.test(repairedLine))
   );
 }
 
