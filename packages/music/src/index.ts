@@ -31,6 +31,7 @@ export { createBlankStaff } from './tab/blank-staff';
 export { parseTab } from './tab/parse-tab';
 export { listTabChords } from './tab/tab-chords';
 export { listEventMidiNotes } from './tab/tab-pitches';
+export { suggestTabSetup } from './tab/tab-setup';
 export type { Tab, TabAnnotation, TabBar, TabEvent, TabNote, TabStaff } from './tab/tab-types';
 export { findActiveMarkIndex, findTabCursor } from './timeline/lookup';
 export { remapSyncPoints } from './timeline/remap-sync-points';
