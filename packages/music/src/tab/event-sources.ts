@@ -1,4 +1,5 @@
 import type { NumberingVersion } from './numbering-version';
+import type { StaffGroup } from './staff-groups';
 import type { StaffRow } from './staff-row';
 import { readStaves, type Staff } from './staves';
 
@@ -15,7 +16,7 @@ export interface NoteSource {
 
 export interface EventSource {
   notes: NoteSource[];
-  staff: Pick<Staff, 'firstLineIndex' | 'lastLineIndex'>;
+  staff: StaffGroup;
 }
 
 function listSymbolOffsets(text: string): number[] {
@@ -33,19 +34,22 @@ function mapGridColumns({ indent, label, body }: StaffRow, gridRow: string): num
 }
 
 function listStaffSources(staff: Staff): EventSource[] {
-  const columnsByRow = staff.rows.map((row, index) =>
+  const columnsByRow = staff.group.rows.map((row, index) =>
     mapGridColumns(row, staff.grid.rows[index] ?? ''),
   );
   const sourceByNote = new Map(
     staff.notes.map(({ note, column, endColumn }) => {
       const columns = columnsByRow[note.stringIndex]?.slice(column, endColumn).flat() ?? [];
-      const lineIndex = staff.rows[note.stringIndex]?.lineIndex ?? 0;
+      const lineIndex = staff.group.rows[note.stringIndex]?.lineIndex ?? 0;
       return [note, { lineIndex, column: Math.min(...columns), lastColumn: Math.max(...columns) }];
     }),
   );
-  return staff.bars
-    .flatMap(({ noteGroups }) => noteGroups)
-    .map(({ notes }) => ({ staff, notes: notes.flatMap((note) => sourceByNote.get(note) ?? []) }));
+  return staff.noteGroupsByBar
+    .flat()
+    .map(({ notes }) => ({
+      staff: staff.group,
+      notes: notes.flatMap((note) => sourceByNote.get(note) ?? []),
+    }));
 }
 
 /** Returns where in lines each event of version is written, in eventIndex order. */

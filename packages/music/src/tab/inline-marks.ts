@@ -1,6 +1,8 @@
 import { readMarkCount, REPEAT_MARK_SOURCE, TIMESTAMP_SOURCE } from './repeat-marks';
 import type { GridBar } from './staff-bars';
 
+/** A part of every mark, which few staves have. */
+const MARK_SIGN_PATTERN = /x ?\d|\d[x :]/i;
 const TIMESTAMP_PATTERN = new RegExp(String.raw`[[(]?${TIMESTAMP_SOURCE}[\])]?`, 'g');
 /** The words of `(repeat 2x)` and `(2 times)` are dashes in a grid. */
 const REPEAT_MARK_PATTERN = new RegExp(
@@ -70,17 +72,12 @@ function findRepeatMarks(segments: readonly string[], hasInnerMutes: boolean): R
 }
 
 /** Moves the repeat marks inside gridRows to their bars, and takes out the timestamps. */
-export function extractInlineMarks(
-  gridRows: readonly string[],
-  gridBars: readonly GridBar[],
-): MarkedGrid {
-  const timestamps = [...new Set(gridRows.join('\n').match(TIMESTAMP_PATTERN))];
-  const rows = gridRows.map((row) =>
-    timestamps.length > 0 ? row.replace(TIMESTAMP_PATTERN, toDashes) : row,
-  );
-  if (rows.join('|').search(REPEAT_MARK_PATTERN) < 0)
-    return { rows, bars: [...gridBars], timestamps };
+export function extractInlineMarks(gridRows: string[], gridBars: GridBar[]): MarkedGrid {
+  if (!gridRows.some((row) => MARK_SIGN_PATTERN.test(row)))
+    return { rows: gridRows, bars: gridBars, timestamps: [] };
 
+  const timestamps = [...new Set(gridRows.join('\n').match(TIMESTAMP_PATTERN))];
+  const rows = gridRows.map((row) => row.replace(TIMESTAMP_PATTERN, toDashes));
   const hasInnerMutes = rows.some((row) => INNER_MUTE_PATTERN.test(row));
   const sliceRows = ({ startColumn, endColumn }: GridBar): string[] =>
     rows.map((row) => row.slice(startColumn, endColumn));

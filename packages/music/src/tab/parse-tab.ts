@@ -15,11 +15,11 @@ function appendText(tab: Tab, lines: readonly string[]): void {
 }
 
 /** Appends the bars and events of one staff to tab and returns the new bars. */
-function appendBars(tab: Tab, gridBars: Staff['bars']): TabBar[] {
-  return gridBars.map((gridBar) => {
+function appendBars(tab: Tab, { bars, noteGroupsByBar }: Staff): TabBar[] {
+  return bars.map((gridBar, index) => {
     const startColumn = tab.bars[tab.bars.length - 1]?.endColumn ?? 0;
     const columnOffset = startColumn - gridBar.startColumn;
-    const events = gridBar.noteGroups.map(({ column, notes }) => ({
+    const events = (noteGroupsByBar[index] ?? []).map(({ column, notes }) => ({
       notes,
       column: column + columnOffset,
       barIndex: tab.bars.length,
@@ -66,14 +66,15 @@ export function parseTab(text: string): Tab {
   let nextLineIndex = 0;
 
   staves.forEach((staff, staffIndex) => {
-    const { kind, rows, grid, bars: gridBars, comments, firstLineIndex, lastLineIndex } = staff;
+    const { grid, bars: gridBars, comments } = staff;
+    const { kind, rows, firstLineIndex, lastLineIndex } = staff.group;
     const extent = {
       startColumn: grid.sourceColumn,
       endColumn: grid.sourceColumn + (grid.rows[0]?.length ?? 0),
     };
     const nextStaff = staves[staffIndex + 1];
     const precedingLines = lines.slice(nextLineIndex, firstLineIndex);
-    const followingLines = lines.slice(lastLineIndex + 1, nextStaff?.firstLineIndex);
+    const followingLines = lines.slice(lastLineIndex + 1, nextStaff?.group.firstLineIndex);
     const linesAbove = precedingLines.splice(
       precedingLines.length - countLinesAbove(precedingLines, extent),
     );
@@ -84,7 +85,7 @@ export function parseTab(text: string): Tab {
     nextLineIndex = lastLineIndex + 1 + linesBelow.length;
 
     appendText(tab, precedingLines);
-    const bars = appendBars(tab, gridBars);
+    const bars = appendBars(tab, staff);
     const mapColumn = (sourceColumn: number): number =>
       (bars[0]?.startColumn ?? 0) + toStaffColumn(gridBars, sourceColumn - grid.sourceColumn);
     const annotations = [

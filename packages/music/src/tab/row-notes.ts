@@ -5,6 +5,8 @@ import type { TabNote, Technique } from './tab-types';
 const MAX_FRET = 24;
 /** The letter O typed for an open string. Beside a bar line, `o` is a repeat dot. */
 const LETTER_ZERO_PATTERN = /O(?![A-Za-gi-z])(?<![A-Za-oq-z]O)|o(?=[h-])(?<=[p-]o)/g;
+/** What follows most notes; testing for it is cheaper than trying each technique. */
+const PLAIN_TAIL_PATTERN = /^(?:---|-{0,2}[\d|])/;
 /** An artificial, natural or pinched harmonic, as in `AH12`. */
 const HARMONIC_PREFIX_PATTERN = /(?:[AN]|[-|]P)\.?H\.?[[(<]?$/i;
 
@@ -98,8 +100,8 @@ function readStringRow(
     const techniques = readLeadingTechniques(gap, fret >= (previousFret ?? 0));
     const note = { stringIndex, fret, text, techniques };
     gapStart = column + text.length;
-    if (!row.startsWith('---', gapStart)) {
-      const tail = row.slice(gapStart);
+    const tail = row.slice(gapStart);
+    if (!PLAIN_TAIL_PATTERN.test(tail)) {
       gapStart += applyBend(note, tail, version);
       if (gap.endsWith('(') && row.slice(column, gapStart + 1).includes(')'))
         techniques.push('ghost');
@@ -117,20 +119,23 @@ export function readStringNotes(
 ): PositionedNote[] {
   const hasHighFrets = rows.some((row) => /1[5-9]/.test(row));
   const notes: PositionedNote[] = [];
-  rows.forEach((row, stringIndex) =>
-    notes.push(
-      ...readStringRow(row.replace(LETTER_ZERO_PATTERN, '0'), stringIndex, hasHighFrets, version),
-    ),
-  );
+  rows.forEach((row, stringIndex) => {
+    if (!/[\dxo]/i.test(row)) return;
+    const digitRow = /o/i.test(row) ? row.replace(LETTER_ZERO_PATTERN, '0') : row;
+    notes.push(...readStringRow(digitRow, stringIndex, hasHighFrets, version));
+  });
   return notes;
 }
 
 export function readDrumNotes(rows: readonly string[]): PositionedNote[] {
-  return rows.flatMap((row, stringIndex) =>
-    [...row.matchAll(/[a-z#@]/gi)].map(({ 0: text, index }) => ({
-      column: index,
-      endColumn: index + 1,
-      note: { stringIndex, fret: null, text, techniques: [] },
-    })),
-  );
+  const notes: PositionedNote[] = [];
+  const hitPattern = /[a-z#@]/gi;
+  rows.forEach((row, stringIndex) => {
+    while (hitPattern.test(row)) {
+      const column = hitPattern.lastIndex - 1;
+      const note = { stringIndex, fret: null, text: row.charAt(column), techniques: [] };
+      notes.push({ column, endColumn: column + 1, note });
+    }
+  });
+  return notes;
 }

@@ -8,40 +8,47 @@ import { createStaffGrid, type StaffGrid } from './staff-grid';
 import { findStaffGroups, groupAdjacentRows, type StaffGroup } from './staff-groups';
 import { parseStaffRow } from './staff-row';
 
-/** A staff in the columns of its own grid, which has one row for each of rows. */
-export interface Staff extends StaffGroup {
+/** A staff in the columns of its own grid, which has one row for each of group.rows. */
+export interface Staff {
+  group: StaffGroup;
   grid: StaffGrid;
   notes: PositionedNote[];
-  bars: (GridBar & { noteGroups: NoteGroup[] })[];
+  bars: GridBar[];
+  noteGroupsByBar: NoteGroup[][];
   comments: string[];
 }
 
-function readStaff(group: StaffGroup, version: NumberingVersion): Staff {
-  const trimmedGroup = removeMarkingRows(group);
+/** Marking rows are aligned with the others, since the alignment determines the event indexes. */
+function selectNoteRows(gridRows: string[], writtenGroup: StaffGroup, group: StaffGroup): string[] {
+  return group.rows.length === gridRows.length
+    ? gridRows
+    : group.rows.map((row) => gridRows[writtenGroup.rows.indexOf(row)] ?? '');
+}
+
+function readStaff(writtenGroup: StaffGroup, version: NumberingVersion): Staff {
+  const group = removeMarkingRows(writtenGroup);
   const isDrums = group.kind === 'drums';
-  const selectNoteRows = (gridRows: readonly string[]): string[] =>
-    trimmedGroup.rows.map((row) => gridRows[group.rows.indexOf(row)] ?? '');
-  // Marking rows stay in the grid, since its alignment determines the event indexes.
-  const grid = createStaffGrid(group.rows);
-  const gridBars = findGridBars(grid.rows, isDrums);
+  const { rows: gridRows, sourceColumn } = createStaffGrid(writtenGroup.rows);
+  const gridBars = findGridBars(gridRows, isDrums);
   const { rows, bars, timestamps } =
     version === 1
-      ? { rows: grid.rows, bars: gridBars, timestamps: [] }
-      : extractInlineMarks(grid.rows, gridBars);
-  const noteRows = selectNoteRows(rows);
+      ? { rows: gridRows, bars: gridBars, timestamps: [] }
+      : extractInlineMarks(gridRows, gridBars);
+  const noteRows = selectNoteRows(rows, writtenGroup, group);
   const notes = isDrums ? readDrumNotes(noteRows) : readStringNotes(noteRows, version);
   const noteGroups = groupSimultaneousNotes(notes);
   return {
-    ...trimmedGroup,
-    grid: { ...grid, rows: selectNoteRows(grid.rows) },
+    group,
+    grid: { rows: selectNoteRows(gridRows, writtenGroup, group), sourceColumn },
     notes,
-    bars: bars.map((bar) => ({
-      ...bar,
-      noteGroups: noteGroups.filter(
-        ({ column }) => column >= bar.startColumn && column < bar.endColumn,
-      ),
-    })),
-    comments: [...trimmedGroup.rows.map((row) => row.comment).filter(Boolean), ...timestamps],
+    bars,
+    noteGroupsByBar: bars.map(({ startColumn, endColumn }) =>
+      noteGroups.filter(({ column }) => column >= startColumn && column < endColumn),
+    ),
+    comments: group.rows
+      .map((row) => row.comment)
+      .filter(Boolean)
+      .concat(timestamps),
   };
 }
 

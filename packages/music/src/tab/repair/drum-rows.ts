@@ -2,7 +2,7 @@ import { isStringLabel, parseStaffRow, type StaffRow } from '../staff-row';
 
 /** A drum's name of up to four words, such as `Floor tom 2` or `Hi-hat (open)`. */
 const DRUM_LABEL_PATTERN =
-  /^([\s>]*)([A-Za-zÀ-ӿ][\wÀ-ӿ.]{0,15}(?:(?:[ /]|-(?![xXoO\d]+\b))[\wÀ-ӿ.()"]{1,12}){0,3})/;
+  /^([\s>]*)(?![A-Ga-g] ?[|–—-])([A-Za-zÀ-ӿ][\wÀ-ӿ.]{0,15}(?:(?:[ /]|-(?![xXoO\d]+\b))[\wÀ-ӿ.()"]{1,12}){0,3})/;
 /** A bar line. A colon or a dash opens a row only when more than a word or a rule follows. */
 const OPENING_PATTERN =
   /^ *(?:(\||:(?=.*(?:[xX]-|--|[–—])) *)|(?=[–—-])(?=.*(?:--|[–—]))(?=.*[|xXoO0*]))/;
@@ -16,7 +16,9 @@ const FRET_PATTERN = /(?<![x ])[1-9](?![x ])/i;
 
 /** Reads line as a row of hits with a label of any length, and spaces or dashes for rests. */
 export function parseDrumRow(line: string, lineIndex: number): StaffRow | null {
-  const [prefix = '', indent = '', label = ''] = DRUM_LABEL_PATTERN.exec(line) ?? [];
+  const match = DRUM_LABEL_PATTERN.exec(line);
+  if (!match) return null;
+  const [prefix, indent = '', label = ''] = match;
   if (isStringLabel(label) || / [xo0]+$/i.test(label)) return null;
   const [opening, bar] = OPENING_PATTERN.exec(line.slice(prefix.length)) ?? [];
   if (opening === undefined) return null;

@@ -52,7 +52,7 @@ function isCutRow(row: StaffRow, neighbor: StaffRow): boolean {
 /** Labels the row that has lost its label among labelled rows, so that it stays in the staff. */
 export function restoreMissingLabel(rows: StaffRow[]): StaffRow[] {
   const neighbor = rows.find(({ label }) => label !== '');
-  if (!neighbor) return rows;
+  if (!neighbor || rows.every(({ label }) => label !== '')) return rows;
   const [row, ...otherCandidates] = rows.filter(
     (other) =>
       other.label === '' &&

@@ -4,7 +4,7 @@ import { normalizeRowSymbols } from '../row-symbols';
 import { isNoteLabel } from '../staff-row';
 
 /** Most rows have this form; testing for it is cheaper than trying each repair. */
-const CLEAN_ROW_PATTERN = /^[A-Ga-g][|–—-][!-~–—]*\|$/;
+const CLEAN_ROW_PATTERN = /^ *(?:[A-Ga-g]|[B-HT][CDHT]) ?[|–—-][!-~–—]*(?:\||[–—-]{2})$/;
 /** Without a bar line or a run of dashes, `Do: x-3-2-0-1-0` names a chord. */
 const ROW_SIGN_PATTERN = /--|[|–—]/;
 const OPENING_QUOTE_PATTERN =
@@ -70,7 +70,7 @@ function moveLeadingComment(row: string): string {
  * parseStaffRow reads. Every note keeps its column.
  */
 export function repairRowText(line: string): string {
-  if (CLEAN_ROW_PATTERN.test(line)) return line;
+  if (line === '' || CLEAN_ROW_PATTERN.test(line)) return line;
   const normalizedLine = normalizeRowSymbols(line);
   if (!ROW_SIGN_PATTERN.test(normalizedLine)) return line;
   return detachComment(

@@ -8,7 +8,7 @@ const MAX_BLANK_LINE_COUNT = 2;
 const COMMON_STRING_COUNTS = [4, 6];
 const BASS_DRUM_PATTERN = /^(?:bd?|kd?)$|bass|kick/i;
 
-type Part = readonly StaffRow[];
+type Part = StaffRow[];
 
 /** True when only blank lines separate two parts of the same layout, other than two equal staves. */
 function isContinuation(lines: readonly string[], upperPart: Part, lowerPart: Part): boolean {
@@ -71,7 +71,7 @@ export function joinSplitStaves(
       parts.push(part);
     }
     while (parts.length > 1 && !isOneStaff(parts)) parts.pop();
-    joinedGroups.push(parts.flat());
+    joinedGroups.push(parts.reduce((rows, part) => rows.concat(part)));
     startIndex += parts.length;
   }
   return joinedGroups;

@@ -14,8 +14,9 @@ interface NumberedLine {
 }
 
 function parseNumberedLine(line: string, lineIndex: number): NumberedLine | null {
-  const [, indent = '', prefix] = STRING_NUMBER_PATTERN.exec(line) ?? [];
-  if (prefix === undefined) return null;
+  const match = STRING_NUMBER_PATTERN.exec(line);
+  if (!match) return null;
+  const [, indent = '', prefix = ''] = match;
   const rest = line.slice(indent.length + prefix.length);
   const row = parseStaffRow(rest, lineIndex);
   if (!row || row.hasWords || (row.label !== '' && !hasOpeningBar(row))) return null;
@@ -47,7 +48,7 @@ function isStringSequence(run: readonly NumberedLine[]): boolean {
 /** Rewrites the string numbers that open consecutive rows as `1|`. Every note keeps its column. */
 export function repairStringNumbers(lines: readonly string[]): string[] {
   const runs = groupConsecutive(
-    lines.flatMap((line, lineIndex) => parseNumberedLine(line, lineIndex) ?? []),
+    lines.map(parseNumberedLine).filter((line) => line !== null),
     (previous, next) =>
       next.lineIndex - previous.lineIndex <= 2 &&
       Math.abs(next.stringNumber - previous.stringNumber) === 1,
