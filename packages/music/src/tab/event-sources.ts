@@ -44,12 +44,10 @@ function listStaffSources(staff: Staff): EventSource[] {
       return [note, { lineIndex, column: Math.min(...columns), lastColumn: Math.max(...columns) }];
     }),
   );
-  return staff.noteGroupsByBar
-    .flat()
-    .map(({ notes }) => ({
-      staff: staff.group,
-      notes: notes.flatMap((note) => sourceByNote.get(note) ?? []),
-    }));
+  return staff.noteGroupsByBar.flat().map(({ notes }) => ({
+    staff: staff.group,
+    notes: notes.flatMap((note) => sourceByNote.get(note) ?? []),
+  }));
 }
 
 /** Returns where in lines each event of version is written, in eventIndex order. */
