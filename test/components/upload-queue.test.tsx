@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/api';
-import { getDraft } from '@/features/drafts';
+import { getDraft, useDraftStore } from '@/features/drafts';
 import { endSession, listUnsavedData } from '@/features/session';
 import { publishDraft, replaceDraft } from '@/features/uploads';
 
@@ -28,6 +28,14 @@ it('resumes from the server offset after a dropped connection, then deletes the 
     }),
   );
   await waitFor(() => expect(videoIds.size).toBe(0));
+});
+
+it('remembers the instrument, tuning and gear of a published draft', async () => {
+  const { buildDraft, publishVideo } = await renderUploadQueue();
+  const setup = { instrument: 'bass', tuning: 'Drop D', gearIds: ['gear-id'] };
+  await publishVideo({ details: { ...(await buildDraft()).details, ...setup } });
+  expect(useDraftStore.getState().rememberedDetails).toEqual(setup);
+  await waitForPublication();
 });
 
 it('waits for the network, and publishes from the background task', async () => {

@@ -10,6 +10,7 @@ import { isPermissionDenied } from './infra/database/errors';
 import { createQueueLogger } from './infra/jobs/queue-logger';
 import type { Logger } from './infra/logger';
 import { StartupError } from './infra/startup-error';
+import { upgradePendingTabs } from './modules/posts';
 
 /** Resolves to the same directory from src/ and from dist/. */
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
@@ -36,6 +37,7 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
       log: (message) => logger.debug(message),
     });
     for (const { name } of migrations) logger.info({ migration: name }, 'Migration applied');
+    await upgradePendingTabs(client);
   } catch (error) {
     if (!isPermissionDenied(error)) throw error;
     throw new StartupError(

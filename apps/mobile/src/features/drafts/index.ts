@@ -12,4 +12,5 @@ export {
   type TimelineMarks,
 } from './model/post-draft';
 export { buildPostInput } from './model/post-input';
+export { upgradeDraft } from './model/upgrade-draft';
 export { getDraft, updateDraft, useDraft, useDraftStore } from './store/draft-store';

@@ -7,6 +7,7 @@ export { assertPostVisible, lockVisiblePost } from './post-access';
 export { downloadPostVideo, loadPost, loadPostPage } from './post-loader';
 export { postUploadListener } from './post-state';
 export { removePost } from './posts.service';
+export { upgradePendingTabs } from './tab-upgrade';
 
 export function createPostsModule(context: ServerContext): ServerModule {
   return { routes: createPostRoutes(context), jobHandlers: [createTranscodeHandler(context)] };

@@ -7,6 +7,7 @@ import { getServices } from '@/services';
 
 import type { RememberedDetails } from '../model/create-draft';
 import type { PostDraft } from '../model/post-draft';
+import { upgradeDraft } from '../model/upgrade-draft';
 
 interface DraftState {
   draft: PostDraft | null;
@@ -19,7 +20,12 @@ const EMPTY_STATE: DraftState = { draft: null, rememberedDetails: null };
 export const useDraftStore = create<DraftState>()(
   persist(() => EMPTY_STATE, {
     name: 'riffcue.draft',
-    version: 1,
+    version: 2,
+    migrate(storedState) {
+      // Version 1 has the same shape.
+      const state = storedState as DraftState;
+      return { ...state, draft: state.draft && upgradeDraft(state.draft) };
+    },
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
