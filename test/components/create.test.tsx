@@ -142,6 +142,20 @@ it('clears tuning and capo for an instrument without strings', async () => {
   expect(getDraft()?.details).toMatchObject({ instrument: 'drums', tuning: '', capoFret: 0 });
 });
 
+it.each([
+  ['eBGDAD', 'Drop D', 'Drop D'],
+  ['dBGDGC', 'Custom', 'C G D G B D'],
+])('offers the tuning and capo of a pasted %s staff', async (labels, optionName, tuning) => {
+  await renderDraftStep(DetailsScreen);
+  const rows = [...labels].map((label) => `${label}|--0--2--|`);
+  await fireEventAsync.changeText(screen.getByLabelText('Tab'), ['Capo 2', '', ...rows].join('\n'));
+  await pressButton(`Use it: ${tuning}, capo 2`);
+
+  expect(getDraft()?.details).toMatchObject({ tuning, capoFret: 2 });
+  expect(screen.getByRole('radio', { name: optionName })).toBeChecked();
+  expect(screen.queryByText(/^This tab is written for/)).toBeNull();
+});
+
 it('goes from the chord editor to Publish without uploading', async () => {
   const { getCurrentRoute, services } = await renderDraftStep(ChordEditorScreen);
   await pressButton('Next');

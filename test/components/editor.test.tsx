@@ -175,7 +175,12 @@ describe('TabField', () => {
   function renderField(value: string) {
     const onChangeText = jest.fn();
     render(
-      <TabField value={value} onChangeText={onChangeText} instrument="bass" tuning="Drop D" />,
+      <TabField
+        value={value}
+        onChangeText={onChangeText}
+        setup={{ instrument: 'bass', tuning: 'Drop D', capoFret: 0 }}
+        onSetupChange={jest.fn()}
+      />,
     );
     return onChangeText;
   }
@@ -185,7 +190,14 @@ describe('TabField', () => {
     ['piano', 'Notes', 0],
     ['other', 'Tab', 1],
   ])('labels the field of instrument %s "%s"', (instrument, label, staffButtonCount) => {
-    render(<TabField value="" onChangeText={jest.fn()} instrument={instrument} tuning="" />);
+    render(
+      <TabField
+        value=""
+        onChangeText={jest.fn()}
+        setup={{ instrument, tuning: '', capoFret: 0 }}
+        onSetupChange={jest.fn()}
+      />,
+    );
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
     expect(screen.queryAllByRole('button', { name: 'Blank staff' })).toHaveLength(staffButtonCount);
   });

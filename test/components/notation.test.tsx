@@ -170,7 +170,7 @@ describe('TabPanel', () => {
       />,
     );
     reportLayout('Tab staff', 358, 140);
-    expect(screen.getByText('<b>Slowly</b>')).toBeOnTheScreen();
+    expect(screen.getByText('<b>Slowly</b>')).toHaveStyle({ fontVariant: ['no-contextual'] });
     expect(screen.UNSAFE_getAllByType(SvgText).map(({ props }) => props.children)).toEqual([
       '1234',
       'B♭',

@@ -29,8 +29,9 @@ export function TuningField({
     ...(requirement === 'optional' ? [{ value: '', label: 'None' }] : []),
     ...listTuningPresets(instrument).map((name) => ({ value: name, label: name })),
   ];
-  const [isCustom, setIsCustom] = useState(!presets.some((preset) => preset.value === value));
+  const [isCustom, setIsCustom] = useState(false);
   if (requirement === 'none') return null;
+  if (!isCustom && !presets.some((preset) => preset.value === value)) setIsCustom(true);
 
   const stringNames = parseTuning(value, instrument)?.stringNames;
   const stringsHint = stringNames && `Low to high: ${stringNames.map(formatChordSymbol).join(' ')}`;

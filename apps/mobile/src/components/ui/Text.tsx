@@ -1,12 +1,14 @@
 import { cva, type VariantProps } from 'class-variance-authority';
 import type { ComponentPropsWithRef, ReactElement } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, type TextStyle } from 'react-native';
 
 import { cn } from '@/lib/class-names';
 
 export const MAX_FONT_SCALE = 1.5;
 /** For text in a row that cannot wrap or grow. */
 export const MAX_TOOLBAR_FONT_SCALE = 1.15;
+/** The monospaced font otherwise joins `|-` and `--`. */
+export const NO_LIGATURES_STYLE: TextStyle = { fontVariant: ['no-contextual'] };
 
 // `min-w-0` lets a long word wrap inside a row in a browser, as it does on a phone.
 const textVariants = cva('min-w-0', {
@@ -31,11 +33,12 @@ const textVariants = cva('min-w-0', {
 
 type TextProps = ComponentPropsWithRef<typeof NativeText> & VariantProps<typeof textVariants>;
 
-export function Text({ variant, className, ...props }: TextProps): ReactElement {
+export function Text({ variant, className, style, ...props }: TextProps): ReactElement {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={cn(textVariants({ variant }), className)}
+      style={variant === 'mono' ? [NO_LIGATURES_STYLE, style] : style}
       {...props}
     />
   );

@@ -38,7 +38,7 @@ export { Spinner } from './Spinner';
 export { StepperRow } from './StepperRow';
 export { StaticUserRow } from './StaticUserRow';
 export { Switch } from './Switch';
-export { MAX_TOOLBAR_FONT_SCALE, Text } from './Text';
+export { MAX_TOOLBAR_FONT_SCALE, NO_LIGATURES_STYLE, Text } from './Text';
 export { FormTextField, type FormTextFieldProps, TextField } from './TextField';
 export { showToast } from './Toast';
 export { TranslatedView } from './TranslatedView';

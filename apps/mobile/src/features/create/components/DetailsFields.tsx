@@ -92,7 +92,7 @@ export function DetailsFields({
           onChange={(value) => setValue('difficulty', value, SET_VALUE_OPTIONS)}
         />
       </Field>
-      <TabTextField control={control} />
+      <TabTextField control={control} setValue={setValue} />
       <Field label="Gear">
         <GearPicker
           gearItems={gearItems}
@@ -104,16 +104,25 @@ export function DetailsFields({
   );
 }
 
-function TabTextField({ control }: Pick<DetailsForm, 'control'>): ReactElement {
-  const [instrument, tuning] = useWatch({ control, name: ['instrument', 'tuning'] });
+function TabTextField({
+  control,
+  setValue,
+}: Pick<DetailsForm, 'control' | 'setValue'>): ReactElement {
+  const [instrument, tuning, capoFret] = useWatch({
+    control,
+    name: ['instrument', 'tuning', 'capoFret'],
+  });
   return (
     <Controller
       control={control}
       name="tabText"
       render={({ field, fieldState }) => (
         <TabField
-          instrument={instrument}
-          tuning={tuning}
+          setup={{ instrument, tuning, capoFret }}
+          onSetupChange={(setup) => {
+            setValue('tuning', setup.tuning, SET_VALUE_OPTIONS);
+            setValue('capoFret', setup.capoFret, SET_VALUE_OPTIONS);
+          }}
           value={field.value ?? ''}
           error={fieldState.error?.message}
           onChangeText={(text) => field.onChange(text || null)}

@@ -1,16 +1,18 @@
-import { type Instrument, MAX_TAB_TEXT_LENGTH, tabTextSchema } from '@riffcue/contracts';
+import { MAX_TAB_TEXT_LENGTH, tabTextSchema } from '@riffcue/contracts';
 import { createBlankStaff } from '@riffcue/music';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { CharacterCounter, Chip, Field, Input, Text } from '@/components/ui';
+import { CharacterCounter, Chip, Field, Input, NO_LIGATURES_STYLE, Text } from '@/components/ui';
 import { MONOSPACE_ADVANCE_EM, TabScore, useParsedTab } from '@/features/notation';
 import { clamp } from '@/lib/clamp';
 import { cn } from '@/lib/class-names';
 import { getTabTextLabel, hasTabStaff } from '@/lib/labels';
 import { formatQuantity } from '@/lib/locale-format';
 import { fonts } from '@/lib/theme';
+
+import { type TabSetup, TabSetupSuggestion } from './TabSetupSuggestion';
 
 const FONT_SIZE_PX = 13;
 const LINE_HEIGHT_PX = 18;
@@ -25,8 +27,8 @@ const MAX_VISIBLE_LINE_COUNT = 10;
 interface TabFieldProps {
   value: string;
   onChangeText: (text: string) => void;
-  instrument: Instrument;
-  tuning: string;
+  setup: TabSetup;
+  onSetupChange: (setup: TabSetup) => void;
   error?: string;
 }
 
@@ -34,10 +36,11 @@ interface TabFieldProps {
 export function TabField({
   value,
   onChangeText,
-  instrument,
-  tuning,
+  setup,
+  onSetupChange,
   error,
 }: TabFieldProps): ReactElement {
+  const { instrument, tuning } = setup;
   const [isFocused, setIsFocused] = useState(false);
   const hasStaff = hasTabStaff(instrument);
   const label = getTabTextLabel(instrument);
@@ -102,6 +105,7 @@ export function TabField({
           </ScrollView>
         </View>
       </Field>
+      <TabSetupSuggestion tab={tab} setup={setup} onSetupChange={onSetupChange} />
       {hasStaff && (
         <View className="flex-row items-center gap-3">
           <Chip label="Blank staff" icon={Plus} variant="outline" onPress={appendBlankStaff} />
@@ -124,7 +128,6 @@ const styles = StyleSheet.create({
     fontFamily: fonts.mono,
     fontSize: FONT_SIZE_PX,
     lineHeight: LINE_HEIGHT_PX,
-    // The font joins `|-` and `--` into ligatures.
-    fontVariant: ['no-contextual'],
+    ...NO_LIGATURES_STYLE,
   },
 });

@@ -10,14 +10,13 @@ import { formatClockTime } from '@/lib/format';
 
 import type { Editor } from '../hooks/useEditor';
 import type { ItemDrag } from '../hooks/useTimelineGestures';
+import { fitBlockLabel } from '../model/block-label';
 import { describeEvent } from '../model/tab-taps';
 import { selectTrackItems } from '../store/editor-store';
 
 export const LANE_HEIGHT_PX = 34;
 const BLOCK_GAP_PX = 2;
 const MIN_BLOCK_WIDTH_PX = 2;
-/** The mean advance of a label's characters at the smaller font size. */
-const CHARACTER_WIDTH_PX = 7.5;
 const MIN_LAST_BLOCK_WIDTH_PX = 44;
 
 interface TimelineBlockProps {
@@ -41,11 +40,7 @@ const TimelineBlock = memo(function TimelineBlock({
   isActive,
   onPress,
 }: TimelineBlockProps): ReactElement {
-  const shortLabel = label.replace('Bar ', '').replace(', note ', '.');
-  const fullLabel = label.includes(',') ? shortLabel : label;
-  const isNarrow = width < 1.2 * CHARACTER_WIDTH_PX * (fullLabel.length + 1);
-  // A clipped name would read as another chord.
-  const isLabelVisible = width >= CHARACTER_WIDTH_PX * shortLabel.length + BLOCK_GAP_PX;
+  const { text, isNarrow } = fitBlockLabel(label, width);
   return (
     <Pressable
       role="radio"
@@ -61,7 +56,7 @@ const TimelineBlock = memo(function TimelineBlock({
       style={{ left, width }}
       onPress={() => onPress(atMs)}
     >
-      {isLabelVisible && (
+      {text !== '' && (
         <Text
           variant="subheading"
           allowFontScaling={false}
@@ -71,7 +66,7 @@ const TimelineBlock = memo(function TimelineBlock({
             isSelected && 'text-primary-foreground',
           )}
         >
-          {isNarrow ? shortLabel : fullLabel}
+          {text}
         </Text>
       )}
     </Pressable>

@@ -45,12 +45,7 @@ export function TabTextButton({ tabText, instrument }: TabTextButtonProps): Reac
           />
           <View className="overflow-hidden rounded-card border border-border bg-card">
             <ScrollView horizontal tabIndex={0}>
-              <Text
-                selectable
-                variant="mono"
-                className="p-3"
-                style={{ fontVariant: ['no-contextual'] }}
-              >
+              <Text selectable variant="mono" className="p-3">
                 {tabText}
               </Text>
             </ScrollView>

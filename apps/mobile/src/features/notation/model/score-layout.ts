@@ -1,6 +1,11 @@
 import type { Tab } from '@riffcue/music';
 
-import { fitStaffMetrics, getRowY, measureRowLabels, type StaffMetrics } from './staff-metrics';
+import {
+  fitStaffMetrics,
+  measureRowLabels,
+  measureStringsBottom,
+  type StaffMetrics,
+} from './staff-metrics';
 import { splitStaff, type StaffSegment } from './staff-segments';
 
 export interface StaffLineRow {
@@ -37,8 +42,7 @@ export function createScoreRows(tab: Tab, width: number, maxLineHeight = Infinit
 /** Returns how far the lowest string of row reaches below a viewport that starts at its top. */
 export function measureStringOverflow(row: ScoreRow | undefined, viewportHeight: number): number {
   if (row?.type !== 'staff') return 0;
-  const lowestY = getRowY(row.metrics, row.segment.staff.rowLabels.length - 1);
-  return Math.max(0, lowestY + row.metrics.padding - viewportHeight);
+  return Math.max(0, measureStringsBottom(row.segment, row.metrics) - viewportHeight);
 }
 
 /** Returns, for each event of the tab, the index of the row that draws it. */

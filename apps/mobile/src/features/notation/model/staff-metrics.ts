@@ -60,7 +60,12 @@ export function computeStaffMetrics(
   };
 }
 
-/** Returns the panel's metrics, with the strings as close as it takes to fit maxHeight legibly. */
+/** Returns the height of a line without the lyrics or fingering below its strings. */
+export function measureStringsBottom({ staff }: StaffSegment, metrics: StaffMetrics): number {
+  return getRowY(metrics, staff.rowLabels.length - 1) + metrics.padding;
+}
+
+/** Returns the panel's metrics, with the strings as close as it takes to end within maxHeight. */
 export function fitStaffMetrics(
   segment: StaffSegment,
   maxHeight: number,
@@ -71,7 +76,7 @@ export function fitStaffMetrics(
     fontSize: Math.min(STAFF_SIZES.panel.fontSize, rowGap + 1),
     padding: Math.min(STAFF_SIZES.panel.padding, rowGap),
   });
-  return metrics.height > maxHeight && rowGap > MIN_PANEL_ROW_GAP_PX
+  return measureStringsBottom(segment, metrics) > maxHeight && rowGap > MIN_PANEL_ROW_GAP_PX
     ? fitStaffMetrics(segment, maxHeight, rowGap - 1)
     : metrics;
 }

@@ -13,7 +13,7 @@ export function ProgressScrubber({ playback }: { playback: Playback }): ReactEle
     <View className="-mt-1.5 px-4">
       {isScrubbing && (
         <View pointerEvents="none" className="absolute inset-x-0 bottom-10 items-center">
-          <View className="flex-row rounded-full bg-background/90 px-4 py-2">
+          <View className="flex-row rounded-full border border-border bg-background px-4 py-2">
             <PlaybackTime playback={playback} variant="heading" />
             <Text variant="heading" className="text-muted-foreground">
               {` / ${formatClockTime(playback.durationMs)}`}
