@@ -26,7 +26,7 @@ export const MAX_TUNING_LENGTH = 30;
 export const MAX_TAB_TEXT_LENGTH = 5_000;
 export const MAX_CHORD_MARK_COUNT = 200;
 export const MAX_TAB_SYNC_POINT_COUNT = 2_000;
-export const MAX_CAPO_FRET = 12;
+export { MAX_CAPO_FRET } from '@riffcue/music';
 
 export const MAX_COMMENT_LENGTH = 500;
 export const MAX_SEARCH_QUERY_LENGTH = 100;

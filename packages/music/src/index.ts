@@ -9,7 +9,7 @@ export { detectKey, formatKey, type Key } from './chords/key';
 export { parseProgression } from './chords/progression';
 export { respellChords, transposeChords } from './chords/transposition';
 export { findMinimumBy } from './collections';
-export { suggestCapoFret } from './instruments/capo';
+export { MAX_CAPO_FRET, suggestCapoFret } from './instruments/capo';
 export { findBassChordTones, findPianoKeys } from './instruments/chord-tones';
 export {
   DIAGRAM_INSTRUMENTS,

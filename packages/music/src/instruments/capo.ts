@@ -3,6 +3,7 @@ import { computeSum, findMinimumBy } from '../collections';
 import { STANDARD_GUITAR_MIDI_NOTES } from './tuning';
 import { findChordVoicings } from './voicings';
 
+export const MAX_CAPO_FRET = 12;
 const CANDIDATE_FRETS = [0, 1, 2, 3, 4, 5, 6, 7];
 const COST_PER_CAPO_FRET = 0.15;
 /** Bounds the search; a song's most frequent chords decide how hard it is. */

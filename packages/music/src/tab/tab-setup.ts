@@ -1,5 +1,6 @@
 import { isNoteLabel } from './staff-row';
 import type { Tab } from './tab-types';
+import { MAX_CAPO_FRET } from '../instruments/capo';
 import { listStatedCapoFrets, listStatedTunings } from '../instruments/setup-remarks';
 import {
   listShapeMidiNotes,
@@ -9,9 +10,6 @@ import {
   type Tuning,
 } from '../instruments/tuning';
 import { capitalizeNoteName, toPitchClass } from '../pitch';
-
-/** The highest capoFret that a post stores. */
-const MAX_CAPO_FRET = 12;
 
 interface TabSetup {
   instrument: string;

@@ -13,17 +13,15 @@ interface UpgradedIndex {
   isMoved: boolean;
 }
 
-/** Returns the nearest of notes in the source's bar or, when that bar has none, in its staff. */
+/** Returns the nearest note in the source's bar or, when that bar has none, in its staff. */
 function findNearestNote(
   lines: readonly string[],
   { staff, notes: [origin] }: EventSource,
-  notes: readonly IndexedNote[],
+  notesByLine: readonly IndexedNote[][],
 ): IndexedNote | undefined {
   if (!origin) return undefined;
   const line = lines[origin.lineIndex] ?? '';
-  const staffNotes = notes.filter(
-    ({ lineIndex }) => lineIndex >= staff.firstLineIndex && lineIndex <= staff.lastLineIndex,
-  );
+  const staffNotes = notesByLine.slice(staff.firstLineIndex, staff.lastLineIndex + 1).flat();
   const barStart = line.lastIndexOf('|', origin.column);
   const barEnd = `${line}|`.indexOf('|', origin.column);
   const barNotes = staffNotes.filter(({ column }) => column > barStart && column < barEnd);
@@ -35,17 +33,18 @@ function findNearestNote(
 function upgradeEvent(
   lines: readonly string[],
   source: EventSource,
-  notes: readonly IndexedNote[],
+  notesByLine: readonly IndexedNote[][],
 ): UpgradedIndex | null {
   const columnByLineIndex = new Map(source.notes.map((note) => [note.lineIndex, note.column]));
-  const coveringNotes = notes.filter(({ lineIndex, column, lastColumn }) => {
-    const sourceColumn = columnByLineIndex.get(lineIndex);
-    return sourceColumn !== undefined && sourceColumn >= column && sourceColumn <= lastColumn;
-  });
+  const coveringNotes = source.notes.flatMap(({ lineIndex, column }) =>
+    (notesByLine[lineIndex] ?? []).filter(
+      (note) => column >= note.column && column <= note.lastColumn,
+    ),
+  );
   const sameNote = coveringNotes.find(
     ({ lineIndex, column }) => columnByLineIndex.get(lineIndex) === column,
   );
-  const note = sameNote ?? coveringNotes[0] ?? findNearestNote(lines, source, notes);
+  const note = sameNote ?? coveringNotes[0] ?? findNearestNote(lines, source, notesByLine);
   return note ? { eventIndex: note.eventIndex, isMoved: !sameNote } : null;
 }
 
@@ -58,15 +57,17 @@ function upgradeEvent(
 export function upgradeSyncPoints(tabText: string, points: readonly SyncPoint[]): SyncPoint[] {
   const lines = splitSourceLines(tabText);
   const sources = listEventSources(lines, 1);
-  const notes = listEventSources(lines, 2).flatMap((source, eventIndex) =>
-    source.notes.map((note) => ({ ...note, eventIndex })),
-  );
-  if (notes.length === 0) return [];
+  const upgradedSources = listEventSources(lines, 2);
+  if (upgradedSources.length === 0) return [];
+  const notesByLine = lines.map((): IndexedNote[] => []);
+  upgradedSources.forEach(({ notes }, eventIndex) => {
+    for (const note of notes) notesByLine[note.lineIndex]?.push({ eventIndex, ...note });
+  });
 
   const upgradedPoints = points.flatMap<SyncPoint & UpgradedIndex>(({ atMs, eventIndex }) => {
     if (eventIndex === null) return { atMs, eventIndex, isMoved: false };
     const source = sources[eventIndex];
-    const upgradedIndex = source && upgradeEvent(lines, source, notes);
+    const upgradedIndex = source && upgradeEvent(lines, source, notesByLine);
     return upgradedIndex ? { atMs, ...upgradedIndex } : [];
   });
   return groupConsecutive(upgradedPoints, (left, right) => left.eventIndex === right.eventIndex)

@@ -1,9 +1,12 @@
 import { isDrumStaff, parseDrumRow, repairDrumHits } from './drum-rows';
 import { restoreMissingLabel } from './missing-label';
+import { splitMixedStaves } from './mixed-staves';
 import { repairRowText } from './row-text';
 import { joinSplitStaves } from './split-staves';
 import { repairStringNumbers } from './string-numbers';
-import { groupAdjacentRows } from '../staff-groups';
+import { groupConsecutive } from '../../collections';
+import { MAX_STRING_COUNT } from '../../instruments/string-notes';
+import { findStaffGroups, groupAdjacentRows } from '../staff-groups';
 import { parseStaffRow, type StaffRow } from '../staff-row';
 
 /** Drum forms count only among drums, so that `Strum: x-x-` does not become a string. */
@@ -22,6 +25,16 @@ function parseRows(lines: readonly string[]): (StaffRow | null)[] {
   return rows;
 }
 
+/** Leaves the repaired rows as text where they make a group too large to be a staff. */
+function excludeExcessRows(sourceLines: readonly string[], rows: StaffRow[]): StaffRow[][] {
+  if (rows.length <= MAX_STRING_COUNT || findStaffGroups([rows]).length > 0) return [rows];
+  const plainRows = rows.filter(
+    ({ lineIndex, label }) =>
+      parseStaffRow(sourceLines[lineIndex] ?? '', lineIndex)?.label === label,
+  );
+  return groupConsecutive(plainRows, (upper, lower) => lower.lineIndex === upper.lineIndex + 1);
+}
+
 /**
  * Groups the adjacent rows of sourceLines, with irregular forms rewritten as clean ones. A repair
  * keeps each note's lineIndex and column, by which sync points are upgraded.
@@ -29,6 +42,8 @@ function parseRows(lines: readonly string[]): (StaffRow | null)[] {
 export function groupRepairedRows(sourceLines: readonly string[]): StaffRow[][] {
   const lines = repairStringNumbers(sourceLines.map(repairRowText));
   return joinSplitStaves(lines, groupAdjacentRows(lines, parseRows(lines)))
+    .flatMap(splitMixedStaves)
     .map(restoreMissingLabel)
-    .map(repairDrumHits);
+    .map(repairDrumHits)
+    .flatMap((rows) => excludeExcessRows(sourceLines, rows));
 }
