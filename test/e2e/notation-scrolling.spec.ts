@@ -48,6 +48,7 @@ test('the strip, the chord row and the score bring each position into view', asy
   const post = await publishTestPost(user, LONG_LESSON);
   await openApp(user, `/posts/${post.id}`);
   await getButton(page, 'Pause video').click();
+  await expect(getButton(page, 'Play video')).toBeVisible();
   const slider = page.getByRole('slider', { name: 'Video position' });
   async function seekToBar(barNumber: number) {
     const { width } = (await slider.boundingBox())!;

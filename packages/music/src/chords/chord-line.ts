@@ -11,9 +11,9 @@ const TOKEN_PATTERN = /(?:[^\s|,;>→]|,(?=[#b]?\d+[,)]))+/g;
 
 /** Most chords of a sheet match, and are already in their stored spelling. */
 const COMMON_SYMBOL_PATTERN = /^[A-G][#b]?m?7?(?:\/[A-G][#b]?)?$/;
-/** A line whose note names are not chords: a tuning, a key, a melody or an empty row of a staff. */
-export const NOTE_LIST_PATTERN =
-  /^\s*(?:tuning|key|melody|notes|scale|(?:left|right) hand|[lr]\.?h)\b|^\s*[A-G][#b]?[ |]*[–—-]{2}[ |–—-]*$/i;
+/** A line whose note names are not chords: a tuning, a key or a melody. */
+const NOTE_LIST_PATTERN = /^\s*(?:tuning|key|melody|notes|scale|(?:left|right) hand|[lr]\.?h)\b/i;
+export const EMPTY_ROW_PATTERN = /^\s*[A-G][#b]?[ |]*[–—-]{2}[ |–—-]*$/i;
 
 export interface ChordToken {
   column: number;
@@ -48,7 +48,7 @@ export function isInvalidToken({ text, symbol }: ChordToken): boolean {
 
 /** Returns the tokens of a line of capitalized chord names, or null for any other line. */
 export function parseChordLine(line: string): ChordToken[] | null {
-  if (NOTE_LIST_PATTERN.test(line)) return null;
+  if (NOTE_LIST_PATTERN.test(line) || EMPTY_ROW_PATTERN.test(line)) return null;
   const tokens = tokenizeLine(line);
   const hasCapitalizedChord = tokens.some(({ text, symbol }) => symbol && /^\W*[A-G]/.test(text));
   return hasCapitalizedChord && !tokens.some(isInvalidToken) ? tokens : null;

@@ -9,6 +9,10 @@ const FLAT_DEGREE_PATTERN = /^\(?b(?:5|9|13)\)?$/;
 
 /** Applied in order, these rewrite a typed line to the forms that tokenizeLine reads. */
 const REWRITES: [RegExp, string][] = [
+  // Long runs of spaces would make the later patterns quadratic.
+  [/ {2,}/g, ' '],
+  // A bar line that ends one repeat and starts the next.
+  [/:\|+:/g, ':| |:'],
   // List numbers, and a rehearsal letter in front of chords.
   [/^\s*(?:\d{1,2}[.)]|[A-G]:)(?= +\|* *[A-G])/, ''],
   [/\.{2,}|[…·•，、*"“”]/g, ' '],
@@ -36,12 +40,15 @@ function extractInlineChords(line: string): string {
   return words.filter((word) => chordWords.includes(word) || REPEAT_PATTERN.test(word)).join(' ');
 }
 
-/** Brackets each repeated group with `x1` and its count, which limits the repeat to that group. */
+/**
+ * Brackets each repeated group with `x1` and its count, which limits the repeat to that group. The
+ * bar line keeps the group from reading as a section label before a later colon.
+ */
 function markRepeatedGroups(line: string): string {
   return line.replace(
     REPEATED_GROUP_PATTERN,
     (_, barredChords?: string, barredCount?: string, chords?: string, count?: string) =>
-      ` x1 ${barredChords ?? chords} x${barredCount ?? count ?? 2} `,
+      ` | x1 ${barredChords ?? chords} x${barredCount ?? count ?? 2} `,
   );
 }
 

@@ -100,3 +100,14 @@ it.each([
 ])('parseChordLine rejects %j', (line) => {
   expect(parseChordLine(line)).toBeNull();
 });
+
+it.each([
+  ['|: C G :|: Am F :|', 'C G C G Am F Am F'],
+  ['||: C | G :||: Am | F :||', 'C G C G Am F Am F'],
+  ['(C G) x2 Chorus: Am F', 'C G C G Am F'],
+  ['Key of G: G C D', 'G C D'],
+  ['Key of G\nC D', 'C D'],
+  ['Left hand: C G\nAm F', 'C G Am F'],
+])('keeps every chord of %j', (text, expectedChords) => {
+  expect(parseProgression(text)).toEqual({ chords: expectedChords.split(' '), invalidTokens: [] });
+});

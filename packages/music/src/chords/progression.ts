@@ -1,8 +1,8 @@
 import { splitSourceLines } from '../source-lines';
 import {
   type ChordToken,
+  EMPTY_ROW_PATTERN,
   isInvalidToken,
-  NOTE_LIST_PATTERN,
   parseChordLine,
   REPEAT_PATTERN,
 } from './chord-line';
@@ -11,6 +11,9 @@ import { isMistypedChord, tokenizeProgressionLine } from './progression-tokens';
 /** Words of lyrics that also spell a chord. */
 const AMBIGUOUS_WORD_PATTERN = /^(?:[ae]m?|[DdGg]o)\W*$/;
 const SUNG_SYLLABLE_PATTERN = /^[dg]o\W*$/i;
+/** A line that names notes or one key. `Key of G: G C D` and `Key change: C F` list chords. */
+const HEADER_PATTERN =
+  /^\s*(?:tuning|melody|notes|scale|key(?! change| (?:of )?[A-G][^:]{0,8}:))\b/i;
 const STAFF_ROW_PATTERN = /^\s*[A-Ga-g][#b]? *\|(?=.*[–—-]\d+[–—-])[^A-G]*$/;
 const REHEARSAL_MARK_PATTERN = /^\s*\[[A-G]\]$/;
 
@@ -63,7 +66,7 @@ export function parseProgression(text: string): Progression {
   const textLines = joinRepeatLines(splitSourceLines(text));
   const isChordSheet = textLines.some((line) => !line.includes('[') && parseChordLine(line));
   const lines = textLines
-    .filter((line) => !NOTE_LIST_PATTERN.test(line) || /key change/i.test(line))
+    .filter((line) => !HEADER_PATTERN.test(line) && !EMPTY_ROW_PATTERN.test(line))
     .filter((line) => !STAFF_ROW_PATTERN.test(line))
     .filter((line) => !(isChordSheet && REHEARSAL_MARK_PATTERN.test(line)))
     .map(tokenizeProgressionLine);

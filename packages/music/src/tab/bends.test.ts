@@ -8,7 +8,7 @@ function listNotes(row) {
 }
 
 it.each([
-  ...['7-b9', '7--b9', '7b-9', '7-b-9', '7(b9)', '7~b9', '7b[9]', '7b--(9)'].map((row) => [row, 2]),
+  ...['7-b9', '7--b9', '7b-9', '7-b-9', '7(b9)', '7b[9]', '7b--(9)'].map((row) => [row, 2]),
   ['7b1', 2],
   ['7b(1)', 2],
   ['7b2', 4],
@@ -59,4 +59,8 @@ it.each([
   ['7b9r7p5', [7, 5]],
 ])('keeps the note after the bend in %s', (row, expected) => {
   expect(listNotes(row).map(({ fret }) => fret)).toEqual(expected);
+});
+
+it.each(['7~b9', '7b9~', '7~b9~'])('reads %s as a bend with vibrato', (row) => {
+  expect(listNotes(row)).toMatchObject([{ bendSemitones: 2, techniques: ['bend', 'vibrato'] }]);
 });

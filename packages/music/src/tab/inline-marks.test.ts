@@ -69,3 +69,8 @@ it.each([
   );
   expect(bars).toMatchObject([{ repeatCount: null }]);
 });
+
+it('reads x3 as a mute and a fret when another bar ends with x5', () => {
+  const { events } = parseTab(createStaff('-3---x3|-5---x5', '-------|', '-------|', '-------|'));
+  expect(events.map(({ notes }) => notes[0].text).join(' ')).toBe('3 x 3 5 x 5');
+});

@@ -9,13 +9,13 @@ const REPEAT_MARK_PATTERN = new RegExp(
   String.raw`[[({][ -]{0,7}(?:${REPEAT_MARK_SOURCE}|\d{1,2} -{5})[\])}]|(?<![^ |-])${REPEAT_MARK_SOURCE}(?![^ |*:-])`,
   'gi',
 );
-/** A mute that touches a fret before the last note of its bar, and so is no repeat mark. */
-const INNER_MUTE_PATTERN = /(?:x\d{1,2}(?!\d)|\dx)[^\dx|]*[\dx]/i;
+/** A mute that touches a fret and is no repeat mark: before another note, or with no usual count. */
+const INNER_MUTE_PATTERN = /(?:x\d{1,2}(?!\d)|\dx)[^\dx|]*[\dx]|-x[015679]/i;
 const NOTE_PATTERN = /[\dxo]/i;
 /** Without brackets or a space, any other number after an `x` is more often a fret. */
 const BARE_MARK_PATTERN = /^x[2348]$/i;
-/** The widest bar that only frames a mark, as in `|--x2--|`. */
-const MAX_FRAME_WIDTH = 6;
+/** The widest bar that holds only a mark, as in `|--x2--|`. */
+const MAX_MARK_BAR_WIDTH = 6;
 
 interface RepeatMark {
   rowIndex: number;
@@ -93,10 +93,10 @@ export function extractInlineMarks(gridRows: string[], gridBars: GridBar[]): Mar
       bars.push(bar);
       continue;
     }
-    const isFrame =
-      bar.endColumn - bar.startColumn <= MAX_FRAME_WIDTH &&
+    const isMarkOnlyBar =
+      bar.endColumn - bar.startColumn <= MAX_MARK_BAR_WIDTH &&
       !NOTE_PATTERN.test(sliceRows(bar).join(''));
-    const repeatedBar = isFrame ? (bars.pop() ?? bar) : bar;
+    const repeatedBar = isMarkOnlyBar ? (bars.pop() ?? bar) : bar;
     bars.push({ ...repeatedBar, hasRepeatEnd: true, repeatCount: readMarkCount(marks[0].text) });
   }
   return { rows, bars, timestamps };

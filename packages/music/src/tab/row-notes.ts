@@ -62,9 +62,10 @@ function applyBend(note: TabNote, tail: string, version: NumberingVersion): numb
   return bend.length;
 }
 
-function readTrailingTechniques(tail: string): Technique[] {
+/** noteText is the fret with its bend, and tail the text after it. */
+function readTrailingTechniques(noteText: string, tail: string): Technique[] {
   const techniques: Technique[] = [];
-  if (/^[)\]>]?-?[~v]/.test(tail)) techniques.push('vibrato');
+  if (noteText.includes('~') || /^[)\]>]?-?[~v]/.test(tail)) techniques.push('vibrato');
   // Between two frets `^` is a legato instead.
   if (/^\^(?![-|]{0,2}[[(<]?\d)/.test(tail)) techniques.push('bend');
   const slideOut = /^[)~]*([/\\])(?![-|/\\]{0,2}[[(<]?\d)/.exec(tail)?.[1];
@@ -105,7 +106,7 @@ function readStringRow(
       gapStart += applyBend(note, tail, version);
       if (gap.endsWith('(') && row.slice(column, gapStart + 1).includes(')'))
         techniques.push('ghost');
-      techniques.push(...readTrailingTechniques(row.slice(gapStart)));
+      techniques.push(...readTrailingTechniques(row.slice(column, gapStart), row.slice(gapStart)));
     }
     notePattern.lastIndex = gapStart;
     notes.push({ column, endColumn: gapStart, note });

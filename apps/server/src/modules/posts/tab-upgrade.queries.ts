@@ -10,7 +10,7 @@ interface SyncedTab {
 
 export async function selectPendingTabs(queryable: Queryable, limit: number): Promise<SyncedTab[]> {
   const { rows } = await queryable.query<SyncedTab>(
-    `SELECT post_id AS "postId", tab_text AS "tabText", tab_sync_points AS points
+    `SELECT post_id AS "postId", coalesce(tab_text, '') AS "tabText", tab_sync_points AS points
      FROM (SELECT post_id FROM pending_tab_upgrades LIMIT $1) pending
      JOIN posts ON posts.id = post_id`,
     [limit],

@@ -37,3 +37,13 @@ it('keeps a plain staff that cannot be told apart from the solfège staff above 
   const { blocks } = parseTab(`${STAVES.solfege}\n${createStaff('Gb Db Ab Eb')}`);
   expect(blocks.at(-1)).toMatchObject({ rowLabels: ['Gb', 'Db', 'Ab', 'Eb'] });
 });
+
+it.each(['T1|oooooo-----|\nFT|------ooooo|', 'FT|ooooooooooo|'])(
+  'keeps the fill %j apart from the groove below it',
+  (fill) => {
+    expect(parseTab(`${fill}\n\n${STAVES.drums}`).bars).toMatchObject([
+      { eventCount: 11 },
+      { eventCount: 6 },
+    ]);
+  },
+);

@@ -110,10 +110,13 @@ it.each([
   ['no labels', createStaff('|,|,|,|,|,|', GUITAR_BODIES)],
   ['no bar lines', GUITAR_STAFF.replaceAll('|', '-')],
   ['four strings', STRING_STAFF],
-  ['drums', DRUM_STAFF],
 ])('keeps every row of a staff with %s', (_, text) => {
   expect(listNotes(text.replace(/^\w+/, ''))).toEqual(listNotes(text));
   expect(parseTab(insertBlankLine(text, 2))).toEqual(parseTab(text));
+});
+
+it('keeps a drum row without its label', () => {
+  expect(listNotes(DRUM_STAFF.replace(/^\w+/, ''))).toEqual(listNotes(DRUM_STAFF));
 });
 
 it('does not guess the missing label of an uncommon tuning', () => {

@@ -6,7 +6,6 @@ import { isStringLabel, type StaffRow } from '../staff-row';
 const MAX_PART_COUNT = 4;
 const MAX_BLANK_LINE_COUNT = 2;
 const COMMON_STRING_COUNTS = [4, 6];
-const BASS_DRUM_PATTERN = /^(?:bd?|kd?)$|bass|kick/i;
 
 type Part = StaffRow[];
 
@@ -21,17 +20,10 @@ function isContinuation(lines: readonly string[], upperPart: Part, lowerPart: Pa
   );
 }
 
-/** A kit names each drum once, and its bass drum is in the last part. */
-function isOneDrumStaff(parts: readonly Part[]): boolean {
-  const labels = parts.flat().map(({ label }) => label);
-  const bassPartIndex = parts.findIndex((part) =>
-    part.some(({ label }) => BASS_DRUM_PATTERN.test(label)),
-  );
-  return new Set(labels).size === labels.length && bassPartIndex === parts.length - 1;
-}
-
-function isOneStringStaff(parts: readonly Part[]): boolean {
+function isOneStaff(parts: readonly Part[]): boolean {
   const rows = parts.flat();
+  // A drum staff has any number of rows, and a fill may use other drums than the groove after it.
+  if (isDrumStaff(rows)) return false;
   const unlabelledCount = rows.filter(({ label }) => label === '').length;
   const hasCommonCount = COMMON_STRING_COUNTS.includes(rows.length);
   if (unlabelledCount === rows.length) {
@@ -50,10 +42,6 @@ function isOneStringStaff(parts: readonly Part[]): boolean {
   const areExcerpts =
     new Set(partLabels).size < parts.length || partLabels.every((text) => 'EBGDAE'.includes(text));
   return hasCommonCount && !areExcerpts && rows.every(({ label }) => isStringLabel(label));
-}
-
-function isOneStaff(parts: readonly Part[]): boolean {
-  return isDrumStaff(parts.flat()) ? isOneDrumStaff(parts) : isOneStringStaff(parts);
 }
 
 /** Joins the rowGroups that are parts of one staff with stray blank lines inside it. */
