@@ -41,6 +41,30 @@ it('loops a whole file natively and wraps the clock with it', async () => {
   expect(controller.getPositionMs()).toBeCloseTo(200);
 });
 
+it('wraps the clock when the player loops just before the clock ends', async () => {
+  const { controller, player } = createFixture({ isLoopEnabled: true });
+  controller.play();
+  await advanceTime(19_970);
+  player.currentTime = 0;
+  player.setStatus('loading');
+  player.setStatus('readyToPlay');
+  await advanceTime(200);
+  expect(controller.getPositionMs()).toBeCloseTo(200, -1);
+});
+
+it('holds the clock behind the player by the frame lag, until the next seek', async () => {
+  const { controller } = createFixture();
+  controller.play();
+  await advanceTime(1000);
+  controller.setFrameLag(20);
+  await advanceTime(2000);
+  expect(controller.getPositionMs()).toBeCloseTo(2980);
+
+  controller.seekTo(5000);
+  await advanceTime(1000);
+  expect(controller.getPositionMs()).toBeCloseTo(6000);
+});
+
 it('plays only the trim range, with positions relative to startMs', async () => {
   const trim = { startMs: 5000, durationMs: 4000, isLoopEnabled: true };
   const { controller, player } = createFixture(trim);

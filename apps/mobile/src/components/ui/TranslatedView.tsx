@@ -37,7 +37,10 @@ function BrowserTranslatedView({ translateX, style, ...props }: TranslatedViewPr
     const animation = new Animation(effect);
     animation.currentTime = MAX_OFFSET_PX + translateX.get();
     animationRef.current = animation;
-    return () => animation.cancel();
+    return () => {
+      animationRef.current = null;
+      animation.cancel();
+    };
   }, [translateX]);
   useAnimatedReaction(
     () => translateX.get(),

@@ -1,6 +1,15 @@
 import { type VideoPlayer, VideoView } from 'expo-video';
-import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { Platform } from 'react-native';
 
+import { observeFrameLag } from '../engine/frame-lag';
 import type { PlaybackController } from '../engine/playback-types';
 import { createPlayer, releasePlayer } from '../engine/player-registry';
 
@@ -19,12 +28,13 @@ interface PlayerViewProps {
 
 /** Owns one native player, which controller drives for as long as this view is mounted. */
 export function PlayerView({
-  controller: { attachPlayer, detachPlayer },
+  controller: { attachPlayer, detachPlayer, setFrameLag },
   source,
   contentFit,
   preservesPitch = true,
   poster,
 }: PlayerViewProps): ReactElement {
+  const viewRef = useRef<VideoView>(null);
   const [player, setPlayer] = useState<VideoPlayer | null>(null);
   const [hasRenderedFrame, setHasRenderedFrame] = useState(false);
 
@@ -43,10 +53,16 @@ export function PlayerView({
     if (player) attachPlayer(player);
   }, [player, attachPlayer]);
 
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !player) return;
+    return observeFrameLag(viewRef.current?.nativeRef.current, setFrameLag);
+  }, [player, setFrameLag]);
+
   return (
     <>
       {player && (
         <VideoView
+          ref={viewRef}
           player={player}
           style={VIDEO_STYLE}
           contentFit={contentFit}

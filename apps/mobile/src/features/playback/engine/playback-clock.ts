@@ -37,6 +37,7 @@ interface PlaybackClockOptions {
 interface PlaybackClock {
   anchorStore: StoreApi<ClockAnchor>;
   getPositionMs: () => number;
+  isRunning: () => boolean;
   /** Freezes the clock at positionMs, by default the current position. */
   stop: (positionMs?: number) => void;
   /** Runs the clock up to endMs, starting when the player's position is seen to advance. */
@@ -122,6 +123,7 @@ export function createPlaybackClock(options: PlaybackClockOptions): PlaybackCloc
   return {
     anchorStore,
     getPositionMs,
+    isRunning,
     stop(positionMs = getPositionMs()) {
       clearTimeout(pollTimer);
       clearTimeout(endTimer);

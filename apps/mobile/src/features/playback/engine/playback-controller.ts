@@ -28,9 +28,12 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
   let subscriptions: { remove: () => void }[] = [];
   let isPlayerStarted = false;
   let scrubTimer: ReturnType<typeof setTimeout> | undefined;
+  let frameLagMs = 0;
 
+  const toPositionMs = (currentTime = 0): number =>
+    currentTime * 1000 - settings.startMs - frameLagMs;
   const clock = createPlaybackClock({
-    readPlayerPositionMs: () => (player?.currentTime ?? 0) * 1000 - settings.startMs,
+    readPlayerPositionMs: () => toPositionMs(player?.currentTime),
     onAdvance: () => setState({ isBuffering: false }),
     onStall() {
       // The system refused or interrupted playback: autoplay policy, a call, unplugged headphones.
@@ -74,6 +77,7 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
       else player.pause();
     }
     if (shouldRun) {
+      if (!clock.isRunning()) frameLagMs = 0;
       const leadMs = loopRange ? OUTPUT_LATENCY_MS * playbackRate : 0;
       clock.start(playbackRate, getRange().endMs - leadMs);
     } else {
@@ -124,6 +128,16 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
     return getRange().endMs - clock.getPositionMs() < DURATION_TOLERANCE_MS;
   }
 
+  /** A player that loops by seeking can do so just before the clock reaches the end. */
+  function stopClockWithPlayer(stoppedPlayer: VideoPlayer): void {
+    const hasLooped =
+      clock.isRunning() &&
+      isAtRangeEnd() &&
+      stoppedPlayer.loop &&
+      stoppedPlayer.currentTime * 1000 < DURATION_TOLERANCE_MS;
+    clock.stop(hasLooped ? 0 : undefined);
+  }
+
   function play(): void {
     if (getState().isPlaying) return;
     setState({ isPlaying: true });
@@ -139,14 +153,14 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
     player = attachedPlayer;
     subscriptions = [
       player.addListener('timeUpdate', ({ currentTime }) => {
-        clock.reportPosition(currentTime * 1000 - settings.startMs);
+        clock.reportPosition(toPositionMs(currentTime));
       }),
       player.addListener('statusChange', ({ status }) => {
-        if (status === 'loading') clock.stop();
+        if (status === 'loading') stopClockWithPlayer(attachedPlayer);
         applyState({ hasError: status === 'error' });
       }),
       player.addListener('playingChange', ({ isPlaying }) => {
-        if (!isPlaying) clock.stop();
+        if (!isPlaying) stopClockWithPlayer(attachedPlayer);
         // iOS restarts a looping player at the end of its file, even just after a pause.
         else if (!isPlayerStarted) attachedPlayer.pause();
         applyState();
@@ -176,6 +190,11 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
     getPositionMs: clock.getPositionMs,
     attachPlayer,
     detachPlayer,
+    setFrameLag(lagMs) {
+      if (!clock.isRunning() || lagMs === frameLagMs) return;
+      frameLagMs = lagMs;
+      clock.reportPosition(toPositionMs(player?.currentTime));
+    },
     play,
     pause,
     togglePlay: () => (getState().isPlaying ? pause() : play()),

@@ -1,0 +1,48 @@
+const START_EVENT_NAMES = ['playing', 'seeked', 'ratechange'];
+/** The first frames after a start are displayed while the position still waits. */
+const SETTLING_DELAY_MS = 350;
+/** As often as the player's time events. */
+const MEASUREMENT_INTERVAL_MS = 500;
+
+/**
+ * At a slow rate, Chromium can repeat a frame and then keep the picture up to half a frame behind
+ * currentTime. Reports that lag, in milliseconds of video. Returns a function that stops observing.
+ */
+export function observeFrameLag(
+  video: HTMLVideoElement,
+  onLag: (lagMs: number) => void,
+): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let callbackId = 0;
+
+  const reportLag: VideoFrameRequestCallback = (_, { mediaTime, expectedDisplayTime }) => {
+    scheduleMeasurement(MEASUREMENT_INTERVAL_MS);
+    if (video.paused || video.seeking) return;
+    const displayDelayMs = (expectedDisplayTime - performance.now()) * video.playbackRate;
+    onLag(Math.max(0, (video.currentTime - mediaTime) * 1000 + displayDelayMs));
+  };
+
+  function cancelMeasurement(): void {
+    clearTimeout(timer);
+    video.cancelVideoFrameCallback(callbackId);
+  }
+
+  function scheduleMeasurement(delayMs: number): void {
+    cancelMeasurement();
+    timer = setTimeout(() => {
+      callbackId = video.requestVideoFrameCallback(reportLag);
+    }, delayMs);
+  }
+
+  function handleStart(): void {
+    if (video.playbackRate < 1) return scheduleMeasurement(SETTLING_DELAY_MS);
+    cancelMeasurement();
+    onLag(0);
+  }
+
+  for (const name of START_EVENT_NAMES) video.addEventListener(name, handleStart);
+  return () => {
+    cancelMeasurement();
+    for (const name of START_EVENT_NAMES) video.removeEventListener(name, handleStart);
+  };
+}
