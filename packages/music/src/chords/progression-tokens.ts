@@ -14,12 +14,14 @@ const REWRITES: [RegExp, string][] = [
   // A bar line that ends one repeat and starts the next.
   [/:\|+:/g, ':| |:'],
   // List numbers, and a rehearsal letter in front of chords.
-  [/^\s*(?:\d{1,2}[.)]|[A-G]:)(?= +\|* *[A-G])/, ''],
+  [/^\s*(?:\d{1,2}[.)]|[A-G]:)(?= (?:\|+:?|\()? ?[A-G])/, ''],
+  [/^\s*\[[A-G]\](?= ?\|+:? ?[A-G])/, ''],
   [/\.{2,}|[…·•，、*"“”]/g, ' '],
   [/｜/g, '|'],
   // Beat slashes that touch their chord.
   [/\/{1,8}(?=[\s|]|$)/g, ''],
   [/\[?[x×] ?(\d{1,2})\]?(?=[\s|,)]|$)/gi, ' x$1'],
+  [/(?<![^\s(|])(\d{1,2})[x×](?=[\s|,)]|$)/gi, 'x$1'],
   [/(?<![\w#])(\d{1,2}) times\b/gi, 'x$1'],
 ];
 const SECTION_NAME_PATTERN =

@@ -25,6 +25,13 @@ describe('parseProgression', () => {
     '1. Am G/B\n2) C F',
     '[A]\nAm G/B\n\n[B]\nC F',
     'A: Am G/B\nB: C F',
+    '[A] | Am | G/B |\n[B] | C | F |',
+    'Right hand: D D D D\nR.H.: E E F G\nAm G/B C F',
+    'Key center: G\nAm G/B C F',
+    'Key of G - capo 2\nAm G/B C F',
+    ...['C#m:', 'G♭:', 'B flat major:', 'G (capo 2):', 'G -'].map(
+      (key) => `Key of ${key} Am G/B C F`,
+    ),
     '[Am]\nA day at a [G/B]time\n[C] [F]',
     'Key: G\nCapo: 2\nTuning: E A D G B E\n\nAm G/B C F',
     'Am G/B C F\ne|-----|\nB|--1--|\nG|-----|\nD|-----|',
@@ -47,6 +54,11 @@ describe('parseProgression', () => {
     ['F (C G) x2 D', 'F C G C G D'],
     ['F |: C G :| D', 'F C G C G D'],
     ['F ||: C | G :|| x3', 'F C G C G C G'],
+    ['|: C G :| 3x', 'C G C G C G'],
+    ['|: C G :| (3x)', 'C G C G C G'],
+    ['F (C G) 2x', 'F C G C G'],
+    ['1. (C G) x2', 'C G C G'],
+    ['A: |: C G :|\nB: |: Am F :|', 'C G C G Am F Am F'],
   ])('expands the repeats of %j', (text, expected) => {
     expect(parseProgression(text)).toEqual({ chords: expected.split(' '), invalidTokens: [] });
   });

@@ -11,9 +11,11 @@ import { isMistypedChord, tokenizeProgressionLine } from './progression-tokens';
 /** Words of lyrics that also spell a chord. */
 const AMBIGUOUS_WORD_PATTERN = /^(?:[ae]m?|[DdGg]o)\W*$/;
 const SUNG_SYLLABLE_PATTERN = /^[dg]o\W*$/i;
-/** A line that names notes or one key. `Key of G: G C D` and `Key change: C F` list chords. */
-const HEADER_PATTERN =
-  /^\s*(?:tuning|melody|notes|scale|key(?! change| (?:of )?[A-G][^:]{0,8}:))\b/i;
+/** A line that names notes or one key. `Key change: C F` lists chords. */
+const HEADER_PATTERN = /^\s*(?:tuning|melody|notes|scale|right hand|r\.?h|key(?! change))\b/i;
+/** A key that labels chords, as in `Key of G (capo 2): G C D`. */
+const KEY_LABEL_PATTERN =
+  /^\s*key (?:of )?[A-G](?:[#b♯♭]|[ -]sharp|[ -]flat)? ?(?:m|maj(?:or)?|min(?:or)?)?(?: ?\([^)]*\))?(?: ?:| [–—-] )/i;
 const STAFF_ROW_PATTERN = /^\s*[A-Ga-g][#b]? *\|(?=.*[–—-]\d+[–—-])[^A-G]*$/;
 const REHEARSAL_MARK_PATTERN = /^\s*\[[A-G]\]$/;
 
@@ -51,6 +53,10 @@ function isLyricsLine(tokens: readonly ChordToken[], isChordSheet: boolean): boo
   return words.length > 0 && (words.length + ambiguousWords.length) * 2 >= tokens.length;
 }
 
+function removeKeyLabel(line: string): string {
+  return line.replace(KEY_LABEL_PATTERN, '');
+}
+
 /** Appends a line that holds only a repeat mark to the line of chords above it. */
 function joinRepeatLines(lines: readonly string[]): string[] {
   const joinedLines: string[] = [];
@@ -63,7 +69,7 @@ function joinRepeatLines(lines: readonly string[]): string[] {
 
 /** Reads a typed progression, or a pasted chord sheet, whose lyrics and headings are skipped. */
 export function parseProgression(text: string): Progression {
-  const textLines = joinRepeatLines(splitSourceLines(text));
+  const textLines = joinRepeatLines(splitSourceLines(text).map(removeKeyLabel));
   const isChordSheet = textLines.some((line) => !line.includes('[') && parseChordLine(line));
   const lines = textLines
     .filter((line) => !HEADER_PATTERN.test(line) && !EMPTY_ROW_PATTERN.test(line))
