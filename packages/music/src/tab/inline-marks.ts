@@ -9,7 +9,7 @@ const REPEAT_MARK_PATTERN = new RegExp(
   String.raw`[[({][ -]{0,7}(?:${REPEAT_MARK_SOURCE}|\d{1,2} -{5})[\])}]|(?<![^ |-])${REPEAT_MARK_SOURCE}(?![^ |*:-])`,
   'gi',
 );
-/** A mute that touches a fret and is no repeat mark: before another note, or with no usual count. */
+/** A mute that touches a fret: before another note, or with a number other than 2, 3, 4 and 8. */
 const INNER_MUTE_PATTERN = /(?:x\d{1,2}(?!\d)|\dx)[^\dx|]*[\dx]|-x[015679]/i;
 const NOTE_PATTERN = /[\dxo]/i;
 /** Without brackets or a space, any other number after an `x` is more often a fret. */

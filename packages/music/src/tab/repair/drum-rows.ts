@@ -12,6 +12,7 @@ const CLOSED_HITS_PATTERN = /^[ -]*\|[a-zLORX\d*#@|:.() –—-]+\|$/;
 const DRUM_NAME_PATTERN =
   /^(?:hh|hf|sd|sn|bd|cc|cr|rd|rc|[fhlm]t|[krst]\d?)$|\b(?:(?:hi)?hat|snare|kick|drum|tom|crash|ride)[s\d]?\b/i;
 const CYMBAL_NAME_PATTERN = /^(?:h[hf]?|c[cr\d]?|r[cd]?)$|hat|crash|ride|cymbal|splash|china/i;
+const BASS_DRUM_NAME_PATTERN = /^[bk]d?$|bass|kick/i;
 const FRET_PATTERN = /(?<![x ])[1-9](?![x ])/i;
 
 /** Reads line as a row of hits with a label of any length, and spaces or dashes for rests. */
@@ -49,6 +50,20 @@ export function isDrumStaff(rows: readonly StaffRow[]): boolean {
     hasDrumLabels &&
     labelledRows.length * 2 >= rows.length &&
     !labelledRows.some(({ body }) => FRET_PATTERN.test(body))
+  );
+}
+
+/** True when parts name each drum once, with cymbals only in the first and the bass drum in the last. */
+export function isOneDrumKit(parts: readonly StaffRow[][]): boolean {
+  const labels = parts.flat().map(({ label }) => label);
+  return (
+    new Set(labels).size === labels.length &&
+    parts.every(
+      (rows, index) =>
+        rows.some(({ label }) => CYMBAL_NAME_PATTERN.test(label)) === (index === 0) &&
+        rows.some(({ label }) => BASS_DRUM_NAME_PATTERN.test(label)) ===
+          (index === parts.length - 1),
+    )
   );
 }
 

@@ -1,5 +1,6 @@
 import { isDrumStaff } from './drum-rows';
 import { findLabelSequence, hasSameLayout } from './staff-layout';
+import { MIN_STRING_COUNT } from '../../instruments/string-notes';
 import { hasOpeningBar, isStringLabel, type StaffRow, UNKNOWN_LABEL } from '../staff-row';
 
 /** The labelled rows that are one short of a bass or a guitar. */
@@ -47,6 +48,16 @@ function isCutRow(row: StaffRow, neighbor: StaffRow): boolean {
     row.body.endsWith('|') &&
     row.body.length < neighbor.body.length
   );
+}
+
+/** Clears a first label `b` above flat labels, which is the accidental of a truncated `Eb`. */
+export function clearTruncatedLabel(rows: StaffRow[]): StaffRow[] {
+  const [firstRow] = rows;
+  if (firstRow?.label !== 'b' || rows.length < MIN_STRING_COUNT) return rows;
+  const lowerRows = rows.slice(1);
+  return lowerRows.every(({ label }) => /^[A-Ga-g]b$/.test(label))
+    ? [{ ...firstRow, label: '', indent: firstRow.indent + 1 }, ...lowerRows]
+    : rows;
 }
 
 /** Labels the row that has lost its label among labelled rows, so that it stays in the staff. */

@@ -1,28 +1,71 @@
 import { isDrumStaff } from './drum-rows';
-import { hasStandardLabels } from '../staff-groups';
+import { findStaffStarts, formatIntervals } from './label-intervals';
+import { groupConsecutive } from '../../collections';
+import { MIN_STRING_COUNT } from '../../instruments/string-notes';
 import { isStringLabel, type StaffRow } from '../staff-row';
 
-/** A guitar before a bass, whose labels are the guitar's last four. */
-const STANDARD_STRING_COUNTS = [6, 4];
+/** Bass drum, crash, floor tom and hi-hat, whose initials are also notes. */
+const AMBIGUOUS_LABEL_PATTERN = /^[BCFH]$/;
 
-/** A string's label on adjacentRow would make it a further string of the staff beside it. */
-function isAdjacentDrumStaff(rows: StaffRow[], adjacentRow: StaffRow | undefined): boolean {
-  const hitRowCount = rows.filter(({ body }) => /[xo]/i.test(body)).length;
-  return hitRowCount > 1 && !isStringLabel(adjacentRow?.label ?? '') && isDrumStaff(rows);
+function splitLabelledStaves(rows: StaffRow[]): StaffRow[][] {
+  if (rows.length < 2 * MIN_STRING_COUNT) return [rows];
+  const boundaryRows = new Set(
+    groupConsecutive(rows, (upper, lower) => upper.label !== '' && lower.label !== '').flatMap(
+      (labelledRows) => findStaffStarts(labelledRows).slice(1),
+    ),
+  );
+  return groupConsecutive(rows, (_, lower) => !boundaryRows.has(lower));
 }
 
-/** Splits the staves of two instruments that follow each other without a blank line. */
-export function splitMixedStaves(rows: StaffRow[]): StaffRow[][] {
-  for (const stringCount of STANDARD_STRING_COUNTS) {
-    for (const splitIndex of [stringCount, rows.length - stringCount]) {
-      if (splitIndex <= 0 || splitIndex >= rows.length) continue;
-      const upperRows = rows.slice(0, splitIndex);
-      const lowerRows = rows.slice(splitIndex);
-      const isBoundary = hasStandardLabels(upperRows)
-        ? hasStandardLabels(lowerRows) || isAdjacentDrumStaff(lowerRows, lowerRows[0])
-        : hasStandardLabels(lowerRows) && isAdjacentDrumStaff(upperRows, rows[splitIndex - 1]);
-      if (isBoundary) return [upperRows, lowerRows];
-    }
+/** Splits rows around each run of at least MIN_STRING_COUNT rows for which isString holds. */
+function splitAroundStrings(rows: StaffRow[], isString: (row: StaffRow) => boolean): StaffRow[][] {
+  const stringRows = new Set(
+    groupConsecutive(rows, (upper, lower) => isString(upper) && isString(lower))
+      .filter((run) => run.length >= MIN_STRING_COUNT)
+      .flat(),
+  );
+  return groupConsecutive(rows, (upper, lower) => stringRows.has(upper) === stringRows.has(lower));
+}
+
+function splitUnlabelledStaves(rows: StaffRow[]): StaffRow[][] {
+  if (rows.length < 2 * MIN_STRING_COUNT) return [rows];
+  const staves = splitAroundStrings(rows, ({ label }) => /^\d?$/.test(label));
+  const isStaff = (staff: StaffRow[]): boolean =>
+    staff.length >= MIN_STRING_COUNT && staff.some(({ body }) => /\d/.test(body));
+  return staves.every(isStaff) ? staves : [rows];
+}
+
+/** True when row has no fret, and has drum hits or is not tuned to the other row of rowPair. */
+function isAmbiguousDrumRow(row: StaffRow, rowPair: readonly StaffRow[]): boolean {
+  if (!AMBIGUOUS_LABEL_PATTERN.test(row.label) || /\d/.test(row.body)) return false;
+  return /-o|o-/i.test(row.body) || !/^[57]$/.test(formatIntervals(rowPair));
+}
+
+function findDrumRows(rows: readonly StaffRow[]): Set<StaffRow> {
+  const drumRows = new Set(rows.filter(({ label }) => !isStringLabel(label)));
+  function extendDrumRows([index, row]: [number, StaffRow], drumOffset: 1 | -1): void {
+    const neighbor = rows[index + drumOffset];
+    if (!neighbor || !drumRows.has(neighbor)) return;
+    const pairIndex = Math.min(index, index - drumOffset);
+    if (isAmbiguousDrumRow(row, rows.slice(pairIndex, pairIndex + 2))) drumRows.add(row);
   }
-  return [rows];
+  const entries = [...rows.entries()];
+  entries.forEach((entry) => extendDrumRows(entry, -1));
+  entries.reverse().forEach((entry) => extendDrumRows(entry, 1));
+  return drumRows;
+}
+
+function splitDrumStaves(rows: StaffRow[]): StaffRow[][] {
+  if (rows.every(({ label }) => isStringLabel(label))) return [rows];
+  const drumRows = findDrumRows(rows);
+  const staves = splitAroundStrings(rows, (row) => !drumRows.has(row));
+  const isStaff = (staff: StaffRow[]): boolean =>
+    staff.every((row) => !drumRows.has(row)) ||
+    (staff.filter(({ body }) => /[xo]/i.test(body)).length > 1 && isDrumStaff(staff));
+  return staves.every(isStaff) ? staves : [rows];
+}
+
+/** Splits the staves of different instruments that follow each other without a blank line. */
+export function splitMixedStaves(rows: StaffRow[]): StaffRow[][] {
+  return splitDrumStaves(rows).flatMap(splitUnlabelledStaves).flatMap(splitLabelledStaves);
 }

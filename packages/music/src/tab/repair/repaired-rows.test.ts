@@ -119,6 +119,17 @@ it('keeps a drum row without its label', () => {
   expect(listNotes(DRUM_STAFF.replace(/^\w+/, ''))).toEqual(listNotes(DRUM_STAFF));
 });
 
+it.each([1, 2])('joins a drum staff with a blank line at index %i', (lineIndex) => {
+  expect(parseTab(insertBlankLine(DRUM_STAFF, lineIndex))).toEqual(parseTab(DRUM_STAFF));
+});
+
+it.each([
+  createStaff('eb|,Bb|,Gb|,Db|,Ab|,Eb|', GUITAR_BODIES),
+  createStaff('Gb|,Db|,Ab|,Eb|', STRING_BODIES),
+])('restores a first label that is truncated to its flat: %#', (text) => {
+  expect(parseTab(text.slice(1))).toEqual(parseTab(text));
+});
+
 it('does not guess the missing label of an uncommon tuning', () => {
   expect(parseTab(createStaff('|,B|,G|,D|,G|,D|', GUITAR_BODIES)).blocks).toMatchObject([
     { rowLabels: [...'?BGDGD'] },

@@ -1,5 +1,5 @@
 import { isDrumStaff, parseDrumRow, repairDrumHits } from './drum-rows';
-import { restoreMissingLabel } from './missing-label';
+import { clearTruncatedLabel, restoreMissingLabel } from './missing-label';
 import { splitMixedStaves } from './mixed-staves';
 import { repairRowText } from './row-text';
 import { joinSplitStaves } from './split-staves';
@@ -28,11 +28,14 @@ function parseRows(lines: readonly string[]): (StaffRow | null)[] {
 /** Leaves the repaired rows as text where they make a group too large to be a staff. */
 function excludeExcessRows(sourceLines: readonly string[], rows: StaffRow[]): StaffRow[][] {
   if (rows.length <= MAX_STRING_COUNT || findStaffGroups([rows]).length > 0) return [rows];
-  const plainRows = rows.filter(
+  const unrepairedRows = rows.filter(
     ({ lineIndex, label }) =>
       parseStaffRow(sourceLines[lineIndex] ?? '', lineIndex)?.label === label,
   );
-  return groupConsecutive(plainRows, (upper, lower) => lower.lineIndex === upper.lineIndex + 1);
+  return groupConsecutive(
+    unrepairedRows,
+    (upper, lower) => lower.lineIndex === upper.lineIndex + 1,
+  );
 }
 
 /**
@@ -43,6 +46,7 @@ export function groupRepairedRows(sourceLines: readonly string[]): StaffRow[][] 
   const lines = repairStringNumbers(sourceLines.map(repairRowText));
   return joinSplitStaves(lines, groupAdjacentRows(lines, parseRows(lines)))
     .flatMap(splitMixedStaves)
+    .map(clearTruncatedLabel)
     .map(restoreMissingLabel)
     .map(repairDrumHits)
     .flatMap((rows) => excludeExcessRows(sourceLines, rows));

@@ -1,4 +1,4 @@
-import { isDrumStaff } from './drum-rows';
+import { isDrumStaff, isOneDrumKit } from './drum-rows';
 import { findLabelSequence, hasSameLayout } from './staff-layout';
 import { MIN_STRING_COUNT } from '../../instruments/string-notes';
 import { isStringLabel, type StaffRow } from '../staff-row';
@@ -22,8 +22,7 @@ function isContinuation(lines: readonly string[], upperPart: Part, lowerPart: Pa
 
 function isOneStaff(parts: readonly Part[]): boolean {
   const rows = parts.flat();
-  // A drum staff has any number of rows, and a fill may use other drums than the groove after it.
-  if (isDrumStaff(rows)) return false;
+  if (isDrumStaff(rows)) return isOneDrumKit(parts);
   const unlabelledCount = rows.filter(({ label }) => label === '').length;
   const hasCommonCount = COMMON_STRING_COUNTS.includes(rows.length);
   if (unlabelledCount === rows.length) {

@@ -9,6 +9,7 @@ const LABEL_SEQUENCES = [
   'eb Bb Gb Db Ab Eb',
   'e B G D A E B',
   'G D A E',
+  'Gb Db Ab Eb',
   'G D A E B',
   'A E C G',
   '1 2 3 4',
