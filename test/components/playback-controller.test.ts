@@ -136,6 +136,28 @@ it('restarts a loop range before the player reaches endMs', async () => {
   expect(player.playing).toBe(true);
 });
 
+it('restarts a loop range by the position of the player, despite a frame lag', async () => {
+  const { controller, player } = createFixture();
+  controller.setPlaybackRate(0.25);
+  controller.play();
+  controller.setLoopRange({ startMs: 1000, endMs: 2000 });
+  await advanceTime(1000);
+  controller.setFrameLag(16);
+  await advanceTime(2980);
+  expect(player.currentTime).toBeCloseTo(1, 1);
+});
+
+it.each(['seekTo', 'scrubTo'])('wraps the clock after %s the end of a loop', async (method) => {
+  const { controller, player } = createFixture({ isLoopEnabled: true });
+  controller.play();
+  await advanceTime(1000);
+  controller[method](20_000);
+  controller.endScrub();
+  expect([controller.getPositionMs(), player.currentTime]).toEqual([0, 0]);
+  await advanceTime(200);
+  expect(controller.getPositionMs()).toBeCloseTo(200);
+});
+
 it('keeps the loop range for a seek inside it and clears it for one outside', () => {
   const { controller, getState } = createFixture();
   controller.setLoopRange({ startMs: 4000, endMs: 6000 });

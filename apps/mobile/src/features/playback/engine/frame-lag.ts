@@ -1,11 +1,11 @@
 const START_EVENT_NAMES = ['playing', 'seeked', 'ratechange'];
-/** The first frames after a start are displayed while the position still waits. */
+/** The first frames after a start are presented before currentTime advances. */
 const SETTLING_DELAY_MS = 350;
-/** As often as the player's time events. */
+/** Equal to the interval of the player's `timeUpdate` events. */
 const MEASUREMENT_INTERVAL_MS = 500;
 
 /**
- * At a slow rate, Chromium can repeat a frame and then keep the picture up to half a frame behind
+ * At a slow rate, Chromium can repeat a frame and then present frames up to half a frame behind
  * currentTime. Reports that lag, in milliseconds of video. Returns a function that stops observing.
  */
 export function observeFrameLag(

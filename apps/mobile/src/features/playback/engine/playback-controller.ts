@@ -78,7 +78,7 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
     }
     if (shouldRun) {
       if (!clock.isRunning()) frameLagMs = 0;
-      const leadMs = loopRange ? OUTPUT_LATENCY_MS * playbackRate : 0;
+      const leadMs = loopRange ? OUTPUT_LATENCY_MS * playbackRate + frameLagMs : 0;
       clock.start(playbackRate, getRange().endMs - leadMs);
     } else {
       clock.stop();
@@ -100,10 +100,16 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
     clock.stop(positionMs);
   }
 
+  function commitSeek(changes: Partial<PlaybackState>): void {
+    // Near the end, the player would loop before the clock sees its position advance.
+    if (player && canLoopNatively(player) && getState().isPlaying && isAtRangeEnd()) clock.stop(0);
+    seekPlayerToClock();
+    applyState(changes);
+  }
+
   function seekTo(positionMs: number, isCountingIn = false): void {
     moveClock(positionMs);
-    seekPlayerToClock();
-    applyState({ isCountingIn });
+    commitSeek({ isCountingIn });
   }
 
   function restartRange(): void {
@@ -193,7 +199,7 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
     setFrameLag(lagMs) {
       if (!clock.isRunning() || lagMs === frameLagMs) return;
       frameLagMs = lagMs;
-      clock.reportPosition(toPositionMs(player?.currentTime));
+      applyState();
     },
     play,
     pause,
@@ -205,9 +211,7 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
       scrubTimer ??= setTimeout(seekPlayerToClock, SCRUB_SEEK_INTERVAL_MS);
     },
     endScrub() {
-      if (!getState().isScrubbing) return;
-      seekPlayerToClock();
-      applyState({ isScrubbing: false });
+      if (getState().isScrubbing) commitSeek({ isScrubbing: false });
     },
     setPlaybackRate: (playbackRate) => applyState({ playbackRate }),
     setLoopRange(loopRange) {
