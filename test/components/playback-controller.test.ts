@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { createPlaybackController } from '@/features/playback/engine/playback-controller';
 
 import { FakeVideoPlayer, fakeVideoPlayers } from './support/fake-expo-video';
@@ -88,6 +90,22 @@ it('does not start a paused player when the rate changes', async () => {
   controller.play();
   await advanceTime(2000);
   expect(controller.getPositionMs()).toBeCloseTo(1000);
+});
+
+it.each([
+  ['web', [[1]]],
+  ['android', []],
+])('on %s, seeks to %j at a rate change', async (platformName, expectedSeeks) => {
+  const platform = jest.replaceProperty(Platform, 'OS', platformName);
+  const { controller, player } = createFixture();
+  controller.play();
+  await advanceTime(1000);
+  const setCurrentTime = jest.spyOn(player, 'currentTime', 'set');
+  controller.setPlaybackRate(0.5);
+  platform.restore();
+  expect(setCurrentTime.mock.calls).toEqual(expectedSeeks);
+  await advanceTime(1000);
+  expect(controller.getPositionMs()).toBeCloseTo(1500);
 });
 
 it('holds the clock and reports buffering during a stall', async () => {

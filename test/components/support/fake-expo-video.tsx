@@ -29,8 +29,7 @@ export class FakeVideoPlayer {
   }
 
   set currentTime(seconds) {
-    if (!fakeVideoPlayers.includes(this)) throw new Error('The player was used after release');
-    this.anchor = { seconds, timestampMs: Date.now() };
+    this.updateAnchor(seconds);
   }
 
   get playbackRate() {
@@ -76,9 +75,9 @@ export class FakeVideoPlayer {
     void Promise.resolve().then(() => this.emitter.emit(name, payload));
   }
 
-  private updateAnchor() {
-    const seconds = this.currentTime;
-    this.currentTime = seconds;
+  private updateAnchor(seconds = this.currentTime) {
+    if (!fakeVideoPlayers.includes(this)) throw new Error('The player was used after release');
+    this.anchor = { seconds, timestampMs: Date.now() };
   }
 
   private setPlaying(isPlaying: boolean) {

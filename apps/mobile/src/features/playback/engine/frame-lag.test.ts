@@ -28,7 +28,7 @@ function startVideo() {
 
 it.each([
   [1.99, 18],
-  [2.02, 0],
+  [2.02, -12],
 ])('reports a frame at %d s as %d ms behind 2 s, every 500 ms', (mediaTime, expectedLagMs) => {
   const { onLag, presentFrame } = startVideo();
   presentFrame(mediaTime);

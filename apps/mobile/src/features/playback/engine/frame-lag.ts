@@ -5,8 +5,9 @@ const SETTLING_DELAY_MS = 350;
 const MEASUREMENT_INTERVAL_MS = 500;
 
 /**
- * At a slow rate, Chromium can repeat a frame and then present frames up to half a frame behind
- * currentTime. Reports that lag, in milliseconds of video. Returns a function that stops observing.
+ * At a slow rate, Chromium presents frames at a constant offset of up to half a frame from
+ * currentTime. Reports that lag in milliseconds of video, negative for frames that are ahead.
+ * Returns a function that stops observing.
  */
 export function observeFrameLag(
   video: HTMLVideoElement,
@@ -19,7 +20,7 @@ export function observeFrameLag(
     scheduleMeasurement(MEASUREMENT_INTERVAL_MS);
     if (video.paused || video.seeking) return;
     const displayDelayMs = (expectedDisplayTime - performance.now()) * video.playbackRate;
-    onLag(Math.max(0, (video.currentTime - mediaTime) * 1000 + displayDelayMs));
+    onLag((video.currentTime - mediaTime) * 1000 + displayDelayMs);
   };
 
   function cancelMeasurement(): void {

@@ -1,4 +1,5 @@
 import type { VideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import { clamp } from '@/lib/clamp';
@@ -59,6 +60,14 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
     return settings.isLoopEnabled && isWholeFile && getState().loopRange === null;
   }
 
+  function setPlayerRate(runningPlayer: VideoPlayer, playbackRate: number): void {
+    runningPlayer.playbackRate = playbackRate;
+    if (Platform.OS !== 'web' || clock.getPositionMs() === 0) return;
+    // Until a seek, Chromium paces frames by an average duration that includes the previous rate.
+    clock.stop();
+    seekPlayerToClock();
+  }
+
   /** Merges changes into the state, then starts or halts the player and the clock to match it. */
   function applyState(changes: Partial<PlaybackState> = {}): void {
     setState(changes);
@@ -69,7 +78,7 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
     player.loop = canLoopNatively(player);
     // Assigning playbackRate starts a paused player on iOS. Phones store it as a 32-bit float.
     const isRateChanged = Math.fround(player.playbackRate) !== Math.fround(playbackRate);
-    if (shouldRun && isRateChanged) player.playbackRate = playbackRate;
+    if (shouldRun && isRateChanged) setPlayerRate(player, playbackRate);
     if (shouldRun !== isPlayerStarted) {
       isPlayerStarted = shouldRun;
       player.timeUpdateEventInterval = shouldRun ? TIME_EVENT_INTERVAL_SECONDS : 0;
@@ -78,7 +87,7 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
     }
     if (shouldRun) {
       if (!clock.isRunning()) frameLagMs = 0;
-      const leadMs = loopRange ? OUTPUT_LATENCY_MS * playbackRate + frameLagMs : 0;
+      const leadMs = loopRange ? OUTPUT_LATENCY_MS * playbackRate + Math.max(0, frameLagMs) : 0;
       clock.start(playbackRate, getRange().endMs - leadMs);
     } else {
       clock.stop();
