@@ -49,8 +49,10 @@ function extractInlineChords(line: string): string {
 function markRepeatedGroups(line: string): string {
   return line.replace(
     REPEATED_GROUP_PATTERN,
-    (_, barredChords?: string, barredCount?: string, chords?: string, count?: string) =>
-      ` | x1 ${barredChords ?? chords} x${barredCount ?? count ?? 2} `,
+    (match, barredChords?: string, barredCount?: string, chords?: string, count?: string) =>
+      chords && !tokenizeLine(chords).some(({ symbol }) => symbol)
+        ? match
+        : ` | x1 ${barredChords ?? chords} x${barredCount ?? count ?? 2} `,
   );
 }
 

@@ -28,8 +28,16 @@ describe('parseProgression', () => {
     '[A] | Am | G/B |\n[B] | C | F |',
     'Right hand: D D D D\nR.H.: E E F G\nAm G/B C F',
     'Key center: G\nAm G/B C F',
-    'Key of G - capo 2\nAm G/B C F',
-    ...['C#m:', 'G♭:', 'B flat major:', 'G (capo 2):', 'G -'].map(
+    'RH: Am G/B\nRh Gtr: C F',
+    ...[
+      'capo 2',
+      'D E F# G A B C#',
+      'Standard tuning: E A D G B E',
+      'relative minor: Em',
+      '2 sharps (F#, C#)',
+      'Drop D (D A D G B E)',
+    ].map((remark) => `Key of D - ${remark}\nAm G/B C F`),
+    ...['C#m:', 'G♭:', 'B flat major:', 'G (capo 2):', 'G -', 'D dorian:', 'G chords:'].map(
       (key) => `Key of ${key} Am G/B C F`,
     ),
     '[Am]\nA day at a [G/B]time\n[C] [F]',
@@ -76,6 +84,10 @@ describe('parseProgression', () => {
     ['Go', ['Gdim']],
   ])('finds the chord boundaries of %j', (text, chords) => {
     expect(parseProgression(text)).toEqual({ chords, invalidTokens: [] });
+  });
+
+  it('repeats the chords before a bracketed remark', () => {
+    expect(parseProgression('Am G C (palm muted) 2x').chords.join(' ')).toBe('Am G C Am G C');
   });
 
   it('keeps commas and hyphens that belong to a suffix', () => {

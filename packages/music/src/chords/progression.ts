@@ -11,11 +11,13 @@ import { isMistypedChord, tokenizeProgressionLine } from './progression-tokens';
 /** Words of lyrics that also spell a chord. */
 const AMBIGUOUS_WORD_PATTERN = /^(?:[ae]m?|[DdGg]o)\W*$/;
 const SUNG_SYLLABLE_PATTERN = /^[dg]o\W*$/i;
-/** A line that names notes or one key. `Key change: C F` lists chords. */
-const HEADER_PATTERN = /^\s*(?:tuning|melody|notes|scale|right hand|r\.?h|key(?! change))\b/i;
-/** A key that labels chords, as in `Key of G (capo 2): G C D`. */
+/** A line that names notes or a key. */
+const HEADER_PATTERN = /^\s*(?:tuning|melody|notes|scale|key)\b/i;
+/** A melody or strokes, such as `RH: E E F G` or `Right hand: D D U`. */
+const RIGHT_HAND_PATTERN = /^\s*(?:right hand|r\.?h\.?):(?: +[A-GU][#b]?)+$/i;
+/** A key that may label chords, as in `Key of G (capo 2): G C D`. */
 const KEY_LABEL_PATTERN =
-  /^\s*key (?:of )?[A-G](?:[#b♯♭]|[ -]sharp|[ -]flat)? ?(?:m|maj(?:or)?|min(?:or)?)?(?: ?\([^)]*\))?(?: ?:| [–—-] )/i;
+  /^\s*key (?!.*(?:tuning|notes|scale|signature))[^:]{1,24}?(?::| [–—-](?!(?: [A-G][#b]?){6}) )(?!.*\w:(?!\|))/i;
 const STAFF_ROW_PATTERN = /^\s*[A-Ga-g][#b]? *\|(?=.*[–—-]\d+[–—-])[^A-G]*$/;
 const REHEARSAL_MARK_PATTERN = /^\s*\[[A-G]\]$/;
 
@@ -41,9 +43,13 @@ function expandRepeats(tokens: readonly ChordToken[]): string[] {
   return chords;
 }
 
+function isWord(token: ChordToken): boolean {
+  return isInvalidToken(token) && !isMistypedChord(token.text);
+}
+
 /** isChordSheet is true when the text has a line of capitalized chords without brackets. */
 function isLyricsLine(tokens: readonly ChordToken[], isChordSheet: boolean): boolean {
-  const words = tokens.filter((token) => isInvalidToken(token) && !isMistypedChord(token.text));
+  const words = tokens.filter(isWord);
   if (words.length * 2 >= tokens.length) return true;
   if (!isChordSheet) return false;
   if (tokens.every(({ text }) => SUNG_SYLLABLE_PATTERN.test(text))) return true;
@@ -53,8 +59,12 @@ function isLyricsLine(tokens: readonly ChordToken[], isChordSheet: boolean): boo
   return words.length > 0 && (words.length + ambiguousWords.length) * 2 >= tokens.length;
 }
 
+/** Removes a key label when at least two chords and no other words follow it. */
 function removeKeyLabel(line: string): string {
-  return line.replace(KEY_LABEL_PATTERN, '');
+  if (!KEY_LABEL_PATTERN.test(line)) return line;
+  const content = line.replace(KEY_LABEL_PATTERN, '');
+  const tokens = tokenizeProgressionLine(content);
+  return tokens.length > 1 && !tokens.some(isWord) ? content : line;
 }
 
 /** Appends a line that holds only a repeat mark to the line of chords above it. */
@@ -73,7 +83,7 @@ export function parseProgression(text: string): Progression {
   const isChordSheet = textLines.some((line) => !line.includes('[') && parseChordLine(line));
   const lines = textLines
     .filter((line) => !HEADER_PATTERN.test(line) && !EMPTY_ROW_PATTERN.test(line))
-    .filter((line) => !STAFF_ROW_PATTERN.test(line))
+    .filter((line) => !STAFF_ROW_PATTERN.test(line) && !RIGHT_HAND_PATTERN.test(line))
     .filter((line) => !(isChordSheet && REHEARSAL_MARK_PATTERN.test(line)))
     .map(tokenizeProgressionLine);
   const chordLines = lines.filter((tokens) => !isLyricsLine(tokens, isChordSheet));

@@ -53,7 +53,7 @@ export function isDrumStaff(rows: readonly StaffRow[]): boolean {
   );
 }
 
-/** True when parts name each drum once, with cymbals only in the first and the bass drum in the last. */
+/** True when parts name each drum once, only the first has cymbals and only the last a bass drum. */
 export function isOneDrumKit(parts: readonly StaffRow[][]): boolean {
   const labels = parts.flat().map(({ label }) => label);
   return (

@@ -1,4 +1,5 @@
 import { isDrumStaff } from './drum-rows';
+import { formatIntervals } from './label-intervals';
 import { findLabelSequence, hasSameLayout } from './staff-layout';
 import { MIN_STRING_COUNT } from '../../instruments/string-notes';
 import { hasOpeningBar, isStringLabel, type StaffRow, UNKNOWN_LABEL } from '../staff-row';
@@ -55,7 +56,8 @@ export function clearTruncatedLabel(rows: StaffRow[]): StaffRow[] {
   const [firstRow] = rows;
   if (firstRow?.label !== 'b' || rows.length < MIN_STRING_COUNT) return rows;
   const lowerRows = rows.slice(1);
-  return lowerRows.every(({ label }) => /^[A-Ga-g]b$/.test(label))
+  const isTunedString = formatIntervals(rows.slice(0, 2)) === '5';
+  return !isTunedString && lowerRows.every(({ label }) => /^[A-Ga-g]b$/.test(label))
     ? [{ ...firstRow, label: '', indent: firstRow.indent + 1 }, ...lowerRows]
     : rows;
 }

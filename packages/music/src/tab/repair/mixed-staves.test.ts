@@ -43,12 +43,32 @@ it.each([
   expect(parseTab(staves.join('\n'))).toEqual(parseTab(staves.join('\n\n')));
 });
 
-it.each(['G D A E B', 'e B G D A E B F#', 'C G D A E B', 'e B G D A E B', 'e B G D A E B E'])(
-  'keeps the strings %s in one staff',
+it.each([
+  'G D A E B',
+  'e B G D A E B F#',
+  'b Gb Db Ab Eb',
+  'C G D A E B',
+  'e B G D A E B',
+  'e B G D A E B E',
+])('keeps the strings %s in one staff', (labels) => {
+  expect(parseTab(createStaff(labels)).blocks).toMatchObject([{ rowLabels: labels.split(' ') }]);
+});
+
+it.each(['HH SD F1 F2 B1 B2', 'HH SD T1 F1 F2 B H', 'C c H h S BD'])(
+  'keeps the drums %s in one staff',
   (labels) => {
-    expect(parseTab(createStaff(labels)).blocks).toMatchObject([{ rowLabels: labels.split(' ') }]);
+    const text = labels.replace(
+      /(\w+) ?/g,
+      (_, label) => `${label}|${/^[ch]/i.test(label) ? 'x-x-x-x-' : 'o---o---'}|\n`,
+    );
+    expect(parseTab(text).blocks).toMatchObject([{ kind: 'drums', rowLabels: labels.split(' ') }]);
   },
 );
+
+it('restores the last label of two adjacent equal staves', () => {
+  const staff = createStaff('G D A E B');
+  expect(parseTab(`${staff}\n${staff.replace('B', ' ')}`)).toEqual(parseTab(`${staff}\n${staff}`));
+});
 
 it('splits adjacent staves directly below a rule', () => {
   const { blocks } = parseTab(`--------------\n${STAVES.guitar}\n${STAVES.bass}`);

@@ -1,14 +1,17 @@
 import { isDrumStaff } from './drum-rows';
 import { findStaffStarts, formatIntervals } from './label-intervals';
+import { findLabelSequence } from './staff-layout';
 import { groupConsecutive } from '../../collections';
 import { MIN_STRING_COUNT } from '../../instruments/string-notes';
 import { isStringLabel, type StaffRow } from '../staff-row';
 
 /** Bass drum, crash, floor tom and hi-hat, whose initials are also notes. */
-const AMBIGUOUS_LABEL_PATTERN = /^[BCFH]$/;
+const AMBIGUOUS_LABEL_PATTERN = /^[BCFH]\d?$/i;
 
 function splitLabelledStaves(rows: StaffRow[]): StaffRow[][] {
   if (rows.length < 2 * MIN_STRING_COUNT) return [rows];
+  // Such staves are split later, after the missing label is restored from the other staff.
+  if (rows.some(({ label }) => label === '') && findLabelSequence(rows)) return [rows];
   const boundaryRows = new Set(
     groupConsecutive(rows, (upper, lower) => upper.label !== '' && lower.label !== '').flatMap(
       (labelledRows) => findStaffStarts(labelledRows).slice(1),
@@ -35,14 +38,21 @@ function splitUnlabelledStaves(rows: StaffRow[]): StaffRow[][] {
   return staves.every(isStaff) ? staves : [rows];
 }
 
-/** True when row has no fret, and has drum hits or is not tuned to the other row of rowPair. */
+function isDrumRow({ label, body }: StaffRow): boolean {
+  return (
+    !isStringLabel(label) ||
+    (AMBIGUOUS_LABEL_PATTERN.test(label) && /-o|o-/.test(body) && !/\d/.test(body))
+  );
+}
+
+/** True when row has no fret and is not tuned to the other row of rowPair. */
 function isAmbiguousDrumRow(row: StaffRow, rowPair: readonly StaffRow[]): boolean {
   if (!AMBIGUOUS_LABEL_PATTERN.test(row.label) || /\d/.test(row.body)) return false;
-  return /-o|o-/i.test(row.body) || !/^[57]$/.test(formatIntervals(rowPair));
+  return !/^[57]$/.test(formatIntervals(rowPair));
 }
 
 function findDrumRows(rows: readonly StaffRow[]): Set<StaffRow> {
-  const drumRows = new Set(rows.filter(({ label }) => !isStringLabel(label)));
+  const drumRows = new Set(rows.filter(isDrumRow));
   function extendDrumRows([index, row]: [number, StaffRow], drumOffset: 1 | -1): void {
     const neighbor = rows[index + drumOffset];
     if (!neighbor || !drumRows.has(neighbor)) return;
@@ -65,7 +75,7 @@ function splitDrumStaves(rows: StaffRow[]): StaffRow[][] {
   return staves.every(isStaff) ? staves : [rows];
 }
 
-/** Splits the staves of different instruments that follow each other without a blank line. */
+/** Splits staves that follow each other without a blank line. */
 export function splitMixedStaves(rows: StaffRow[]): StaffRow[][] {
   return splitDrumStaves(rows).flatMap(splitUnlabelledStaves).flatMap(splitLabelledStaves);
 }
