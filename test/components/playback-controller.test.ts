@@ -93,19 +93,30 @@ it('does not start a paused player when the rate changes', async () => {
 });
 
 it.each([
-  ['web', [[1]]],
-  ['android', []],
-])('on %s, seeks to %j at a rate change', async (platformName, expectedSeeks) => {
-  const platform = jest.replaceProperty(Platform, 'OS', platformName);
-  const { controller, player } = createFixture();
+  ['web', 1000, [[1]], 1500],
+  ['web', 19_980, [[0]], 500],
+  ['android', 1000, [], 1500],
+])(
+  'on %s, a rate change at %i ms seeks to %j',
+  async (platformName, positionMs, expectedSeeks, expectedPositionMs) => {
+    const platform = jest.replaceProperty(Platform, 'OS', platformName);
+    const { controller, player } = createFixture({ isLoopEnabled: true });
+    controller.play();
+    await advanceTime(positionMs);
+    const setCurrentTime = jest.spyOn(player, 'currentTime', 'set');
+    controller.setPlaybackRate(0.5);
+    platform.restore();
+    expect(setCurrentTime.mock.calls).toEqual(expectedSeeks);
+    await advanceTime(1000);
+    expect(controller.getPositionMs()).toBeCloseTo(expectedPositionMs);
+  },
+);
+
+it('seeks to a last note 140 ms before the end of a loop', () => {
+  const { controller } = createFixture({ isLoopEnabled: true });
   controller.play();
-  await advanceTime(1000);
-  const setCurrentTime = jest.spyOn(player, 'currentTime', 'set');
-  controller.setPlaybackRate(0.5);
-  platform.restore();
-  expect(setCurrentTime.mock.calls).toEqual(expectedSeeks);
-  await advanceTime(1000);
-  expect(controller.getPositionMs()).toBeCloseTo(1500);
+  controller.seekTo(19_860);
+  expect(controller.getPositionMs()).toBe(19_860);
 });
 
 it('holds the clock and reports buffering during a stall', async () => {

@@ -38,6 +38,7 @@ function BrowserTranslatedView({ translateX, style, ...props }: TranslatedViewPr
     animation.currentTime = MAX_OFFSET_PX + translateX.get();
     animationRef.current = animation;
     return () => {
+      // A closure that outlives this view would otherwise retain its detached DOM tree.
       animationRef.current = null;
       animation.cancel();
     };

@@ -19,6 +19,8 @@ const SCRUB_SEEK_INTERVAL_MS = 80;
 const DURATION_TOLERANCE_MS = 150;
 /** Frames and audio already queued still play after a seek, so a loop range restarts this early. */
 const OUTPUT_LATENCY_MS = 50;
+/** After a seek closer to the end, a player loops before the clock sees its position advance. */
+const MIN_LOOP_REMAINDER_MS = 80;
 
 /** Holds the position and the requested state, which outlive any one attached player. */
 export function createPlaybackController(initialSettings: PlaybackSettings): PlaybackController {
@@ -60,12 +62,12 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
     return settings.isLoopEnabled && isWholeFile && getState().loopRange === null;
   }
 
-  function setPlayerRate(runningPlayer: VideoPlayer, playbackRate: number): void {
-    runningPlayer.playbackRate = playbackRate;
+  function setPlayerRate(targetPlayer: VideoPlayer, playbackRate: number): void {
+    targetPlayer.playbackRate = playbackRate;
     if (Platform.OS !== 'web' || clock.getPositionMs() === 0) return;
     // Until a seek, Chromium paces frames by an average duration that includes the previous rate.
     clock.stop();
-    seekPlayerToClock();
+    commitSeek();
   }
 
   /** Merges changes into the state, then starts or halts the player and the clock to match it. */
@@ -109,16 +111,17 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
     clock.stop(positionMs);
   }
 
-  function commitSeek(changes: Partial<PlaybackState>): void {
-    // Near the end, the player would loop before the clock sees its position advance.
-    if (player && canLoopNatively(player) && getState().isPlaying && isAtRangeEnd()) clock.stop(0);
+  function commitSeek(): void {
+    const isLooping = player !== null && canLoopNatively(player) && getState().isPlaying;
+    const remainingMs = settings.durationMs - clock.getPositionMs();
+    if (isLooping && remainingMs < MIN_LOOP_REMAINDER_MS) clock.stop(0);
     seekPlayerToClock();
-    applyState(changes);
   }
 
   function seekTo(positionMs: number, isCountingIn = false): void {
     moveClock(positionMs);
-    commitSeek({ isCountingIn });
+    commitSeek();
+    applyState({ isCountingIn });
   }
 
   function restartRange(): void {
@@ -220,7 +223,9 @@ export function createPlaybackController(initialSettings: PlaybackSettings): Pla
       scrubTimer ??= setTimeout(seekPlayerToClock, SCRUB_SEEK_INTERVAL_MS);
     },
     endScrub() {
-      if (getState().isScrubbing) commitSeek({ isScrubbing: false });
+      if (!getState().isScrubbing) return;
+      commitSeek();
+      applyState({ isScrubbing: false });
     },
     setPlaybackRate: (playbackRate) => applyState({ playbackRate }),
     setLoopRange(loopRange) {

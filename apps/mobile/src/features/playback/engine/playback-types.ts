@@ -63,6 +63,6 @@ export interface PlaybackController {
   /** Drives player from the current position and state. */
   attachPlayer: (player: VideoPlayer) => void;
   detachPlayer: () => void;
-  /** Holds the clock lagMs behind the player's position, until playback next stops or jumps. */
+  /** Subtracts lagMs, of either sign, from the player's position until playback stops or jumps. */
   setFrameLag: (lagMs: number) => void;
 }
