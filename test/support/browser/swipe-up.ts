@@ -1,7 +1,8 @@
 import type { CDPSession } from '@playwright/test';
 
 const TOUCH_X = 280;
-const TOUCH_YS = [560, 520, 360, 180, 10];
+/** After a longer drag at this speed, Chromium's fling can pass the next page before it snaps. */
+const TOUCH_YS = [560, 520, 390, 245, 100];
 
 /** Drags a finger up over more than half of a phone-sized page and lifts it. */
 export async function swipeUp(session: CDPSession) {
