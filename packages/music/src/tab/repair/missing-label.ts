@@ -41,7 +41,7 @@ function restoreOpening(row: StaffRow, neighbor: StaffRow): string {
 }
 
 /** True for the end of a row, at which a paste has started. */
-function isCutRow(row: StaffRow, neighbor: StaffRow): boolean {
+function isTruncatedRow(row: StaffRow, neighbor: StaffRow): boolean {
   return (
     row.lineIndex === 0 &&
     row.indent === 0 &&
@@ -70,7 +70,7 @@ export function restoreMissingLabel(rows: StaffRow[]): StaffRow[] {
     (other) =>
       other.label === '' &&
       !other.hasWords &&
-      (hasSameLayout(other, neighbor) || isCutRow(other, neighbor)),
+      (hasSameLayout(other, neighbor) || isTruncatedRow(other, neighbor)),
   );
   const label = row && otherCandidates.length === 0 ? inferLabel(row, rows) : null;
   if (!row || label === null) return rows;

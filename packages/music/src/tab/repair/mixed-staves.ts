@@ -38,17 +38,17 @@ function splitUnlabelledStaves(rows: StaffRow[]): StaffRow[][] {
   return staves.every(isStaff) ? staves : [rows];
 }
 
-function isDrumRow({ label, body }: StaffRow): boolean {
-  return (
-    !isStringLabel(label) ||
-    (AMBIGUOUS_LABEL_PATTERN.test(label) && /-o|o-/.test(body) && !/\d/.test(body))
-  );
+function canBeDrumRow({ label, body }: StaffRow): boolean {
+  return AMBIGUOUS_LABEL_PATTERN.test(label) && !/\d/.test(body);
+}
+
+function isDrumRow(row: StaffRow): boolean {
+  return !isStringLabel(row.label) || (canBeDrumRow(row) && /-o|o-/.test(row.body));
 }
 
 /** True when row has no fret and is not tuned to the other row of rowPair. */
 function isAmbiguousDrumRow(row: StaffRow, rowPair: readonly StaffRow[]): boolean {
-  if (!AMBIGUOUS_LABEL_PATTERN.test(row.label) || /\d/.test(row.body)) return false;
-  return !/^[57]$/.test(formatIntervals(rowPair));
+  return canBeDrumRow(row) && !/^[57]$/.test(formatIntervals(rowPair));
 }
 
 function findDrumRows(rows: readonly StaffRow[]): Set<StaffRow> {

@@ -1,6 +1,6 @@
 import type { PostDetails } from '@riffcue/contracts';
 import { suggestTabSetup, type Tab } from '@riffcue/music';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Chip, Text } from '@/components/ui';
@@ -19,7 +19,11 @@ export function TabSetupSuggestion({
   setup,
   onSetupChange,
 }: TabSetupSuggestionProps): ReactElement | null {
-  const changes = suggestTabSetup(tab, setup);
+  const { instrument, tuning, capoFret } = setup;
+  const changes = useMemo(
+    () => suggestTabSetup(tab, { instrument, tuning, capoFret }),
+    [tab, instrument, tuning, capoFret],
+  );
   const capoText = changes.capoFret ? `capo ${changes.capoFret}` : 'no capo';
   const description = [changes.tuning, changes.capoFret !== undefined && capoText]
     .filter(Boolean)
