@@ -54,6 +54,7 @@ function listStaffSources(staff: Staff): EventSource[] {
 export function listEventSources(
   lines: readonly string[],
   version: NumberingVersion,
+  shouldRepairRows?: boolean,
 ): EventSource[] {
-  return readStaves(lines, version).flatMap(listStaffSources);
+  return readStaves(lines, version, shouldRepairRows).flatMap(listStaffSources);
 }

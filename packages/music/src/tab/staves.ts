@@ -53,9 +53,14 @@ function readStaff(writtenGroup: StaffGroup, version: NumberingVersion): Staff {
 }
 
 /** Reads the staves among lines, in written order. Each note group of a bar is one event. */
-export function readStaves(lines: readonly string[], version: NumberingVersion): Staff[] {
-  const rowGroups =
-    version === 1 ? groupAdjacentRows(lines, lines.map(parseStaffRow)) : groupRepairedRows(lines);
+export function readStaves(
+  lines: readonly string[],
+  version: NumberingVersion,
+  shouldRepairRows: boolean = version > 1,
+): Staff[] {
+  const rowGroups = shouldRepairRows
+    ? groupRepairedRows(lines)
+    : groupAdjacentRows(lines, lines.map(parseStaffRow));
   return findStaffGroups(rowGroups)
     .map((group) => readStaff(group, version))
     .filter(({ bars }) => bars.length > 0);

@@ -54,6 +54,8 @@ it.each([
   ['collapsed dashes', createStaff('--7b1--5').replaceAll('--', '—'), [1, 2], [0, 1]],
   ['a bend target above a note', createStaff('7b1', '--5'), [0, 1], [0, 1]],
   ['string numbers before a point', NUMBERED_STAFF, [0, 1, 2], [undefined, 0, 1]],
+  ['a solfège staff with a bend', createStaff('7-b9-5-3').replace('D', 'Ré'), [0, 2, 3], [0, 1, 2]],
+  ['drums with full names', 'Hi-hat:    x-x-|\nBass drum: o---|', [0, 1], [0, 1]],
   ['string numbers alone', NUMBERED_STAFF, [0, 2], [0, 1]],
   ['a repeat mark', createStaff('-5-7--x2'), [0, 2, 3], [0, 1, undefined]],
   ['repeated points and pauses', GUITAR_STAFF, [null, null, 1, 1], [null, null, 1, 1]],

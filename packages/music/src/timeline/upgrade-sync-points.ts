@@ -56,7 +56,10 @@ function upgradeEvent(
  */
 export function upgradeSyncPoints(tabText: string, points: readonly SyncPoint[]): SyncPoint[] {
   const lines = splitSourceLines(tabText);
-  const sources = listEventSources(lines, 1);
+  const unrepairedSources = listEventSources(lines, 1);
+  // Version 1 reads irregular rows only in a text that has no other events.
+  const sources =
+    unrepairedSources.length > 0 ? unrepairedSources : listEventSources(lines, 1, true);
   const upgradedSources = listEventSources(lines, 2);
   if (upgradedSources.length === 0) return [];
   const notesByLine = lines.map((): IndexedNote[] => []);
